@@ -1,0 +1,27 @@
+export function indexById<Item extends {id: string}>(
+  items: readonly Item[],
+): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  for (const item of items) {
+    itemsById.set(item.id, item);
+  }
+  return itemsById;
+}
+
+/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+export function groupByKey<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,40 @@
+import {
+  formatCount,
+  formatNameList,
+  getInitials,
+  joinDetails,
+} from './textFormat';
+
+it.each([
+  [1, '1 set'],
+  [0, '0 sets'],
+  [4034, '4,034 sets'],
+])('formats the count %i as "%s"', (count, expectedText) => {
+  expect(formatCount(count, 'set')).toBe(expectedText);
+});
+
+it.each([
+  [['Mina'], 'Mina'],
+  [['Mina', 'Jonas'], 'Mina and Jonas'],
+  [['Mina', 'Jonas', 'Priya'], 'Mina, Jonas and Priya'],
+  [['Mina', 'Jonas', 'Priya', 'Theo'], 'Mina, Jonas and 2 others'],
+])('formats the names %j as "%s"', (names, expectedText) => {
+  expect(formatNameList(names)).toBe(expectedText);
+});
+
+it('omits absent parts when joining details', () => {
+  expect(joinDetails(['Meridian', null, false, '20:00'])).toBe(
+    'Meridian · 20:00',
+  );
+});
+
+it.each([
+  ['Velvet Harbour Choir', 'VH'],
+  ['Fen & Fable', 'FF'],
+  ['nørrebro øst', 'NØ'],
+  ['"Quoted" act', 'QA'],
+  ['!!!', '!'],
+  ['🎸 Band', '🎸B'],
+])('takes the initials of %s', (name, expectedInitials) => {
+  expect(getInitials(name, 2)).toBe(expectedInitials);
+});
