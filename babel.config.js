@@ -5,4 +5,12 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      // A release bundle fails when a variable that it imports from `@env` has no value.
+      plugins: [
+        ['module:react-native-dotenv', {allowUndefined: false, quiet: true}],
+      ],
+    },
+  },
 };

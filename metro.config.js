@@ -1,3 +1,23 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const path = require('node:path');
 
-module.exports = getDefaultConfig(__dirname);
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const GENERATED_DIRECTORIES = [
+  '.dev',
+  'android/app/build',
+  'coverage',
+  'functions/lib',
+  'ios/Pods',
+  'playwright-report',
+  'screenshots',
+  'test-results',
+];
+
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: GENERATED_DIRECTORIES.map(createDirectoryPattern)},
+});
