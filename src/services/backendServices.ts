@@ -21,6 +21,13 @@ import type {Listener, Observer, Unsubscribe} from './subscription';
 /** The writer of a shared document. `friendUids` becomes the document's `readerUids`. */
 export type DocumentOwner = Pick<User, 'uid' | 'friendUids'>;
 
+/** Secure storage for the session. `getItem` rejects when the storage is unreadable. */
+export interface CredentialStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
 export interface AuthService {
   /**
    * Restores the stored session, or creates an anonymous account when none is stored, and resolves
@@ -38,7 +45,7 @@ export interface AccountService {
   watchUser(uid: string, observer: Observer<User | null>): Unsubscribe;
   /** When `profile.sharing` is false, the same commit deletes the stored fix. */
   uploadProfile(uid: string, profile: Profile, revision: number): Promise<void>;
-  /** Idempotent: also resolves when the account has already been deleted. */
+  /** Needs no earlier `signIn`, and also resolves when the account has already been deleted. */
   deleteAccount(): Promise<void>;
 }
 

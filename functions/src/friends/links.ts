@@ -1,0 +1,70 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
+
+import type {User} from '../../../domain/account/schemas';
+import {
+  getFriendLinkId,
+  isRequestExpired,
+} from '../../../domain/friends/friendLinks';
+import {
+  type FriendLink,
+  friendLinkSchema,
+} from '../../../domain/friends/schemas';
+import type {ServerContext, TransactionContext} from '../context';
+import {readDocument} from '../documents';
+
+export function getLinkRef(
+  {firestore}: ServerContext,
+  linkId: string,
+): DocumentReference {
+  return firestore.collection('friendLinks').doc(linkId);
+}
+
+export function readLink(
+  context: TransactionContext,
+  firstUid: string,
+  secondUid: string,
+): Promise<FriendLink | null> {
+  const linkRef = getLinkRef(context, getFriendLinkId(firstUid, secondUid));
+  return readDocument(context, linkRef, friendLinkSchema);
+}
+
+export function writeLink(context: TransactionContext, link: FriendLink): void {
+  context.transaction.set(getLinkRef(context, link.id), link);
+}
+
+export function buildPendingLink(
+  requester: User,
+  recipient: User,
+  source: FriendLink['source'],
+  nowMs: number,
+): FriendLink {
+  return {
+    id: getFriendLinkId(requester.uid, recipient.uid),
+    users: [requester.uid, recipient.uid],
+    displayNames: {
+      [requester.uid]: requester.displayName,
+      [recipient.uid]: recipient.displayName,
+    },
+    requester: requester.uid,
+    status: 'pending',
+    createdAt: nowMs,
+    pairing: null,
+    source,
+  };
+}
+
+/** A pending or declined request by code that has not expired. */
+export function isCurrentCodeRequest(link: FriendLink, nowMs: number): boolean {
+  return (
+    link.source === 'code' &&
+    link.status !== 'accepted' &&
+    !isRequestExpired(link, nowMs)
+  );
+}
+
+export function getOpenPairing(
+  link: FriendLink | null,
+  nowMs: number,
+): FriendLink['pairing'] {
+  return link?.pairing && nowMs < link.pairing.expiresAt ? link.pairing : null;
+}

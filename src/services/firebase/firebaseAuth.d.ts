@@ -1,0 +1,8 @@
+import type {Persistence, ReactNativeAsyncStorage} from 'firebase/auth';
+
+// The React Native build exports this function, but the package's types describe the browser build.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage,
+  ): Persistence;
+}
