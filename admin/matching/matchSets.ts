@@ -1,0 +1,79 @@
+import {indexById} from '../../domain/collections';
+import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
+import type {Lineup, LineupEntry} from '../lineup/parseLineup';
+import {listCandidatePairs, type PublishedSet} from './candidatePairs';
+import {APPROXIMATE_RULES, EXACT_RULES, type MatchRule} from './matchRules';
+import {
+  APPROXIMATE_IDENTITIES,
+  EXACT_IDENTITIES,
+  findSkippedSets,
+  type IdentityFields,
+} from './skippedSets';
+
+/** Every published set is in exactly one of the three. */
+interface SetMatching {
+  matches: Map<LineupEntry, LineupSet>;
+  /** Sets whose row is invalid. */
+  skippedSets: LineupSet[];
+  /** Sets without a row. */
+  removedSets: LineupSet[];
+}
+
+export function listPublishedSets({
+  sets,
+  artists,
+}: FestivalRecords): PublishedSet[] {
+  const artistsById = indexById(artists);
+  return sets.map(record => ({
+    ...record,
+    record,
+    artistName: artistsById.get(record.artistId)?.name ?? '',
+    isCancelled: record.status === 'cancelled',
+  }));
+}
+
+/** Pairs the lineup's rows with published sets, whose ids the attendees' favourites refer to. */
+export function matchSets(
+  lineup: Lineup,
+  publishedRecords: FestivalRecords,
+): SetMatching {
+  const unmatchedSets = new Set(listPublishedSets(publishedRecords));
+  const unmatchedEntries = new Set(lineup.entries);
+  const unmatchedInvalidRows = new Set(lineup.invalidRows);
+  const matches = new Map<LineupEntry, LineupSet>();
+  const skippedSets: LineupSet[] = [];
+
+  function matchEntries(rule: MatchRule): void {
+    const pairs = listCandidatePairs(rule, unmatchedSets, unmatchedEntries);
+    for (const {published, entry} of pairs) {
+      if (unmatchedSets.has(published) && unmatchedEntries.has(entry)) {
+        unmatchedSets.delete(published);
+        unmatchedEntries.delete(entry);
+        matches.set(entry, published.record);
+      }
+    }
+  }
+
+  function matchInvalidRows(fields: IdentityFields): void {
+    const setsByRow = findSkippedSets(
+      fields,
+      unmatchedSets,
+      unmatchedInvalidRows,
+    );
+    for (const row of setsByRow.keys()) {
+      unmatchedInvalidRows.delete(row);
+    }
+    for (const published of [...new Set(setsByRow.values())].flat()) {
+      unmatchedSets.delete(published);
+      skippedSets.push(published.record);
+    }
+  }
+
+  EXACT_RULES.forEach(matchEntries);
+  EXACT_IDENTITIES.forEach(matchInvalidRows);
+  APPROXIMATE_RULES.forEach(matchEntries);
+  APPROXIMATE_IDENTITIES.forEach(matchInvalidRows);
+
+  const removedSets = [...unmatchedSets].map(({record}) => record);
+  return {matches, skippedSets, removedSets};
+}

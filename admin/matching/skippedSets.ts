@@ -1,0 +1,55 @@
+import {groupByKey} from '../../domain/collections';
+import type {InvalidRow} from '../lineup/parseLineup';
+import {getNameKey} from '../names';
+import {createStageId} from '../recordIds';
+import type {PublishedSet} from './candidatePairs';
+
+type Identity = Partial<
+  Pick<PublishedSet, 'sourceId' | 'artistName' | 'stageId' | 'start'>
+>;
+export type IdentityFields = readonly (keyof Identity)[];
+
+export const EXACT_IDENTITIES: IdentityFields[] = [
+  ['sourceId'],
+  ['artistName', 'stageId', 'start'],
+];
+
+/** Most specific first. */
+export const APPROXIMATE_IDENTITIES: IdentityFields[] = [
+  ['artistName', 'start'],
+  ['artistName', 'stageId'],
+  ['artistName'],
+  ['stageId', 'start'],
+];
+
+function getKey(identity: Identity, fields: IdentityFields): string | null {
+  const values = fields.map(field => getNameKey(String(identity[field] ?? '')));
+  return values.includes('') ? null : values.join(' ');
+}
+
+function getRowIdentity({cells, start}: InvalidRow): Identity {
+  return {
+    sourceId: cells.id,
+    artistName: cells.artist,
+    stageId: cells.stage && createStageId(cells.stage),
+    start,
+  };
+}
+
+/** Maps each invalid row to all the sets that agree with it on `fields`. A row without any is absent. */
+export function findSkippedSets(
+  fields: IdentityFields,
+  publishedSets: Iterable<PublishedSet>,
+  invalidRows: Iterable<InvalidRow>,
+): Map<InvalidRow, PublishedSet[]> {
+  const setsByKey = groupByKey(publishedSets, set => getKey(set, fields));
+  setsByKey.delete(null);
+  const setsByRow = new Map<InvalidRow, PublishedSet[]>();
+  for (const row of invalidRows) {
+    const sets = setsByKey.get(getKey(getRowIdentity(row), fields));
+    if (sets) {
+      setsByRow.set(row, sets);
+    }
+  }
+  return setsByRow;
+}

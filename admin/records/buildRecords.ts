@@ -1,0 +1,66 @@
+import {indexById} from '../../domain/collections';
+import {sortRecords} from '../../domain/festival/recordOrder';
+import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
+import {buildGroundsRecords} from '../grounds/groundsRecords';
+import {matchSets} from '../matching/matchSets';
+import type {FestivalSource} from '../source/readFestivalSource';
+import {buildArtists} from './buildArtists';
+import {buildSets} from './buildSets';
+import {buildStages} from './buildStages';
+import {addWalkingDistances} from './walkingDistances';
+
+export const EMPTY_RECORDS: FestivalRecords = {
+  stages: [],
+  artists: [],
+  sets: [],
+  pathNodes: [],
+  pathEdges: [],
+  facilities: [],
+  areas: [],
+};
+
+function cancelSet(set: LineupSet): LineupSet {
+  return {...set, status: 'cancelled'};
+}
+
+/** Adds the published records that the lineup no longer lists but a set still refers to. */
+function addReferencedRecords<Item extends {id: string}>(
+  listedRecords: readonly Item[],
+  publishedRecords: readonly Item[],
+  referencedIds: ReadonlySet<string | undefined>,
+): Item[] {
+  const referenced = publishedRecords.filter(({id}) => referencedIds.has(id));
+  return [...indexById([...referenced, ...listedRecords]).values()];
+}
+
+/** Builds the version that follows `published`, which is `EMPTY_RECORDS` for a first version. */
+export function buildRecords(
+  source: FestivalSource,
+  published: FestivalRecords,
+): FestivalRecords {
+  const {lineup, features} = source;
+  const {matches, skippedSets, removedSets} = matchSets(lineup, published);
+  const listedSets = buildSets(lineup.entries, matches, published.sets);
+  const sets = [
+    ...listedSets.map(({set}) => set),
+    ...skippedSets,
+    ...removedSets.map(cancelSet),
+  ];
+  const artists = addReferencedRecords(
+    buildArtists(listedSets),
+    published.artists,
+    new Set(sets.map(set => set.artistId)),
+  );
+  const stages = addReferencedRecords(
+    buildStages(source),
+    published.stages.map(stage => ({...stage, isMainStage: false})),
+    new Set(sets.flatMap(set => [set.stageId, set.previousSlot?.stageId])),
+  );
+  const grounds = buildGroundsRecords(features);
+  return sortRecords({
+    stages: addWalkingDistances(stages, grounds),
+    artists,
+    sets,
+    ...grounds,
+  });
+}

@@ -1,0 +1,74 @@
+import type {LineupSet, SetSlot} from '../../domain/festival/schemas';
+import type {LineupEntry} from '../lineup/parseLineup';
+import {getNameKey, isPlaceholderName} from '../names';
+import {createHashId} from '../recordIds';
+
+/** A set that the lineup file lists, with its row. */
+export interface ListedSet {
+  entry: LineupEntry;
+  set: LineupSet;
+}
+
+function getSlot({stageId, start, end}: SetSlot): SetSlot {
+  return {stageId, start, end};
+}
+
+export function isSameSlot(first: SetSlot, second: SetSlot): boolean {
+  return (
+    first.stageId === second.stageId &&
+    first.start === second.start &&
+    first.end === second.end
+  );
+}
+
+/** A set keeps its id when it moves, so the id derived from its former slot can be in use. */
+function createSetId(entry: LineupEntry, usedIds: ReadonlySet<string>): string {
+  let id = entry.sourceId
+    ? createHashId(entry.sourceId)
+    : createHashId(getNameKey(entry.artistName), getSlot(entry));
+  while (usedIds.has(id)) {
+    id = createHashId(id);
+  }
+  return id;
+}
+
+/** Each placeholder is its own artist, so that the app does not offer one TBA as a repeat of another. */
+function createArtistId(artistName: string, setId: string): string {
+  return isPlaceholderName(artistName)
+    ? createHashId('placeholder', setId)
+    : createHashId(getNameKey(artistName));
+}
+
+function buildSet(
+  id: string,
+  entry: LineupEntry,
+  publishedSet: LineupSet | undefined,
+): LineupSet {
+  const previousSlot =
+    publishedSet && !isSameSlot(publishedSet, entry)
+      ? getSlot(publishedSet)
+      : publishedSet?.previousSlot;
+  const activeStatus = previousSlot ? 'changed' : 'scheduled';
+  return {
+    id,
+    artistId: createArtistId(entry.artistName, id),
+    ...getSlot(entry),
+    status: entry.isCancelled ? 'cancelled' : activeStatus,
+    ...(previousSlot && {previousSlot}),
+    ...(entry.sourceId && {sourceId: entry.sourceId}),
+  };
+}
+
+export function buildSets(
+  entries: readonly LineupEntry[],
+  matches: ReadonlyMap<LineupEntry, LineupSet>,
+  publishedSets: readonly LineupSet[],
+): ListedSet[] {
+  const usedIds = new Set(publishedSets.map(set => set.id));
+  return entries.map(entry => {
+    const publishedSet = matches.get(entry);
+    const id = publishedSet?.id ?? createSetId(entry, usedIds);
+    usedIds.add(id);
+    return {entry, set: buildSet(id, entry, publishedSet)};
+  });
+}
