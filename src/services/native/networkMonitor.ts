@@ -1,0 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type {Monitor} from '../deviceServices';
+
+export function createNetworkMonitor(): Monitor<boolean> {
+  // Only `isConnected` is read, and on iOS the reachability probe repeats every 5 s without signal.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+  return {
+    subscribe: listener =>
+      // Null means unknown, in which case a request is worth trying.
+      NetInfo.addEventListener(({isConnected}) =>
+        listener(isConnected ?? true),
+      ),
+  };
+}
