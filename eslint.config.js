@@ -11,7 +11,8 @@ const ADAPTERS = {
   message: 'Only entry points import adapters; use the Services interfaces.',
 };
 const NAVIGATORS = {
-  regex: '\\./navigation/(?!routes$)[A-Z]',
+  regex: '\\./navigation/[A-Z]',
+  caseSensitive: true,
   message: 'Screens must not import navigators.',
 };
 const SCREENS = {
@@ -23,7 +24,7 @@ const USER_INTERFACE = {
   message: 'This layer must not import components, hooks or the theme.',
 };
 const REACT = {
-  regex: '^@?react(-|/|$)',
+  regex: '^@?react(-native|-navigation|/|$)',
   allowTypeImports: true,
   message: 'This layer must not import React or React Native.',
 };

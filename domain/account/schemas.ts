@@ -9,7 +9,7 @@ export const displayNameSchema = z
   .max(MAX_DISPLAY_NAME_LENGTH);
 
 /** The fields of the user document that its owner writes. */
-const profileSchema = z.object({
+export const profileSchema = z.object({
   displayName: z.string(),
   sharing: z.boolean(),
   festivalId: z.string().nullable(),

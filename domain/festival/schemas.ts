@@ -76,6 +76,8 @@ const lineupSetSchema = setSlotSchema.extend({
   status: z.enum(['scheduled', 'changed', 'cancelled']),
   /** The slot before the latest move; absent for a set that never moved. */
   previousSlot: setSlotSchema.optional(),
+  /** The lineup file's id cell, by which the publisher matches the set in the next version. */
+  sourceId: z.string().optional(),
 });
 export type LineupSet = z.infer<typeof lineupSetSchema>;
 

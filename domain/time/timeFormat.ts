@@ -1,4 +1,5 @@
 import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
 import {parseISO} from 'date-fns/parseISO';
 
 import {
@@ -35,6 +36,17 @@ export function formatTimeRange(
 /** Formats an ISO date with a date-fns pattern: 'EEE d' gives "Sat 26". */
 export function formatDate(date: string, pattern: string): string {
   return format(parseISO(date), pattern);
+}
+
+/** "25–27 June", "30 June – 2 July" */
+export function formatDateRange(startDate: string, endDate: string): string {
+  const endText = formatDate(endDate, 'd MMMM');
+  if (startDate === endDate) {
+    return endText;
+  }
+  return isSameMonth(parseISO(startDate), parseISO(endDate))
+    ? `${formatDate(startDate, 'd')}–${endText}`
+    : `${formatDate(startDate, 'd MMMM')} – ${endText}`;
 }
 
 /** "Sat" or "Saturday"; after midnight, "Sat night" or "Saturday night". */

@@ -1,0 +1,122 @@
+import {z} from 'zod';
+
+import {groupByKey, indexById} from '../collections';
+import {
+  createLineupIndex,
+  getLineupEntry,
+  type LineupEntry,
+} from './lineupEntry';
+import type {FestivalRecords, LineupSet} from './schemas';
+
+/** Holds names, since a later version may no longer contain the artist or the stage. */
+const setSummarySchema = z.object({
+  artistName: z.string(),
+  stageName: z.string(),
+  start: z.number(),
+  end: z.number(),
+});
+export type SetSummary = z.infer<typeof setSummarySchema>;
+
+export const lineupChangeSchema = z.object({
+  /** `replaced`: the set is cancelled and another act has its slot. `renamed`: the set has a new artist name. */
+  kind: z.enum([
+    'added',
+    'reinstated',
+    'moved',
+    'renamed',
+    'replaced',
+    'cancelled',
+  ]),
+  setId: z.string(),
+  /** Equal to `current` for an added set. */
+  previous: setSummarySchema,
+  /** The set that took the slot for `replaced`; equal to `previous` for `cancelled`. */
+  current: setSummarySchema,
+});
+export type LineupChange = z.infer<typeof lineupChangeSchema>;
+
+function summarizeEntry({set, artist, stage}: LineupEntry): SetSummary {
+  return {
+    artistName: artist.name,
+    stageName: stage.name,
+    start: set.start,
+    end: set.end,
+  };
+}
+
+function isPlaying(set: LineupSet | undefined): boolean {
+  return set !== undefined && set.status !== 'cancelled';
+}
+
+function getChangeKind(
+  previous: LineupSet | undefined,
+  current: LineupSet,
+): LineupChange['kind'] | null {
+  if (!previous) {
+    return 'added';
+  }
+  if (previous.status === 'cancelled') {
+    return 'reinstated';
+  }
+  if (
+    previous.start !== current.start ||
+    previous.end !== current.end ||
+    previous.stageId !== current.stageId
+  ) {
+    return 'moved';
+  }
+  return previous.artistId === current.artistId ? null : 'renamed';
+}
+
+function coversMostOfSlot(candidate: SetSummary, slot: SetSummary): boolean {
+  const overlapMs =
+    Math.min(candidate.end, slot.end) - Math.max(candidate.start, slot.start);
+  return overlapMs > (slot.end - slot.start) / 2;
+}
+
+/** Compares two versions of a festival. The result is in time order. */
+export function findLineupChanges(
+  previousRecords: FestivalRecords,
+  currentRecords: FestivalRecords,
+): LineupChange[] {
+  const previousIndex = createLineupIndex(previousRecords);
+  const currentIndex = createLineupIndex(currentRecords);
+  const previousSetsById = indexById(previousRecords.sets);
+  const currentSetsById = indexById(currentRecords.sets);
+  const changes: LineupChange[] = [];
+
+  for (const set of currentRecords.sets.filter(isPlaying)) {
+    const previousSet = previousSetsById.get(set.id);
+    const kind = getChangeKind(previousSet, set);
+    if (kind) {
+      const current = summarizeEntry(getLineupEntry(currentIndex, set));
+      const previous = previousSet
+        ? summarizeEntry(getLineupEntry(previousIndex, previousSet))
+        : current;
+      changes.push({kind, setId: set.id, previous, current});
+    }
+  }
+
+  const newSlotsByStageName = groupByKey(
+    changes.map(change => change.current),
+    slot => slot.stageName,
+  );
+  for (const set of previousRecords.sets) {
+    if (isPlaying(set) && !isPlaying(currentSetsById.get(set.id))) {
+      const previous = summarizeEntry(getLineupEntry(previousIndex, set));
+      const replacement = newSlotsByStageName
+        .get(previous.stageName)
+        ?.find(slot => coversMostOfSlot(slot, previous));
+      changes.push({
+        kind: replacement ? 'replaced' : 'cancelled',
+        setId: set.id,
+        previous,
+        current: replacement ?? previous,
+      });
+    }
+  }
+
+  return changes.sort(
+    (first, second) => first.current.start - second.current.start,
+  );
+}
