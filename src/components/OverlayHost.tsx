@@ -1,0 +1,22 @@
+import {PortalProvider} from '@gorhom/portal';
+import type {ReactElement, ReactNode} from 'react';
+
+import {useAppSelector} from '../hooks/store';
+import {FestivalPackContext} from '../hooks/useFestivalPack';
+import {selectPack} from '../state/festival/selectors';
+import {ToastHost} from './ToastHost';
+
+interface OverlayHostProps {
+  children: ReactNode;
+}
+
+/** Draws sheets and the toast above `children`. Screens and sheets share its festival context. */
+export function OverlayHost({children}: OverlayHostProps): ReactElement {
+  const pack = useAppSelector(selectPack);
+  return (
+    <FestivalPackContext value={pack}>
+      <PortalProvider>{children}</PortalProvider>
+      <ToastHost />
+    </FestivalPackContext>
+  );
+}

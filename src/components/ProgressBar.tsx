@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {radius} from '../theme/metrics';
+import {useTheme} from '../theme/useTheme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  color: string;
+  /** Omit it when nearby text states the same value; the bar is then hidden from screen readers. */
+  label?: string;
+}
+
+export function ProgressBar({
+  progress,
+  color,
+  label,
+}: ProgressBarProps): ReactElement {
+  const {colors} = useTheme();
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-hidden={!label}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, {backgroundColor: colors.track}]}>
+      <View
+        style={[styles.bar, {width: `${percent}%`, backgroundColor: color}]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {height: 4, borderRadius: radius.pill},
+});

@@ -1,0 +1,46 @@
+import {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/useTheme';
+
+/** Carries the content, because a new `footerComponent` on each render would remount the footer. */
+export const SheetFooterContext = createContext<ReactNode>(null);
+
+export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const content = useContext(SheetFooterContext);
+  return (
+    <BottomSheetFooter {...props}>
+      <View
+        style={[
+          styles.footer,
+          {
+            backgroundColor: colors.surface,
+            paddingBottom: Math.max(insets.bottom, spacing.lg),
+          },
+        ]}>
+        {content}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+  },
+});

@@ -1,0 +1,70 @@
+import {hasErrorCode} from '../../services/serviceError';
+import type {Services} from '../../services/services';
+import {selectIsForeground, selectIsOnline} from '../device/slice';
+import type {ListenerContext} from '../listenerContext';
+import {getSliceKey} from '../persistence/storedValue';
+import {retryWithBackoff} from '../sync/retryWithBackoff';
+import type {RootState} from '../types';
+import {localDataErased, serverDeletionFinished} from './slice';
+
+async function deleteServerAccount({auth, account}: Services): Promise<void> {
+  try {
+    await auth.signIn();
+    await account.deleteAccount();
+  } catch (error) {
+    // The Auth user is deleted last, so its absence means that an earlier attempt finished.
+    if (!hasErrorCode(error, 'unauthenticated')) {
+      throw error;
+    }
+  }
+}
+
+/** Keeps the account slice, whose `isDeletionPending` resumes this step if the app is killed. */
+async function eraseDeviceData({
+  auth,
+  notifications,
+  storage,
+}: Services): Promise<void> {
+  await auth.clearSession();
+  await notifications.clearNotifications();
+  const keys = await storage.listKeys();
+  await storage.removeItems(keys.filter(key => key !== getSliceKey('account')));
+}
+
+function selectCanDeleteOnServer(state: RootState): boolean {
+  const {isDeletionPending, isDeletedOnServer} = state.account;
+  return (
+    isDeletionPending &&
+    !isDeletedOnServer &&
+    selectIsOnline(state) &&
+    selectIsForeground(state)
+  );
+}
+
+export function startDeletionListeners({
+  services,
+  dispatch,
+  flushStorage,
+  runWhile,
+  startTask,
+}: ListenerContext): void {
+  runWhile(selectCanDeleteOnServer, () =>
+    startTask('deleteServerAccount', async signal => {
+      await flushStorage();
+      await retryWithBackoff(() => deleteServerAccount(services), signal);
+      if (!signal.aborted) {
+        dispatch(serverDeletionFinished());
+      }
+    }),
+  );
+
+  runWhile(
+    state => state.account.isDeletedOnServer,
+    () =>
+      startTask('eraseDeviceData', async () => {
+        await flushStorage();
+        await eraseDeviceData(services);
+        dispatch(localDataErased());
+      }),
+  );
+}

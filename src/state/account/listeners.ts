@@ -1,0 +1,67 @@
+import type {PushMessage} from '../../../domain/push/schemas';
+import type {DocumentOwner} from '../../services/backendServices';
+import type {ListenerContext} from '../listenerContext';
+import {getPendingRevision} from '../sync/revision';
+import {startServerSubscription} from '../sync/serverSubscription';
+import {startUploader} from '../sync/uploader';
+import type {AppThunk} from '../types';
+import {startDeletionListeners} from './deletion';
+import {selectChangedProfile, selectIsSessionOnline} from './selectors';
+import {startSessionListener} from './session';
+import {
+  profileQueued,
+  profileSynced,
+  pushMessageReceived,
+  userReceived,
+} from './slice';
+
+function uploadProfile({uid}: DocumentOwner): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {account}) => {
+    const {queuedProfile, revision} = getState().account;
+    if (queuedProfile) {
+      await account.uploadProfile(uid, queuedProfile, revision);
+    }
+    dispatch(profileSynced(revision));
+  };
+}
+
+export function startAccountListeners(context: ListenerContext): void {
+  const {services, dispatch, watchState} = context;
+
+  startSessionListener(context);
+  startDeletionListeners(context);
+
+  watchState(selectChangedProfile, profile => {
+    if (profile) {
+      dispatch(profileQueued({profile, nowMs: services.clock.getNowMs()}));
+    }
+  });
+
+  startUploader(context, {
+    name: 'uploadProfile',
+    selectIsAllowed: selectIsSessionOnline,
+    selectPendingKey: state => getPendingRevision(state.account),
+    uploadValue: uploadProfile,
+    refusalMessage:
+      'Couldn’t update your profile. Friends may not see the change yet.',
+  });
+
+  startServerSubscription(context, {
+    subscribe: services.account.watchUser,
+    onData: user => {
+      if (user) {
+        dispatch(userReceived(user));
+      }
+    },
+  });
+
+  startServerSubscription<PushMessage>(context, {
+    subscribe: (_uid, observer) =>
+      services.push.onMessage(observer.onData, observer.onError),
+    onData: message => {
+      if (services.clock.getNowMs() < message.expiresAt) {
+        dispatch(pushMessageReceived(message));
+      }
+    },
+  });
+}

@@ -1,0 +1,120 @@
+import {SECOND_MS} from '../../../domain/time/units';
+import {hasErrorCode} from '../../services/serviceError';
+import {
+  selectIsForeground,
+  selectIsOnline,
+  serverOffsetMeasured,
+} from '../device/slice';
+import type {ListenerContext} from '../listenerContext';
+import {retryWithBackoff} from '../sync/retryWithBackoff';
+import type {AppThunk, RootState} from '../types';
+import {
+  selectDisplayName,
+  selectIsDeletionPending,
+  selectSessionStatus,
+} from './selectors';
+import {sessionStarted, signInFailed, signInSucceeded} from './slice';
+
+const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
+
+function signIn(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {auth}) => {
+    await auth.signIn();
+    if (!signal.aborted) {
+      dispatch(signInSucceeded());
+    }
+  };
+}
+
+/** The server read its clock during the request, so only a time outside that interval shows an error. */
+function correctClock(serverTimeMs: number, requestStartMs: number): AppThunk {
+  return (dispatch, _getState, {clock}) => {
+    const nowMs = clock.getNowMs();
+    if (
+      serverTimeMs < requestStartMs - CLOCK_TOLERANCE_MS ||
+      serverTimeMs > nowMs + CLOCK_TOLERANCE_MS
+    ) {
+      dispatch(
+        serverOffsetMeasured(clock.getServerOffsetMs() + serverTimeMs - nowMs),
+      );
+    }
+  };
+}
+
+function startSession(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {account, clock, push}) => {
+    const requestStartMs = clock.getNowMs();
+    const {user, serverTimeMs} = await account.createUser(
+      selectDisplayName(getState()) ?? '',
+    );
+    dispatch(correctClock(serverTimeMs, requestStartMs));
+    const pushEndpoint = await push.register();
+    if (!signal.aborted) {
+      dispatch(sessionStarted({user, pushEndpoint}));
+    }
+  };
+}
+
+type SessionStep = 'signIn' | 'startSession';
+
+function selectNextStep(state: RootState): SessionStep | null {
+  const status = selectSessionStatus(state);
+  if (
+    status === 'ready' ||
+    !selectIsOnline(state) ||
+    selectIsDeletionPending(state)
+  ) {
+    return null;
+  }
+  if (status !== 'signedIn') {
+    return 'signIn';
+  }
+  return selectDisplayName(state) === null ? null : 'startSession';
+}
+
+/** Signs in and creates the user document. A reconnect or a resume retries without waiting for the backoff. */
+export function startSessionListener({
+  services,
+  dispatch,
+  watchState,
+  startTask,
+}: ListenerContext): void {
+  let hasReplacedAccount = false;
+
+  async function runStep(
+    step: SessionStep,
+    signal: AbortSignal,
+  ): Promise<void> {
+    try {
+      await dispatch(step === 'signIn' ? signIn(signal) : startSession(signal));
+    } catch (error) {
+      if (signal.aborted) {
+        return;
+      }
+      // The stored account no longer exists. One replacement per launch bounds the accounts created.
+      if (hasErrorCode(error, 'unauthenticated') && !hasReplacedAccount) {
+        hasReplacedAccount = true;
+        await services.auth.clearSession();
+        dispatch(signInFailed());
+        return step === 'signIn' ? runStep(step, signal) : undefined;
+      }
+      if (step === 'signIn') {
+        dispatch(signInFailed());
+      }
+      throw error;
+    }
+  }
+
+  watchState(
+    state => ({
+      step: selectNextStep(state),
+      isForeground: selectIsForeground(state),
+    }),
+    ({step}) =>
+      step === null
+        ? undefined
+        : startTask(step, signal =>
+            retryWithBackoff(() => runStep(step, signal), signal),
+          ),
+  );
+}

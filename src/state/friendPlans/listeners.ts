@@ -1,0 +1,3 @@
+import type {ListenerContext} from '../listenerContext';
+
+export function startFriendPlansListeners(_context: ListenerContext): void {}

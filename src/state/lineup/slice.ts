@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const lineupReducer = createSlice({
+  name: 'lineup',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,115 @@
+import type {StoreEnhancer} from '@reduxjs/toolkit';
+import {rememberEnhancer} from 'redux-remember';
+import type {z} from 'zod';
+
+import type {Services} from '../../services/services';
+import {rootReducer, type RootState} from '../rootReducer';
+import {storedStateSchema} from './storedSlices';
+import {
+  getSliceKey,
+  parseStoredValue,
+  serializeStoredValue,
+} from './storedValue';
+import {createWriteQueue} from './writeQueue';
+
+const sliceNameSchema = storedStateSchema.keyof();
+type SliceName = z.infer<typeof sliceNameSchema>;
+
+interface Persistence {
+  enhancer: StoreEnhancer;
+  flushState(state: RootState): Promise<void>;
+  /** Call after rehydration, which would discard an earlier message. */
+  reportUnreadableSlices(): void;
+  stopWrites(): void;
+}
+
+/**
+ * redux-remember reads all keys in one `try` and counts a failed write as saved, so this driver
+ * handles failures per key and never throws.
+ */
+export function createPersistence(
+  {storage, crashReporter}: Services,
+  showError: (message: string) => void,
+): Persistence {
+  const initialState = rootReducer(undefined, {
+    type: 'persistence/initialStateRequested',
+  });
+  /** Slices whose stored value could not be read or copied, and so must not be overwritten. */
+  const readOnlySliceNames = new Set<SliceName>();
+  let hasUnreadableSlice = false;
+
+  const writeQueue = createWriteQueue(storage, error => {
+    crashReporter.reportError(error, 'writeSlice');
+    showError(
+      'Couldn’t save your latest changes. Free up some space on your phone.',
+    );
+  });
+
+  async function readStoredFields(name: SliceName): Promise<object | null> {
+    const text = await storage.getItem(getSliceKey(name));
+    if (text === null) {
+      return null;
+    }
+    try {
+      return parseStoredValue<object>(text, storedStateSchema.shape[name]);
+    } catch (error) {
+      hasUnreadableSlice = true;
+      crashReporter.reportError(error, `parseSlice:${name}`);
+      await storage.setItem(`unreadable/${name}`, text);
+      return null;
+    }
+  }
+
+  async function readSlice(name: SliceName): Promise<object> {
+    try {
+      return {...initialState[name], ...(await readStoredFields(name))};
+    } catch (error) {
+      hasUnreadableSlice = true;
+      readOnlySliceNames.add(name);
+      crashReporter.reportError(error, `readSlice:${name}`);
+      return initialState[name];
+    }
+  }
+
+  function writeSlice(name: SliceName, sliceState: object): void {
+    if (readOnlySliceNames.has(name)) {
+      return;
+    }
+    const storedFields = Object.entries(sliceState).filter(
+      ([field]) => field in storedStateSchema.shape[name].shape,
+    );
+    writeQueue.enqueueWrite(
+      getSliceKey(name),
+      serializeStoredValue(Object.fromEntries(storedFields)),
+    );
+  }
+
+  return {
+    enhancer: rememberEnhancer(
+      {
+        getItem: name => readSlice(sliceNameSchema.parse(name)),
+        setItem: (name, sliceState) =>
+          writeSlice(sliceNameSchema.parse(name), sliceState),
+      },
+      sliceNameSchema.options,
+      {
+        prefix: '',
+        serialize: value => value,
+        unserialize: value => value,
+        persistThrottle: 0,
+      },
+    ),
+    flushState: state => {
+      sliceNameSchema.options.forEach(name => writeSlice(name, state[name]));
+      return writeQueue.flushWrites();
+    },
+    reportUnreadableSlices: () => {
+      if (hasUnreadableSlice) {
+        showError(
+          'Some data saved on this phone couldn’t be read. Starred sets come back when you’re online.',
+        );
+      }
+    },
+    stopWrites: writeQueue.stopWrites,
+  };
+}

@@ -1,0 +1,3 @@
+import type {ListenerContext} from '../listenerContext';
+
+export function startPinsListeners(_context: ListenerContext): void {}
