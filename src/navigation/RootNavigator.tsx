@@ -1,0 +1,62 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {type ReactElement, useMemo} from 'react';
+
+import {OverlayHost} from '../components/OverlayHost';
+import {useAppDispatch, useAppSelector} from '../hooks/store';
+import {useServices} from '../hooks/useServices';
+import {selectIsLaunched} from '../state/device/slice';
+import {selectFestivalId} from '../state/festival/selectors';
+import {selectAppPhase} from '../state/navigation/selectors';
+import {routeFocused} from '../state/navigation/slice';
+import {useTheme} from '../theme/useTheme';
+import {RootStack} from './RootStack';
+import type {RootStackParamList} from './routes';
+
+export function RootNavigator(): ReactElement | null {
+  const {colors, isDark} = useTheme();
+  const {display} = useServices();
+  const dispatch = useAppDispatch();
+  const isLaunched = useAppSelector(selectIsLaunched);
+  const phase = useAppSelector(selectAppPhase);
+  const festivalId = useAppSelector(selectFestivalId);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: {...baseTheme.colors, background: colors.background},
+    };
+  }, [colors, isDark]);
+
+  function reportFocusedRoute(): void {
+    dispatch(routeFocused(navigationRef.getCurrentRoute()?.name ?? null));
+  }
+
+  function handleReady(): void {
+    reportFocusedRoute();
+    display.hideSplash();
+  }
+
+  if (!isLaunched) {
+    return null;
+  }
+  // The key discards the history, scroll offsets and open sheets of the previous phase or festival.
+  return (
+    <NavigationContainer
+      key={`${phase}/${festivalId}`}
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={handleReady}
+      onStateChange={reportFocusedRoute}>
+      <OverlayHost>
+        <RootStack phase={phase} />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../theme/useTheme';
+import {TabButton, type TabDefinition} from './TabButton';
+
+const TABS: TabDefinition[] = [
+  {
+    name: 'Lineup',
+    icon: 'playlist-music-outline',
+    selectedIcon: 'playlist-music',
+  },
+  {name: 'Map', icon: 'map-outline', selectedIcon: 'map'},
+  {
+    name: 'Friends',
+    icon: 'account-multiple-outline',
+    selectedIcon: 'account-multiple',
+  },
+  {name: 'Badges', icon: 'trophy-outline', selectedIcon: 'trophy'},
+  {name: 'Settings', icon: 'cog-outline', selectedIcon: 'cog'},
+];
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const {colors} = useTheme();
+  const selectedName = state.routes[state.index]?.name;
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}>
+      {TABS.map(tab => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={tab.name === selectedName}
+          onPress={() => navigation.navigate(tab.name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', borderTopWidth: 1},
+});

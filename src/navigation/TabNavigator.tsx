@@ -1,0 +1,35 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+
+import {BadgesScreen} from '../screens/badges/BadgesScreen';
+import {FriendsScreen} from '../screens/friends/FriendsScreen';
+import {LineupScreen} from '../screens/lineup/LineupScreen';
+import {MapScreen} from '../screens/map/MapScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import type {RootScreenProps, TabParamList} from './routes';
+import {TabBar} from './TabBar';
+import {usePendingNavigation} from './usePendingNavigation';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator({
+  navigation,
+}: RootScreenProps<'Tabs'>): ReactElement {
+  usePendingNavigation(navigation);
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Lineup" component={LineupScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Friends" component={FriendsScreen} />
+      <Tab.Screen name="Badges" component={BadgesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

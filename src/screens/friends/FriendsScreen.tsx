@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+
+export function FriendsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader overline="Pennant" title="Friends" />
+    </Screen>
+  );
+}
