@@ -1,0 +1,46 @@
+import {concurrently} from 'concurrently';
+
+import {PREVIEW_PORT, PREVIEW_URL} from '../preview/server/previewAddress.mts';
+import {
+  EMULATOR_ARGUMENTS,
+  EMULATOR_ENVIRONMENT,
+  prepareEmulators,
+} from './emulators';
+import {requireFreePort} from './prerequisites';
+import {runScript} from './runScript';
+
+const METRO_PORT = 8081;
+
+/** Runs once the emulators are ready. Its last step runs until Ctrl-C. */
+const EMULATOR_SCRIPT = [
+  'tsx dev/seed/main.ts',
+  `wait-on ${PREVIEW_URL} tcp:127.0.0.1:${METRO_PORT}`,
+  `echo Pennant is ready at ${PREVIEW_URL} - press Ctrl-C to stop`,
+  'tsx dev/simulatedUsers/main.ts',
+].join(' && ');
+
+runScript(async () => {
+  await requireFreePort(PREVIEW_PORT, 'preview; PREVIEW_PORT selects another');
+  await requireFreePort(METRO_PORT, 'Metro');
+  await prepareEmulators();
+  console.log('Starting the emulators, Metro and the preview...');
+
+  const {result} = concurrently(
+    [
+      {
+        name: 'backend',
+        command: `firebase ${EMULATOR_ARGUMENTS.join(' ')} "${EMULATOR_SCRIPT}"`,
+        env: EMULATOR_ENVIRONMENT,
+      },
+      {
+        name: 'metro',
+        command: `react-native start --host 127.0.0.1 --port ${METRO_PORT} --no-interactive`,
+      },
+      {name: 'preview', command: 'vite dev/preview --logLevel warn'},
+    ],
+    {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
+  );
+  await result.catch(() => {
+    throw new Error('A development server exited; its output is above.');
+  });
+});
