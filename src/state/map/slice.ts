@@ -1,10 +1,178 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
-export const storedMapSchema = z.object({});
+import type {FacilityKind} from '../../../domain/festival/schemas';
+import type {LatLng} from '../../../domain/geo/coordinates';
+import {
+  findSavedLocation,
+  type SavedLocation,
+  savedLocationSchema,
+} from '../../../domain/map/savedLocations';
+import type {MapTarget} from '../../services/navigationTarget';
+import {packLoaded} from '../festival/slice';
+import {navigationRequested} from '../navigation/slice';
 
-export const mapReducer = createSlice({
+export const storedMapSchema = z.object({
+  savedLocationsByFestivalId: z.record(
+    z.string(),
+    z.array(savedLocationSchema),
+  ),
+});
+
+/** The subject of the open sheet. */
+export type MapSelection =
+  | MapTarget
+  | {kind: 'point'; point: LatLng}
+  | {kind: 'facility'; facilityId: string; nearestOfKind?: FacilityKind}
+  | {kind: 'friendGroup'; uids: string[]}
+  | {kind: 'savedLocation'; name: string}
+  | {kind: 'newSavedLocation'; point: LatLng}
+  | {kind: 'savedLocationList'}
+  | {kind: 'stageList'};
+
+export interface Directions {
+  point: LatLng;
+  label: string;
+  /** The route follows this stage, pin or friend, and ends when it leaves the map. */
+  target?: MapTarget;
+}
+
+/** What the camera keeps in view until the user moves the map. */
+export type CameraFocus =
+  | {kind: 'grounds' | 'ownPosition' | 'route' | 'selection' | 'pressedPoint'}
+  | {kind: 'point'; point: LatLng};
+
+interface MapState extends z.infer<typeof storedMapSchema> {
+  /** The festival that the fields below refer to. */
+  festivalId: string | null;
+  selection: MapSelection | null;
+  directions: Directions | null;
+  cameraFocus: CameraFocus | null;
+  centre: LatLng | null;
+  sheetHeight: number;
+}
+
+type SavedLocationAction = PayloadAction<{
+  festivalId: string;
+  location: SavedLocation;
+}>;
+
+const initialState: MapState = {
+  savedLocationsByFestivalId: {},
+  festivalId: null,
+  selection: null,
+  directions: null,
+  cameraFocus: null,
+  centre: null,
+  sheetHeight: 0,
+};
+
+function listOtherLocations(
+  state: MapState,
+  {festivalId, location}: SavedLocationAction['payload'],
+): SavedLocation[] {
+  const locations = state.savedLocationsByFestivalId[festivalId] ?? [];
+  const sameNameLocation = findSavedLocation(locations, location.name);
+  return locations.filter(other => other !== sameNameLocation);
+}
+
+const mapSlice = createSlice({
   name: 'map',
-  initialState: {},
-  reducers: {},
-}).reducer;
+  initialState,
+  reducers: {
+    selectionChanged: (state, action: PayloadAction<MapSelection | null>) => {
+      state.selection = action.payload;
+      if (action.payload) {
+        state.cameraFocus = {kind: 'selection'};
+      } else if (state.cameraFocus?.kind !== 'point') {
+        state.cameraFocus = state.directions ? {kind: 'route'} : null;
+      }
+    },
+    /** Unlike `selectionChanged`, it keeps the zoom, and pans only if a sheet would cover the subject. */
+    mapPressed: (state, action: PayloadAction<MapSelection | null>) => {
+      state.selection = action.payload;
+      state.cameraFocus = {kind: 'pressedPoint'};
+    },
+    directionsStarted: (state, action: PayloadAction<Directions>) => {
+      state.directions = action.payload;
+      state.selection = null;
+      state.cameraFocus = {kind: 'route'};
+    },
+    directionsEnded: state => {
+      state.directions = null;
+    },
+    cameraFocusRequested: (state, action: PayloadAction<LatLng>) => {
+      state.cameraFocus = {kind: 'point', point: action.payload};
+    },
+    cameraFocusChanged: (state, action: PayloadAction<CameraFocus | null>) => {
+      state.cameraFocus = action.payload;
+    },
+    centreChanged: (state, action: PayloadAction<LatLng>) => {
+      state.centre = action.payload;
+    },
+    sheetHeightChanged: (state, action: PayloadAction<number>) => {
+      state.sheetHeight = action.payload;
+    },
+    /** Replaces a location of the same name. */
+    locationSaved: (state, {payload}: SavedLocationAction) => {
+      state.savedLocationsByFestivalId[payload.festivalId] = [
+        ...listOtherLocations(state, payload),
+        payload.location,
+      ];
+    },
+    savedLocationRemoved: (state, {payload}: SavedLocationAction) => {
+      state.savedLocationsByFestivalId[payload.festivalId] = listOtherLocations(
+        state,
+        payload,
+      );
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(navigationRequested, (state, {payload: target}) => {
+        if (target.screen === 'Map') {
+          state.selection = target.selection;
+          if (target.selection) {
+            state.cameraFocus = {kind: 'selection'};
+          }
+        }
+      })
+      .addCase(packLoaded, (state, {payload: {festival}}) => {
+        if (festival.id !== state.festivalId) {
+          state.festivalId = festival.id;
+          state.selection = null;
+          state.directions = null;
+          state.cameraFocus = null;
+          state.centre = null;
+        }
+      }),
+  selectors: {
+    selectMapSelection: state => state.selection,
+    selectDirections: state => state.directions,
+    selectCameraFocus: state => state.cameraFocus,
+    /** The centre of the uncovered part of the map; null until the map has been shown. */
+    selectMapCentre: state => state.centre,
+    selectSheetHeight: state => state.sheetHeight,
+  },
+});
+
+export const mapReducer = mapSlice.reducer;
+export const {
+  selectionChanged,
+  mapPressed,
+  directionsStarted,
+  directionsEnded,
+  cameraFocusRequested,
+  cameraFocusChanged,
+  centreChanged,
+  sheetHeightChanged,
+  locationSaved,
+  savedLocationRemoved,
+} = mapSlice.actions;
+export const {
+  selectMapSelection,
+  selectDirections,
+  selectCameraFocus,
+  selectMapCentre,
+  selectSheetHeight,
+} = mapSlice.selectors;

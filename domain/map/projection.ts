@@ -1,0 +1,25 @@
+import type {LatLng} from '../geo/coordinates';
+import type {PlanarPoint} from '../routing/pathGraph';
+
+const METRES_PER_DEGREE = 111_195;
+
+/** An equirectangular projection in metres from its origin. As on a screen, y grows southwards. */
+export interface Projection {
+  projectPoint(point: LatLng): PlanarPoint;
+  unprojectPoint(point: PlanarPoint): LatLng;
+}
+
+export function createProjection(origin: LatLng): Projection {
+  const metresPerLongitude =
+    METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  return {
+    projectPoint: ({lat, lng}) => ({
+      x: (lng - origin.lng) * metresPerLongitude,
+      y: (origin.lat - lat) * METRES_PER_DEGREE,
+    }),
+    unprojectPoint: ({x, y}) => ({
+      lat: origin.lat - y / METRES_PER_DEGREE,
+      lng: origin.lng + x / metresPerLongitude,
+    }),
+  };
+}
