@@ -1,19 +1,26 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {selectFestivalId} from '../festival/selectors';
+import {compareSets} from '../../../domain/festival/recordOrder';
+import {buildPlan, createPlanEntry} from '../../../domain/timeline/plan';
+import type {PlanEntry} from '../../../domain/timeline/visits';
+import {
+  selectFestival,
+  selectFestivalId,
+  selectLineupIndex,
+  selectSetsById,
+} from '../festival/selectors';
 import type {RootState} from '../types';
+import type {LocalList} from './localList';
 
-function selectAddedAtBySetId(
-  state: RootState,
-): Record<string, number> | undefined {
+function selectActiveList(state: RootState): LocalList | undefined {
   const festivalId = selectFestivalId(state);
   return festivalId === null
     ? undefined
-    : state.favourites.byFestivalId[festivalId]?.addedAtBySetId;
+    : state.favourites.byFestivalId[festivalId];
 }
 
 export const selectFavouriteSetIds = createSelector(
-  [selectAddedAtBySetId],
+  [(state: RootState) => selectActiveList(state)?.addedAtBySetId],
   (addedAtBySetId): ReadonlySet<string> =>
     new Set(Object.keys(addedAtBySetId ?? {})),
 );
@@ -21,3 +28,22 @@ export const selectFavouriteSetIds = createSelector(
 export function selectIsFavourite(state: RootState, setId: string): boolean {
   return selectFavouriteSetIds(state).has(setId);
 }
+
+const selectFavouriteEntries = createSelector(
+  [selectFestival, selectLineupIndex, selectSetsById, selectFavouriteSetIds],
+  (festival, index, setsById, setIds): PlanEntry[] =>
+    festival
+      ? [...setIds]
+          .flatMap(setId => setsById.get(setId) ?? [])
+          .sort(compareSets)
+          .map(set => createPlanEntry(festival, index, set))
+      : [],
+);
+
+export const selectPlan = createSelector(
+  [
+    selectFavouriteEntries,
+    (state: RootState) => selectActiveList(state)?.clashResolutions,
+  ],
+  (entries, resolutions) => buildPlan(entries, resolutions ?? []),
+);

@@ -1,47 +1,126 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
+import type {FavouriteList} from '../../../domain/favourites/schemas';
+import type {ClashResolution} from '../../../domain/timeline/clashResolution';
+import {settingsChanged} from '../settings/slice';
+import {advanceRevision, markRevisionSynced} from '../sync/revision';
 import {
-  advanceRevision,
-  INITIAL_REVISIONS,
-  revisionsSchema,
-} from '../sync/revision';
+  createLocalList,
+  type LocalList,
+  localListSchema,
+  rebaseLocalList,
+} from './localList';
 
 export const storedFavouritesSchema = z.object({
-  byFestivalId: z.record(
-    z.string(),
-    revisionsSchema.extend({addedAtBySetId: z.record(z.string(), z.number())}),
-  ),
+  byFestivalId: z.record(z.string(), localListSchema),
 });
 
-const initialState: z.infer<typeof storedFavouritesSchema> = {byFestivalId: {}};
+interface FavouritesState extends z.infer<typeof storedFavouritesSchema> {
+  /** The user whose server lists have been merged since launch. Uploads wait for the merge. */
+  restoredUid: string | null;
+}
 
-interface FavouriteChange {
+const initialState: FavouritesState = {byFestivalId: {}, restoredUid: null};
+
+interface FavouritesChange {
   festivalId: string;
-  setId: string;
-  isFavourite: boolean;
+  isFavouriteBySetId: Record<string, boolean>;
   nowMs: number;
+}
+
+interface FavouritesRestore {
+  uid: string;
+  serverLists: FavouriteList[];
+  /** The current sharing setting. */
+  isShared: boolean;
+  nowMs: number;
+}
+
+function ensureList(state: FavouritesState, festivalId: string): LocalList {
+  state.byFestivalId[festivalId] ??= createLocalList();
+  return state.byFestivalId[festivalId];
 }
 
 const favouritesSlice = createSlice({
   name: 'favourites',
   initialState,
   reducers: {
-    favouriteChanged: (state, {payload}: PayloadAction<FavouriteChange>) => {
-      const list = state.byFestivalId[payload.festivalId] ?? {
-        ...INITIAL_REVISIONS,
-        addedAtBySetId: {},
-      };
-      if (payload.isFavourite) {
-        list.addedAtBySetId[payload.setId] = payload.nowMs;
-      } else {
-        delete list.addedAtBySetId[payload.setId];
+    favouritesChanged: (state, action: PayloadAction<FavouritesChange>) => {
+      const {festivalId, isFavouriteBySetId, nowMs} = action.payload;
+      const list = ensureList(state, festivalId);
+      for (const [setId, isFavourite] of Object.entries(isFavouriteBySetId)) {
+        if (isFavourite) {
+          list.addedAtBySetId[setId] ??= nowMs;
+        } else {
+          delete list.addedAtBySetId[setId];
+        }
+        if (!list.unsyncedSetIds.includes(setId)) {
+          list.unsyncedSetIds.push(setId);
+        }
       }
-      advanceRevision(list, payload.nowMs);
-      state.byFestivalId[payload.festivalId] = list;
+      advanceRevision(list, nowMs);
     },
+    favouritesUploaded: (
+      state,
+      {payload}: PayloadAction<{festivalId: string; revision: number}>,
+    ) => {
+      const list = state.byFestivalId[payload.festivalId];
+      if (!list) {
+        return;
+      }
+      markRevisionSynced(list, payload.revision);
+      if (list.revision === payload.revision) {
+        list.unsyncedSetIds = [];
+      }
+    },
+    favouritesRestored: (state, action: PayloadAction<FavouritesRestore>) => {
+      const {uid, serverLists, isShared, nowMs} = action.payload;
+      for (const serverList of serverLists) {
+        const list = ensureList(state, serverList.festivalId);
+        if (serverList.revision > list.syncedRevision) {
+          rebaseLocalList(list, serverList, nowMs);
+        }
+      }
+      for (const [festivalId, list] of Object.entries(state.byFestivalId)) {
+        const isServerCurrent = serverLists.some(
+          serverList =>
+            serverList.festivalId === festivalId &&
+            serverList.revision === list.revision &&
+            serverList.isShared === isShared,
+        );
+        if (!isServerCurrent) {
+          advanceRevision(list, nowMs);
+        }
+      }
+      state.restoredUid = uid;
+    },
+    clashResolutionsChanged: (
+      state,
+      {
+        payload,
+      }: PayloadAction<{festivalId: string; resolutions: ClashResolution[]}>,
+    ) => {
+      ensureList(state, payload.festivalId).clashResolutions =
+        payload.resolutions;
+    },
+  },
+  extraReducers: builder => {
+    // The setting is part of every uploaded list.
+    builder.addCase(settingsChanged, (state, {payload}) => {
+      if (payload.areFavouritesShared !== undefined) {
+        for (const list of Object.values(state.byFestivalId)) {
+          list.revision += 1;
+        }
+      }
+    });
   },
 });
 
 export const favouritesReducer = favouritesSlice.reducer;
-export const {favouriteChanged} = favouritesSlice.actions;
+export const {
+  favouritesChanged,
+  favouritesUploaded,
+  favouritesRestored,
+  clashResolutionsChanged,
+} = favouritesSlice.actions;

@@ -1,10 +1,39 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
-export const storedFriendPlansSchema = z.object({});
+import type {FavouriteList} from '../../../domain/favourites/schemas';
 
-export const friendPlansReducer = createSlice({
+const friendPlanSchema = z.object({
+  uid: z.string(),
+  festivalId: z.string(),
+  setIds: z.array(z.string()),
+});
+
+export const storedFriendPlansSchema = z.object({
+  plans: z.array(friendPlanSchema),
+});
+
+const initialState: z.infer<typeof storedFriendPlansSchema> = {plans: []};
+
+const friendPlansSlice = createSlice({
   name: 'friendPlans',
-  initialState: {},
-  reducers: {},
-}).reducer;
+  initialState,
+  reducers: {
+    friendListsReceived: (state, action: PayloadAction<FavouriteList[]>) => {
+      state.plans = action.payload.map(({uid, festivalId, addedAtBySetId}) => ({
+        uid,
+        festivalId,
+        setIds: Object.keys(addedAtBySetId),
+      }));
+    },
+    friendPlansRemoved: (state, {payload: uids}: PayloadAction<string[]>) => {
+      state.plans = state.plans.filter(plan => !uids.includes(plan.uid));
+    },
+  },
+  selectors: {selectFriendPlans: state => state.plans},
+});
+
+export const friendPlansReducer = friendPlansSlice.reducer;
+export const {friendListsReceived, friendPlansRemoved} =
+  friendPlansSlice.actions;
+export const {selectFriendPlans} = friendPlansSlice.selectors;

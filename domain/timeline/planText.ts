@@ -1,0 +1,105 @@
+import type {Festival} from '../festival/schemas';
+import {formatWalk} from '../geo/walking';
+import {formatNameList, joinDetails} from '../text/textFormat';
+import type {FestivalCalendar, FestivalZone} from '../time/festivalCalendar';
+import {
+  formatClockTime,
+  formatDate,
+  formatDuration,
+  formatTimeRange,
+  formatWeekday,
+} from '../time/timeFormat';
+import {getOtherEntry, groupClashesBySetId, type Plan} from './plan';
+import {getDepartureTime, isReachable, MIN_GAP_MS, type Visit} from './visits';
+
+/** "Sun 16:00" */
+export function formatDayAndTime(
+  festival: FestivalCalendar,
+  timeMs: number,
+): string {
+  return `${formatWeekday(festival, timeMs)} ${formatClockTime(festival, timeMs)}`;
+}
+
+/** "6 min walk · 9 min to spare". Null when the walk to `visit` is unknown. */
+export function describeTransfer(
+  festival: FestivalZone,
+  visit: Visit,
+  isOriginNamed: boolean,
+): string | null {
+  if (!visit.transfer?.walk) {
+    return null;
+  }
+  const {origin, walk, spareMinutes} = visit.transfer;
+  const spareText =
+    spareMinutes === 0
+      ? 'no time to spare'
+      : `${formatDuration(spareMinutes)} to spare`;
+  const isAfterGap = visit.start - origin.end >= MIN_GAP_MS;
+  if (origin.entry.stage.id === visit.entry.stage.id) {
+    return isAfterGap
+      ? `Back at ${visit.entry.stage.name}`
+      : joinDetails([
+          `Stay at ${visit.entry.stage.name}`,
+          spareMinutes > 0 && spareText,
+        ]);
+  }
+
+  const walkText = isOriginNamed
+    ? `${formatWalk(walk)} from ${origin.entry.stage.name}`
+    : formatWalk(walk);
+  if (!isReachable(visit)) {
+    return `${walkText} · it ends before you arrive`;
+  }
+  if (spareMinutes < 0) {
+    return visit.start === visit.entry.set.start
+      ? `${walkText} · you’ll miss the first ${formatDuration(-spareMinutes)}`
+      : `${walkText} · you’ll arrive at ${formatClockTime(festival, visit.arrivalTime)}`;
+  }
+  const isPartOfClash =
+    origin.end < origin.entry.set.end || visit.start > visit.entry.set.start;
+  return isAfterGap || isPartOfClash
+    ? `${walkText} · leave by ${formatClockTime(festival, getDepartureTime(visit, walk))}`
+    : `${walkText} · ${spareText}`;
+}
+
+/** "Leave at 20:41", "Join at 20:49" or "20:49–21:10". Null for a visit that covers its whole set. */
+export function describePartialVisit(
+  festival: FestivalZone,
+  {entry, start, end, arrivalTime}: Visit,
+): string | null {
+  const isStartSkipped = start > entry.set.start;
+  const isEndSkipped = end < entry.set.end;
+  if (isStartSkipped && isEndSkipped) {
+    return `There ${formatTimeRange(festival, {start: arrivalTime, end})}`;
+  }
+  if (isStartSkipped) {
+    return `Join at ${formatClockTime(festival, arrivalTime)}`;
+  }
+  return isEndSkipped ? `Leave at ${formatClockTime(festival, end)}` : null;
+}
+
+/** Plain text with one line for each visit of `date`. */
+export function formatDayPlan(
+  festival: Festival,
+  plan: Plan,
+  date: string,
+): string {
+  const clashesBySetId = groupClashesBySetId(
+    plan.clashes.filter(clash => clash.isUndecided),
+  );
+  const lines = plan.visits
+    .filter(visit => visit.entry.date === date && isReachable(visit))
+    .map(({entry: {set, artist, stage}, arrivalTime, end}) => {
+      const clashingNames = clashesBySetId
+        .get(set.id)
+        ?.map(clash => getOtherEntry(clash, set.id).artist.name);
+      return joinDetails([
+        `${formatTimeRange(festival, {start: arrivalTime, end})} ${artist.name}`,
+        stage.name,
+        (arrivalTime > set.start || end < set.end) && 'part of the set',
+        clashingNames && `clashes with ${formatNameList(clashingNames)}`,
+      ]);
+    });
+  const title = `My ${festival.name} plan for ${formatDate(date, 'EEEE d MMMM')}`;
+  return [title, '', ...lines].join('\n');
+}
