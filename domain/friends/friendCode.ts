@@ -16,3 +16,21 @@ export const friendCodeSchema = z
       .string()
       .regex(new RegExp(`^[${FRIEND_CODE_ALPHABET}]{${FRIEND_CODE_LENGTH}}$`)),
   );
+
+/** `friendCode` is normalised. */
+export function findCodeFormatError(
+  friendCode: string,
+): 'wrongLength' | 'wrongCharacter' | null {
+  if (friendCode.length !== FRIEND_CODE_LENGTH) {
+    return 'wrongLength';
+  }
+  return friendCodeSchema.safeParse(friendCode).success
+    ? null
+    : 'wrongCharacter';
+}
+
+/** "K7QM 4XWD" */
+export function formatFriendCode(friendCode: string): string {
+  const groupLength = FRIEND_CODE_LENGTH / 2;
+  return `${friendCode.slice(0, groupLength)} ${friendCode.slice(groupLength)}`;
+}

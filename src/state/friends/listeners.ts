@@ -1,5 +1,7 @@
 import type {ListenerContext} from '../listenerContext';
 import {startServerSubscription} from '../sync/serverSubscription';
+import {startCommandUpload} from './commandUpload';
+import {startFriendNotifications} from './notifications';
 import {linksReceived} from './slice';
 
 export function startFriendsListeners(context: ListenerContext): void {
@@ -7,4 +9,6 @@ export function startFriendsListeners(context: ListenerContext): void {
     subscribe: context.services.friends.watchLinks,
     onData: links => context.dispatch(linksReceived(links)),
   });
+  startCommandUpload(context);
+  startFriendNotifications(context);
 }

@@ -1,13 +1,37 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {type Friend, getLinkPeer} from '../../../domain/friends/friendLinks';
-import type {FriendLink} from '../../../domain/friends/schemas';
-import {selectUid} from '../account/selectors';
+import {
+  type FriendCommand,
+  getCommandKey,
+} from '../../../domain/friends/friendCommands';
+import {
+  type Friend,
+  getLinkPeer,
+  MAX_FRIEND_COUNT,
+} from '../../../domain/friends/friendLinks';
+import {listFriendRequests} from '../../../domain/friends/friendRequests';
+import {selectIsSessionOnline, selectUid} from '../account/selectors';
+import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
+import {selectQueuedCommands} from './slice';
 
-export function selectFriendLinks(state: RootState): FriendLink[] {
-  return state.friends.links;
-}
+/** The user's links, without those whose removal or decline still awaits a connection. */
+export const selectFriendLinks = createSelector(
+  [(state: RootState) => state.friends.links, selectQueuedCommands, selectUid],
+  (links, commands, ownUid) => {
+    const hiddenUids = commands.flatMap(command =>
+      command.kind === 'remove' || command.kind === 'decline'
+        ? command.peerUid
+        : [],
+    );
+    return links.filter(
+      ({users}) =>
+        ownUid !== null &&
+        users.includes(ownUid) &&
+        !users.some(uid => hiddenUids.includes(uid)),
+    );
+  },
+);
 
 /** Accepted friends, oldest link first. */
 export const selectFriends = createSelector(
@@ -16,9 +40,7 @@ export const selectFriends = createSelector(
     ownUid === null
       ? []
       : links
-          .filter(
-            link => link.status === 'accepted' && link.users.includes(ownUid),
-          )
+          .filter(link => link.status === 'accepted')
           .sort((first, second) => first.createdAt - second.createdAt)
           .map(link => getLinkPeer(link, ownUid)),
 );
@@ -27,6 +49,54 @@ export const selectFriendsByUid = createSelector(
   [selectFriends],
   friends => new Map(friends.map(friend => [friend.uid, friend])),
 );
+
+export function selectHasFriends(state: RootState): boolean {
+  return selectFriends(state).length > 0;
+}
+
+export function selectIsAtFriendLimit(state: RootState): boolean {
+  return selectFriends(state).length >= MAX_FRIEND_COUNT;
+}
+
+export const selectFriendRequests = createSelector(
+  [selectFriendLinks, selectUid, selectNowMinuteMs],
+  (links, ownUid, nowMs) =>
+    ownUid === null ? [] : listFriendRequests(links, ownUid, nowMs),
+);
+
+/** The requests that await the user's answer. */
+export const selectIncomingRequests = createSelector(
+  [selectFriendRequests, selectQueuedCommands],
+  (requests, commands) =>
+    requests.filter(
+      ({isIncoming, peer}) =>
+        isIncoming &&
+        !commands.some(
+          command => command.kind === 'accept' && command.peerUid === peer.uid,
+        ),
+    ),
+);
+
+export const selectQueuedCodes = createSelector(
+  [selectQueuedCommands],
+  commands =>
+    commands.flatMap(command =>
+      command.kind === 'request' ? command.friendCode : [],
+    ),
+);
+
+export function selectIsCommandQueued(
+  state: RootState,
+  command: FriendCommand,
+): boolean {
+  return selectQueuedCommands(state)
+    .map(getCommandKey)
+    .includes(getCommandKey(command));
+}
+
+export function selectIsQueueDelayed(state: RootState): boolean {
+  return state.friends.isQueueDelayed || !selectIsSessionOnline(state);
+}
 
 /** Index into the categorical palette. A user who is not a friend yet gets the next free one. */
 export function selectFriendColorIndex(state: RootState, uid: string): number {

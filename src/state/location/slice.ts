@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Position} from '../../../domain/location/schemas';
+import {permissionChanged, serverOffsetMeasured} from '../device/slice';
 
 interface LocationState {
   position: Position | null;
@@ -16,6 +17,14 @@ const locationSlice = createSlice({
     positionReceived: (state, action: PayloadAction<Position>) => {
       state.position = action.payload;
     },
+  },
+  extraReducers: builder => {
+    builder
+      // `at` was computed with the previous offset.
+      .addCase(serverOffsetMeasured, () => initialState)
+      .addCase(permissionChanged, (state, {payload: {kind, status}}) =>
+        kind === 'location' && status !== 'granted' ? initialState : state,
+      );
   },
 });
 

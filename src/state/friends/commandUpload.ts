@@ -1,0 +1,139 @@
+import {
+  type FriendCommand,
+  getCommandKey,
+  type PeerCommand,
+} from '../../../domain/friends/friendCommands';
+import {getLinkPeer} from '../../../domain/friends/friendLinks';
+import {ACCEPT_ERROR_MESSAGES} from '../../../domain/friends/friendMessages';
+import type {DocumentOwner} from '../../services/backendServices';
+import {hasErrorCode} from '../../services/serviceError';
+import {
+  selectIsProfileSynced,
+  selectIsSessionOnline,
+  selectSessionUid,
+} from '../account/selectors';
+import type {ListenerContext} from '../listenerContext';
+import {selectVisibleRouteName} from '../navigation/selectors';
+import {enableSharingForFirstRequest} from '../sharing/thunks';
+import {startUploader} from '../sync/uploader';
+import {showErrorToast} from '../toast/slice';
+import type {AppThunk} from '../types';
+import {selectIsCommandQueued} from './selectors';
+import {
+  codeEntryFinished,
+  codeRejected,
+  commandDelayed,
+  commandDequeued,
+  commandQueued,
+  openPeerChanged,
+  peerCommandConfirmed,
+  requestConfirmed,
+  selectQueuedCommands,
+} from './slice';
+
+const REFUSAL_MESSAGE = 'Couldn’t update your friends. Nothing was changed.';
+
+function sendCode(friendCode: string, ownUid: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {friends}) => {
+    const result = await friends.sendRequest(friendCode);
+    if (selectSessionUid(getState()) !== ownUid) {
+      return;
+    }
+    const wasCancelled = !selectIsCommandQueued(getState(), {
+      kind: 'request',
+      friendCode,
+    });
+    if (wasCancelled) {
+      if (result.outcome === 'sent') {
+        const peerUid = getLinkPeer(result.link, ownUid).uid;
+        dispatch(commandQueued({kind: 'remove', peerUid}));
+      }
+      return;
+    }
+    if (!('link' in result)) {
+      dispatch(codeRejected({friendCode, error: result.outcome}));
+      return;
+    }
+    dispatch(requestConfirmed(result.link));
+    dispatch(codeEntryFinished(friendCode));
+    // A retry of a request whose response was lost reports `alreadyPending`, not `sent`.
+    if (result.link.requester === ownUid) {
+      dispatch(enableSharingForFirstRequest());
+    }
+    if (
+      result.outcome !== 'sent' &&
+      selectVisibleRouteName(getState()) === 'Friends'
+    ) {
+      dispatch(openPeerChanged(getLinkPeer(result.link, ownUid).uid));
+    }
+  };
+}
+
+function sendPeerCommand(command: PeerCommand): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {friends}) => {
+    if (command.kind === 'accept') {
+      const {outcome} = await friends.acceptRequest(command.peerUid);
+      if (outcome !== 'accepted') {
+        dispatch(showErrorToast(ACCEPT_ERROR_MESSAGES[outcome]));
+        return;
+      }
+    } else if (command.kind === 'decline') {
+      await friends.declineRequest(command.peerUid);
+    } else {
+      await friends.removeLink(command.peerUid);
+    }
+    dispatch(peerCommandConfirmed(command));
+  };
+}
+
+function sendCommand(
+  command: FriendCommand,
+  owner: DocumentOwner,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {crashReporter}) => {
+    try {
+      await dispatch(
+        command.kind === 'request'
+          ? sendCode(command.friendCode, owner.uid)
+          : sendPeerCommand(command),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'refused')) {
+        dispatch(commandDelayed());
+        throw error;
+      }
+      // Keeping a refused command would block the commands behind it.
+      crashReporter.reportError(error, 'sendFriendCommand');
+      dispatch(showErrorToast(REFUSAL_MESSAGE));
+    }
+    dispatch(commandDequeued(command));
+  };
+}
+
+/** Sends the queued commands in order, one at a time. */
+export function startCommandUpload(context: ListenerContext): void {
+  // The uploader restarts on a reconnect. A duplicate of a request in flight could undo a later command.
+  let requestInFlight: Promise<void> | null = null;
+
+  startUploader(context, {
+    name: 'sendFriendCommand',
+    selectIsAllowed: state =>
+      selectIsSessionOnline(state) && selectIsProfileSynced(state),
+    selectPendingKey: state => {
+      const [command] = selectQueuedCommands(state);
+      return command ? getCommandKey(command) : null;
+    },
+    uploadValue: owner => async (dispatch, getState) => {
+      const [command] = selectQueuedCommands(getState());
+      if (command) {
+        requestInFlight ??= dispatch(sendCommand(command, owner)).finally(
+          () => {
+            requestInFlight = null;
+          },
+        );
+        await requestInFlight;
+      }
+    },
+    refusalMessage: REFUSAL_MESSAGE,
+  });
+}

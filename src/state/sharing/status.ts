@@ -1,0 +1,79 @@
+import {SECOND_MS} from '../../../domain/time/units';
+import {selectIsSessionOnline, selectUser} from '../account/selectors';
+import {selectNowMs} from '../device/slice';
+import {selectFestival, selectFestivalPhase} from '../festival/selectors';
+import {selectHasFriends} from '../friends/selectors';
+import {
+  selectHasLocationPermission,
+  selectLocationPolicy,
+  selectOwnPosition,
+} from '../location/selectors';
+import type {RootState} from '../types';
+import {selectIsSharingActive} from './activeSharing';
+import {selectIsSharingEnabled} from './selectors';
+
+const UPLOAD_OVERDUE_MS = 10 * SECOND_MS;
+
+export type SharingStatus =
+  | 'noAccount'
+  | 'deletingFix'
+  | 'deletionQueued'
+  | 'off'
+  | 'noGrounds'
+  | 'noPermission'
+  | 'pausedForBattery'
+  | 'noPosition'
+  | 'outsideArea'
+  | 'noConnection'
+  | 'uploadingFirstFix'
+  | 'noFriends'
+  | 'foregroundOnly'
+  | 'sharing';
+
+/** Why no position is available for upload, or null when one is. */
+function selectPositionStatus(state: RootState): SharingStatus | null {
+  if (!selectFestival(state)?.bounds) {
+    return 'noGrounds';
+  }
+  if (!selectHasLocationPermission(state)) {
+    return 'noPermission';
+  }
+  if (!selectLocationPolicy(state)) {
+    return 'pausedForBattery';
+  }
+  if (!selectOwnPosition(state)) {
+    return 'noPosition';
+  }
+  return selectIsSharingActive(state) ? null : 'outsideArea';
+}
+
+function selectUploadStatus(state: RootState): SharingStatus {
+  const {pendingSince, uploadedFixAt} = state.sharing.upload;
+  // A saturated cell still reports a connection.
+  const isOverdue =
+    pendingSince !== null &&
+    selectNowMs(state) - pendingSince >= UPLOAD_OVERDUE_MS;
+  if (isOverdue || !selectIsSessionOnline(state)) {
+    return 'noConnection';
+  }
+  if (uploadedFixAt === null) {
+    return 'uploadingFirstFix';
+  }
+  if (!selectHasFriends(state)) {
+    return 'noFriends';
+  }
+  return selectFestivalPhase(state) === 'live' ? 'sharing' : 'foregroundOnly';
+}
+
+export function selectSharingStatus(state: RootState): SharingStatus {
+  if (!selectUser(state)) {
+    return 'noAccount';
+  }
+  if (state.sharing.mayHaveServerFix && !selectIsSharingActive(state)) {
+    return selectIsSessionOnline(state) ? 'deletingFix' : 'deletionQueued';
+  }
+  if (!selectIsSharingEnabled(state)) {
+    return 'off';
+  }
+  return selectPositionStatus(state) ?? selectUploadStatus(state);
+}
