@@ -12,13 +12,15 @@ export function cleanText(text: string): string {
     .trim();
 }
 
-/** Equal for names that differ only in case, spacing or the style of apostrophes. */
+/** Equal for names that differ only in case, spacing, a final full stop or comma, or the style of apostrophes and dashes. */
 export function getNameKey(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, '')
-    .replace(/[‘’]/g, "'");
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-')
+    .replace(/(?<=[\p{L}\p{N}])[.,]$/u, '');
 }
 
 /** The lower-case words of `name`, without accents or punctuation. */

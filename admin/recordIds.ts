@@ -26,3 +26,8 @@ export function createStageId(stageName: string): string {
     ? prefix
     : `${prefix}-${createHashId(nameKey).slice(-STAGE_SUFFIX_LENGTH)}`;
 }
+
+/** A moved set or renamed stage keeps its id, so the id derived for a new record can be in use. */
+export function findUnusedId(id: string, usedIds: ReadonlySet<string>): string {
+  return usedIds.has(id) ? findUnusedId(createHashId(id), usedIds) : id;
+}

@@ -1,4 +1,4 @@
-import type {FestivalRecords} from '../../domain/festival/schemas';
+import type {FestivalPack} from '../../domain/festival/schemas';
 import {formatCount} from '../../domain/text/textFormat';
 import {PublisherError} from '../errors';
 import {formatGroundsReport} from '../report/groundsReport';
@@ -39,11 +39,11 @@ export function readCheckedSource(
 
 export function formatSourceReport(
   source: FestivalSource,
-  records: FestivalRecords,
+  pack: FestivalPack,
 ): string {
   return joinLines([
-    ...formatGroundsReport(source, records),
-    ...formatLineupWarnings(source, records),
-    formatSummary(source, records),
+    ...formatGroundsReport(source, pack),
+    ...formatLineupWarnings(source, pack),
+    formatSummary(source, pack),
   ]);
 }

@@ -4,7 +4,11 @@ import {PublisherError} from '../errors';
 import {planPublish} from '../plan/planPublish';
 import {listSetChanges, type SetChanges} from '../plan/setChanges';
 import {EMPTY_RECORDS} from '../records/buildRecords';
-import {formatChangeCounts, formatSetChanges} from '../report/changeReport';
+import {
+  formatChangeCounts,
+  formatSetChanges,
+  formatWriteCounts,
+} from '../report/changeReport';
 import type {FestivalSource} from '../source/readFestivalSource';
 import {assertFestivalLimit, type FestivalStore} from '../store/festivalStore';
 import {
@@ -61,9 +65,16 @@ async function publishSource(
   const changes = listSetChanges(published ?? EMPTY_RECORDS, plan.next);
   // A first version adds every set, so only a dry run lists them.
   const changeLines =
-    published || options.dryRun ? formatSetChanges(changes, plan.next) : [];
+    published || options.dryRun
+      ? formatSetChanges(changes, plan.next.festival)
+      : [];
   context.writeOutput(
-    joinLines(['', ...changeLines, formatChangeCounts(changes)]),
+    joinLines([
+      '',
+      ...changeLines,
+      formatChangeCounts(changes),
+      formatWriteCounts(plan),
+    ]),
   );
   const versionLabel = `version ${plan.next.festival.lineupVersion} of "${id}"`;
   if (options.dryRun) {

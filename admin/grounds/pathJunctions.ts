@@ -15,7 +15,7 @@ import {
 } from './pathSegments';
 
 export const SNAP_DISTANCE_M = 3;
-/** A path end snaps to its own path only when that closes a loop of at least this length. */
+/** A vertex snaps to its own path only when that closes a loop of at least this length. */
 const MIN_LOOP_LENGTH_M = 4 * SNAP_DISTANCE_M;
 
 export interface SegmentPoint {
@@ -24,7 +24,7 @@ export interface SegmentPoint {
 }
 
 export interface Snap {
-  pathEnd: LatLng;
+  vertex: LatLng;
   target: SegmentPoint;
 }
 
@@ -58,13 +58,13 @@ function getOffsetM({segment, point}: SegmentPoint): number {
   return segment.offsetM + getDistanceM(segment.from, point);
 }
 
-function canSnap(pathEnd: SegmentPoint, target: SegmentPoint): boolean {
-  if (getDistanceM(pathEnd.point, target.point) > SNAP_DISTANCE_M) {
+function canSnap(vertex: SegmentPoint, target: SegmentPoint): boolean {
+  if (getDistanceM(vertex.point, target.point) > SNAP_DISTANCE_M) {
     return false;
   }
   return (
-    pathEnd.segment.pathIndex !== target.segment.pathIndex ||
-    Math.abs(getOffsetM(pathEnd) - getOffsetM(target)) >= MIN_LOOP_LENGTH_M
+    vertex.segment.pathIndex !== target.segment.pathIndex ||
+    Math.abs(getOffsetM(vertex) - getOffsetM(target)) >= MIN_LOOP_LENGTH_M
   );
 }
 
@@ -73,23 +73,20 @@ function projectPoint(point: LatLng, segment: PathSegment): SegmentPoint {
   return {segment, point: toLatLng(nearest.geometry.coordinates)};
 }
 
-/** Snaps `pathEnd` to the nearest point of each path within `SNAP_DISTANCE_M`. */
-function snapPathEnd(
-  pathEnd: SegmentPoint,
-  segmentIndex: SegmentIndex,
-): Snap[] {
-  const {point} = pathEnd;
+/** Snaps `vertex` to the nearest point of each path within `SNAP_DISTANCE_M`. */
+function snapVertex(vertex: SegmentPoint, segmentIndex: SegmentIndex): Snap[] {
+  const {point} = vertex;
   const targets = segmentIndex
     .findNear(point, SNAP_DISTANCE_M)
     .map(segment => projectPoint(point, segment))
-    .filter(target => canSnap(pathEnd, target))
+    .filter(target => canSnap(vertex, target))
     .sort(
       (first, second) =>
         getDistanceM(point, first.point) - getDistanceM(point, second.point),
     );
   const targetsByPath = groupByKey(targets, ({segment}) => segment.pathIndex);
   return [...targetsByPath.values()].flatMap(([target]) =>
-    target ? [{pathEnd: point, target}] : [],
+    target ? [{vertex: point, target}] : [],
   );
 }
 
@@ -97,13 +94,9 @@ export function findSnaps(
   pathSegments: readonly PathSegment[],
   segmentIndex: SegmentIndex,
 ): Snap[] {
-  const [first] = pathSegments;
-  const last = pathSegments.at(-1);
-  if (!first || !last) {
-    return [];
-  }
-  return [
-    ...snapPathEnd({segment: first, point: first.from}, segmentIndex),
-    ...snapPathEnd({segment: last, point: last.to}, segmentIndex),
+  const vertices = [
+    ...pathSegments.map(segment => ({segment, point: segment.from})),
+    ...pathSegments.slice(-1).map(segment => ({segment, point: segment.to})),
   ];
+  return vertices.flatMap(vertex => snapVertex(vertex, segmentIndex));
 }

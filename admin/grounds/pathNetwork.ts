@@ -43,7 +43,7 @@ function splitSegment(
   return listSegments([from, ...points, to]);
 }
 
-/** Splits `paths` where they cross, and joins each path end to the paths within `SNAP_DISTANCE_M`. */
+/** Splits `paths` where they cross, and joins each vertex to the paths within `SNAP_DISTANCE_M`. */
 export function buildPathNetwork(paths: readonly LatLng[][]): PathNetwork {
   const segmentsByPath = paths.map(listPathSegments);
   const segments = segmentsByPath.flat();
@@ -66,7 +66,7 @@ export function buildPathNetwork(paths: readonly LatLng[][]): PathNetwork {
     ...segments.flatMap(segment =>
       splitSegment(segment, junctionsBySegment.get(segment) ?? []),
     ),
-    ...snaps.flatMap(snap => listSegments([snap.pathEnd, snap.target.point])),
+    ...snaps.flatMap(snap => listSegments([snap.vertex, snap.target.point])),
   ];
   const nodes = edgeSegments
     .flatMap(({from, to}) => [from, to])

@@ -1,6 +1,7 @@
 import {InvalidRowError} from '../errors';
 import type {LineupCells} from './lineupRow';
 
+const MAX_NAME_LENGTH = 500;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|ERROR|DIV\/0)!)$/;
 const TRUE_PATTERN = /^(y|yes|t|true|1|x|✓|cancell?ed)$/i;
 const FALSE_PATTERN = /^(n|no|f|false|0|scheduled|confirmed)$/i;
@@ -9,6 +10,11 @@ const NO_VALUE_PATTERN = /^([-–—]*|#?n\/?a|none|null)$/i;
 export function parseName(field: 'artist' | 'stage', text = ''): string {
   if (text === '') {
     throw new InvalidRowError(`${field} is missing`);
+  }
+  if (text.length > MAX_NAME_LENGTH) {
+    throw new InvalidRowError(
+      `${field} length ${text.length} exceeds ${MAX_NAME_LENGTH} characters`,
+    );
   }
   if (FORMULA_ERROR_PATTERN.test(text)) {
     throw new InvalidRowError(`${field} "${text}" is a formula error`);

@@ -4,11 +4,16 @@ import {cleanText} from '../names';
 import {parseWithSchema} from '../source/sourceFiles';
 import {assertRowCount, type LineupRow} from './lineupRow';
 
+/** Clashfinder exports angle brackets as HTML entities. */
+function unescapeBrackets(text: string): string {
+  return text.replaceAll('&lt;', '<').replaceAll('&gt;', '>');
+}
+
 /** A missing value invalidates its event, not the file. */
 const cellSchema = z
   .string()
   .nullish()
-  .transform(text => cleanText(text ?? ''));
+  .transform(text => cleanText(unescapeBrackets(text ?? '')));
 
 const clashfinderSchema = z.object({
   locations: z.array(

@@ -102,5 +102,8 @@ export function parseCsvRows(
       line += countLines(data);
     },
   });
+  if (rows.length === 0) {
+    throw new PublisherError(`${filePath}: there are no rows below the header`);
+  }
   return rows;
 }

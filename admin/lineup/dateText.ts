@@ -3,6 +3,7 @@ import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
 import {parseISO} from 'date-fns/parseISO';
 
+import {addDaysToDate} from '../../domain/time/festivalCalendar';
 import {splitIntoWords} from '../names';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
@@ -23,6 +24,8 @@ const NAMED_MONTH_PATTERNS = [
   'MMMM d',
 ];
 const LEADING_YEAR_PATTERNS = ['yyyy M d', 'yyyy MMMM d', 'yyyyMMdd'];
+/** A spreadsheet exports an unformatted date as the number of days since this date. */
+const SERIAL_DATE_EPOCH = '1899-12-30';
 
 const WEEKDAY_PATTERN =
   /^(mon|tues?|wed(s|nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/;
@@ -55,6 +58,9 @@ export function parseDatePart(
   order: DateOrder,
   referenceDate: string,
 ): string | null {
+  if (/^\d{5}$/.test(datePart)) {
+    return addDaysToDate(SERIAL_DATE_EPOCH, Number(datePart));
+  }
   const patterns = /^\d{4}/.test(datePart)
     ? LEADING_YEAR_PATTERNS
     : [...NUMERIC_PATTERNS[order], ...NAMED_MONTH_PATTERNS, 'd'];

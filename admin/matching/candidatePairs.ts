@@ -1,16 +1,12 @@
 import Flatbush from 'flatbush';
 
 import {groupByKey} from '../../domain/collections';
-import type {LineupSet} from '../../domain/festival/schemas';
 import type {LineupEntry} from '../lineup/parseLineup';
-import type {ComparableSet, MatchRule} from './matchRules';
+import type {MatchRule} from './matchRules';
+import type {PublishedSet} from './publishedSets';
 
 /** Bounds the comparisons per entry, so that matching stays linear when one key has thousands of sets. */
 const MAX_CANDIDATE_COUNT = 64;
-
-export interface PublishedSet extends ComparableSet {
-  record: LineupSet;
-}
 
 interface CandidatePair {
   published: PublishedSet;

@@ -1,8 +1,6 @@
 import type {SetSlot} from '../../domain/festival/schemas';
 import {getNameKey, isPlaceholderName} from '../names';
-import {getNameSimilarity} from './nameSimilarity';
-
-const MIN_NAME_SIMILARITY = 0.65;
+import {getNameSimilarity, MIN_NAME_SIMILARITY} from './nameSimilarity';
 
 /** The fields on which a published set and a lineup entry are compared. */
 export interface ComparableSet extends SetSlot {

@@ -1,8 +1,8 @@
-import {indexById} from '../../domain/collections';
 import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
 import type {Lineup, LineupEntry} from '../lineup/parseLineup';
-import {listCandidatePairs, type PublishedSet} from './candidatePairs';
+import {listCandidatePairs} from './candidatePairs';
 import {APPROXIMATE_RULES, EXACT_RULES, type MatchRule} from './matchRules';
+import {listPublishedSets} from './publishedSets';
 import {
   APPROXIMATE_IDENTITIES,
   EXACT_IDENTITIES,
@@ -17,19 +17,6 @@ interface SetMatching {
   skippedSets: LineupSet[];
   /** Sets without a row. */
   removedSets: LineupSet[];
-}
-
-export function listPublishedSets({
-  sets,
-  artists,
-}: FestivalRecords): PublishedSet[] {
-  const artistsById = indexById(artists);
-  return sets.map(record => ({
-    ...record,
-    record,
-    artistName: artistsById.get(record.artistId)?.name ?? '',
-    isCancelled: record.status === 'cancelled',
-  }));
 }
 
 /** Pairs the lineup's rows with published sets, whose ids the attendees' favourites refer to. */

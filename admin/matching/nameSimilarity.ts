@@ -2,6 +2,9 @@ import {distance} from 'fastest-levenshtein';
 
 import {splitIntoWords} from '../names';
 
+/** Accepts two shared words out of three, and rejects one out of two. */
+export const MIN_NAME_SIMILARITY = 0.65;
+
 /** Words that unrelated billings share. */
 const STOP_WORDS = new Set(
   'a and b2b band by dj djs feat ft in live of presents set the vs with x'.split(

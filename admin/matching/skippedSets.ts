@@ -1,25 +1,24 @@
 import {groupByKey} from '../../domain/collections';
 import type {InvalidRow} from '../lineup/parseLineup';
 import {getNameKey} from '../names';
-import {createStageId} from '../recordIds';
-import type {PublishedSet} from './candidatePairs';
+import type {PublishedSet} from './publishedSets';
 
 type Identity = Partial<
-  Pick<PublishedSet, 'sourceId' | 'artistName' | 'stageId' | 'start'>
+  Pick<PublishedSet, 'sourceId' | 'artistName' | 'stageName' | 'start'>
 >;
 export type IdentityFields = readonly (keyof Identity)[];
 
 export const EXACT_IDENTITIES: IdentityFields[] = [
   ['sourceId'],
-  ['artistName', 'stageId', 'start'],
+  ['artistName', 'stageName', 'start'],
 ];
 
 /** Most specific first. */
 export const APPROXIMATE_IDENTITIES: IdentityFields[] = [
   ['artistName', 'start'],
-  ['artistName', 'stageId'],
+  ['artistName', 'stageName'],
   ['artistName'],
-  ['stageId', 'start'],
+  ['stageName', 'start'],
 ];
 
 function getKey(identity: Identity, fields: IdentityFields): string | null {
@@ -31,7 +30,7 @@ function getRowIdentity({cells, start}: InvalidRow): Identity {
   return {
     sourceId: cells.id,
     artistName: cells.artist,
-    stageId: cells.stage && createStageId(cells.stage),
+    stageName: cells.stage,
     start,
   };
 }

@@ -8,8 +8,10 @@ import {
 } from '../../domain/festival/schemas';
 
 const MAX_COMMIT_BYTES = 10 * 1024 * 1024;
-/** Firestore counts index entries towards a commit: two per field, each repeating the document name. */
-const COMMIT_BYTES_PER_JSON_BYTE = 16;
+/** Firestore also counts the document name, and the index entries that a write adds and deletes. */
+const WRITE_OVERHEAD_BYTES = 600;
+/** The wire format of a polygon is larger than its JSON. */
+const WIRE_BYTES_PER_JSON_BYTE = 2;
 
 type FestivalRecord = FestivalRecords[RecordCollection][number];
 
@@ -57,7 +59,8 @@ export function splitIntoCommits(
   let remainingBytes = 0;
   for (const write of writes) {
     const jsonBytes = Buffer.byteLength(JSON.stringify(write.document));
-    const writeBytes = jsonBytes * COMMIT_BYTES_PER_JSON_BYTE;
+    const writeBytes =
+      jsonBytes * WIRE_BYTES_PER_JSON_BYTE + WRITE_OVERHEAD_BYTES;
     if (writeBytes > remainingBytes) {
       commits.push([]);
       remainingBytes = MAX_COMMIT_BYTES;

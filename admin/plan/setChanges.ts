@@ -1,6 +1,5 @@
 import type {FestivalRecords} from '../../domain/festival/schemas';
-import type {PublishedSet} from '../matching/candidatePairs';
-import {listPublishedSets} from '../matching/matchSets';
+import {listPublishedSets, type PublishedSet} from '../matching/publishedSets';
 import {isSameSlot} from '../records/buildSets';
 
 export interface SetChange {

@@ -3,10 +3,11 @@ import {sortRecords} from '../../domain/festival/recordOrder';
 import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
 import {buildGroundsRecords} from '../grounds/groundsRecords';
 import {matchSets} from '../matching/matchSets';
+import {matchStages} from '../matching/matchStages';
 import type {FestivalSource} from '../source/readFestivalSource';
 import {buildArtists} from './buildArtists';
 import {buildSets} from './buildSets';
-import {buildStages} from './buildStages';
+import {buildStages, listNamedStages} from './buildStages';
 import {addWalkingDistances} from './walkingDistances';
 
 export const EMPTY_RECORDS: FestivalRecords = {
@@ -38,7 +39,7 @@ export function buildRecords(
   source: FestivalSource,
   published: FestivalRecords,
 ): FestivalRecords {
-  const {lineup, features} = source;
+  const lineup = matchStages(source.lineup, published);
   const {matches, skippedSets, removedSets} = matchSets(lineup, published);
   const listedSets = buildSets(lineup.entries, matches, published.sets);
   const sets = [
@@ -51,14 +52,14 @@ export function buildRecords(
     published.artists,
     new Set(sets.map(set => set.artistId)),
   );
-  const stages = addReferencedRecords(
-    buildStages(source),
-    published.stages.map(stage => ({...stage, isMainStage: false})),
+  const namedStages = addReferencedRecords(
+    listNamedStages(lineup.entries),
+    published.stages,
     new Set(sets.flatMap(set => [set.stageId, set.previousSlot?.stageId])),
   );
-  const grounds = buildGroundsRecords(features);
+  const grounds = buildGroundsRecords(source.features);
   return sortRecords({
-    stages: addWalkingDistances(stages, grounds),
+    stages: addWalkingDistances(buildStages(namedStages, source), grounds),
     artists,
     sets,
     ...grounds,

@@ -1,7 +1,7 @@
 import type {LineupSet, SetSlot} from '../../domain/festival/schemas';
 import type {LineupEntry} from '../lineup/parseLineup';
 import {getNameKey, isPlaceholderName} from '../names';
-import {createHashId} from '../recordIds';
+import {createHashId, findUnusedId} from '../recordIds';
 
 /** A set that the lineup file lists, with its row. */
 export interface ListedSet {
@@ -21,15 +21,10 @@ export function isSameSlot(first: SetSlot, second: SetSlot): boolean {
   );
 }
 
-/** A set keeps its id when it moves, so the id derived from its former slot can be in use. */
-function createSetId(entry: LineupEntry, usedIds: ReadonlySet<string>): string {
-  let id = entry.sourceId
+function createSetId(entry: LineupEntry): string {
+  return entry.sourceId
     ? createHashId(entry.sourceId)
     : createHashId(getNameKey(entry.artistName), getSlot(entry));
-  while (usedIds.has(id)) {
-    id = createHashId(id);
-  }
-  return id;
 }
 
 /** Each placeholder is its own artist, so that the app does not offer one TBA as a repeat of another. */
@@ -67,7 +62,7 @@ export function buildSets(
   const usedIds = new Set(publishedSets.map(set => set.id));
   return entries.map(entry => {
     const publishedSet = matches.get(entry);
-    const id = publishedSet?.id ?? createSetId(entry, usedIds);
+    const id = publishedSet?.id ?? findUnusedId(createSetId(entry), usedIds);
     usedIds.add(id);
     return {entry, set: buildSet(id, entry, publishedSet)};
   });

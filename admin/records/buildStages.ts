@@ -1,10 +1,12 @@
 import {groupByKey} from '../../domain/collections';
 import type {Stage} from '../../domain/festival/schemas';
 import {buildStageOutline} from '../grounds/stageOutline';
-import {createSpellingLookup, getNameKey} from '../names';
-import {createStageId} from '../recordIds';
-import type {StageConfig} from '../source/festivalConfig';
+import type {LineupEntry} from '../lineup/parseLineup';
+import {findMostCommon, getNameKey} from '../names';
+import type {FestivalConfig, StageConfig} from '../source/festivalConfig';
 import type {FestivalSource} from '../source/readFestivalSource';
+
+type NamedStage = Pick<Stage, 'id' | 'name'>;
 
 function findMainStage(
   stageConfigs: readonly StageConfig[],
@@ -15,36 +17,51 @@ function findMainStage(
   return stageConfigs.find(stage => stage.isMainStage) ?? largestStage;
 }
 
-/** One config per stage of the lineup. The spelling in festival.json takes precedence. */
-export function listStageConfigs({
-  config,
-  lineup,
-}: FestivalSource): StageConfig[] {
-  const configsByKey = new Map(
-    config.stages.map(stage => [getNameKey(stage.name), stage]),
-  );
-  const names = lineup.entries.map(entry => entry.stageName);
-  return [...new Set(names.map(createSpellingLookup(names)))]
-    .sort()
-    .map(name => configsByKey.get(getNameKey(name)) ?? {name});
+export function listNamedStages(entries: readonly LineupEntry[]): NamedStage[] {
+  const entriesByStageId = groupByKey(entries, entry => entry.stageId);
+  return [...entriesByStageId].map(([id, stageEntries]) => ({
+    id,
+    name: findMostCommon(stageEntries.map(entry => entry.stageName)) ?? '',
+  }));
 }
 
-/** Builds the stages that the lineup names, without walking distances. */
-export function buildStages(source: FestivalSource): Stage[] {
-  const stageConfigs = listStageConfigs(source);
-  const mainStage = findMainStage(stageConfigs);
+/** The stage's item in festival.json, whose spelling takes precedence, or a default. */
+export function getStageConfig(
+  config: FestivalConfig,
+  name: string,
+): StageConfig {
+  const nameKey = getNameKey(name);
+  return (
+    config.stages.find(stage => getNameKey(stage.name) === nameKey) ?? {name}
+  );
+}
+
+export function getFeatureKey({name, groundsFeatureName}: StageConfig): string {
+  return getNameKey(groundsFeatureName ?? name);
+}
+
+/** The result has no walking distances yet. */
+export function buildStages(
+  namedStages: readonly NamedStage[],
+  {config, features}: FestivalSource,
+): Stage[] {
+  const nameKeys = new Set(namedStages.map(({name}) => getNameKey(name)));
+  const mainStage = findMainStage(
+    config.stages.filter(({name}) => nameKeys.has(getNameKey(name))),
+  );
   const featuresByKey = groupByKey(
-    source.features.filter(feature => feature.kind === 'stage'),
+    features.filter(feature => feature.kind === 'stage'),
     feature => getNameKey(feature.name ?? ''),
   );
-  return stageConfigs.map(stageConfig => {
-    const {name, capacity = null, groundsFeatureName = name} = stageConfig;
-    const features = featuresByKey.get(getNameKey(groundsFeatureName)) ?? [];
+  return namedStages.map(({id, name}) => {
+    const stageConfig = getStageConfig(config, name);
+    const capacity = stageConfig.capacity ?? null;
+    const stageFeatures = featuresByKey.get(getFeatureKey(stageConfig)) ?? [];
     return {
-      id: createStageId(name),
-      name,
+      id,
+      name: stageConfig.name,
       capacity,
-      ...buildStageOutline(features, capacity),
+      ...buildStageOutline(stageFeatures, capacity),
       isMainStage: stageConfig === mainStage,
       walkingDistancesM: {},
     };

@@ -9,12 +9,15 @@ export function addWalkingDistances(
   {pathNodes, pathEdges}: PathNetwork,
 ): Stage[] {
   const graph = createPathGraph(pathNodes, pathEdges);
+  const destinations = stages.flatMap(({id, centroid}) =>
+    centroid ? [{id, centroid}] : [],
+  );
   return stages.map(from => {
+    if (!from.centroid || pathEdges.length === 0) {
+      return from;
+    }
     const walkingDistancesM: Stage['walkingDistancesM'] = {};
-    for (const to of stages) {
-      if (from === to || !from.centroid || !to.centroid) {
-        continue;
-      }
+    for (const to of destinations.filter(({id}) => id !== from.id)) {
       const route = findRoute(graph, from.centroid, to.centroid);
       if (!route.isEstimate) {
         walkingDistancesM[to.id] = Math.round(route.distanceM);

@@ -1,24 +1,28 @@
-import {indexById} from '../../domain/collections';
-import type {FestivalPack, SetSlot} from '../../domain/festival/schemas';
+import {groupByKey} from '../../domain/collections';
+import type {Festival} from '../../domain/festival/schemas';
 import {formatInteger} from '../../domain/text/textFormat';
 import {getFestivalDate} from '../../domain/time/festivalCalendar';
-import {formatDate, formatTimeRange} from '../../domain/time/timeFormat';
-import type {ComparableSet} from '../matching/matchRules';
+import {
+  formatDate,
+  formatTimeRange,
+  formatWeekday,
+} from '../../domain/time/timeFormat';
+import type {PublishedSet} from '../matching/publishedSets';
+import type {PublishPlan} from '../plan/planPublish';
 import type {SetChanges} from '../plan/setChanges';
 import {formatSection} from './formatSection';
 
 export function formatSetChanges(
   {added, moved, renamed, reinstated, cancelled}: SetChanges,
-  {festival, stages}: FestivalPack,
+  festival: Festival,
 ): string[] {
-  const stagesById = indexById(stages);
-
-  function formatSlot(slot: SetSlot): string {
-    const day = formatDate(getFestivalDate(festival, slot.start), 'EEE d MMM');
-    return `${day} ${formatTimeRange(festival, slot)}, ${stagesById.get(slot.stageId)?.name}`;
+  function formatSlot(set: PublishedSet): string {
+    const date = getFestivalDate(festival, set.start);
+    const day = `${formatWeekday(festival, set.start)} ${formatDate(date, 'd MMM')}`;
+    return `${day} ${formatTimeRange(festival, set)}, ${set.stageName}`;
   }
 
-  function formatSet(set: ComparableSet): string {
+  function formatSet(set: PublishedSet): string {
     return `${set.artistName}: ${formatSlot(set)}`;
   }
 
@@ -47,4 +51,16 @@ export function formatChangeCounts(changes: SetChanges): string {
     ([kind, sets]) => `${formatInteger(sets.length)} ${kind}`,
   );
   return `Sets: ${counts.join(', ')}`;
+}
+
+/** Also shows the changes that affect no set, such as genres or the map. */
+export function formatWriteCounts({
+  atomicWrites,
+  deferredCommits,
+}: PublishPlan): string {
+  const writes = [...atomicWrites, ...deferredCommits.flat()];
+  const counts = [...groupByKey(writes, write => write.collection)].map(
+    ([collection, {length}]) => `${collection} ${formatInteger(length)}`,
+  );
+  return `Changed records: ${counts.join(', ') || 'festival details only'}`;
 }

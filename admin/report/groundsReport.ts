@@ -1,4 +1,7 @@
-import type {FestivalRecords} from '../../domain/festival/schemas';
+import type {
+  FestivalPack,
+  FestivalRecords,
+} from '../../domain/festival/schemas';
 import {formatDistance} from '../../domain/geo/walking';
 import {listLines} from '../grounds/geometry';
 import type {GroundsFeature} from '../grounds/groundsFeature';
@@ -6,10 +9,13 @@ import {findPathComponents} from '../grounds/pathComponents';
 import {SNAP_DISTANCE_M} from '../grounds/pathJunctions';
 import {createPathNode} from '../grounds/pathNetwork';
 import {getNameKey} from '../names';
-import {listStageConfigs} from '../records/buildStages';
-import type {StageConfig} from '../source/festivalConfig';
+import {getFeatureKey, getStageConfig} from '../records/buildStages';
 import type {FestivalSource} from '../source/readFestivalSource';
 import {formatSection} from './formatSection';
+
+function getFeatureLabel(name: string | null, index: number): string {
+  return name ?? `features[${index}]`;
+}
 
 function listDisconnectedPaths(
   features: readonly GroundsFeature[],
@@ -19,7 +25,7 @@ function listDisconnectedPaths(
     listLines(geometry)
       .flatMap(line => line.slice(0, 1))
       .map(point => ({
-        label: name ? `"${name}"` : `features[${index}]`,
+        label: getFeatureLabel(name, index),
         nodeId: createPathNode(point).id,
       })),
   );
@@ -32,44 +38,48 @@ function listDisconnectedPaths(
   });
 }
 
-function getFeatureKey({name, groundsFeatureName}: StageConfig): string {
-  return getNameKey(groundsFeatureName ?? name);
+function listUnusedStageFeatures(
+  {config, features}: FestivalSource,
+  {stages}: FestivalRecords,
+): string[] {
+  const usedKeys = new Set(
+    stages.map(({name}) => getFeatureKey(getStageConfig(config, name))),
+  );
+  return features.flatMap(({kind, name}, index) =>
+    kind === 'stage' && !usedKeys.has(getNameKey(name ?? ''))
+      ? [getFeatureLabel(name, index)]
+      : [],
+  );
 }
 
 export function formatGroundsReport(
   source: FestivalSource,
-  records: FestivalRecords,
+  pack: FestivalPack,
 ): string[] {
-  const {features} = source;
-  if (features.length === 0) {
-    return [
-      'No grounds.geojson data: every stage is missing from the map.',
-      '',
-    ];
-  }
-  const stages = listStageConfigs(source);
-  const featureNames = features.flatMap(({kind, name}, index) =>
-    kind === 'stage' ? [name ?? `features[${index}]`] : [],
-  );
-  const expectedKeys = new Set(stages.map(getFeatureKey));
-  const featureKeys = new Set(featureNames.map(getNameKey));
-  return [
+  const {bounds} = pack.festival;
+  const missingStages = pack.stages.filter(stage => !stage.centroid);
+  const lines = [
     ...formatSection(
       'Stages missing from the map',
-      stages
-        .filter(stage => !featureKeys.has(getFeatureKey(stage)))
-        .map(stage => stage.name),
+      missingStages.map(stage => stage.name),
     ),
     ...formatSection(
-      'Map stages without sets, omitted unless groundsFeatureName refers to them',
-      featureNames.filter(name => !expectedKeys.has(getNameKey(name))).sort(),
+      'Map stages that match no stage of the lineup; link them with groundsFeatureName',
+      listUnusedStageFeatures(source, pack).sort(),
     ),
     ...formatSection(
       `Disconnected paths, more than ${SNAP_DISTANCE_M} m from the main network`,
-      listDisconnectedPaths(features, records),
+      listDisconnectedPaths(source.features, pack),
     ),
-    ...(records.pathEdges.length === 0
-      ? ['No paths: walking times will be straight-line estimates.', '']
-      : []),
   ];
+  if (!bounds) {
+    return [...lines, 'No map: add grounds.geojson to locate the stages.', ''];
+  }
+  lines.push(
+    `Map: latitude ${bounds.s} to ${bounds.n}, longitude ${bounds.w} to ${bounds.e}`,
+  );
+  if (pack.pathEdges.length === 0) {
+    lines.push('No paths: walking times will be straight-line estimates.');
+  }
+  return [...lines, ''];
 }

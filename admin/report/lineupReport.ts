@@ -1,3 +1,4 @@
+import {groupByKey} from '../../domain/collections';
 import type {FestivalRecords} from '../../domain/festival/schemas';
 import {formatCount} from '../../domain/text/textFormat';
 import {toWallClockMs} from '../../domain/time/festivalCalendar';
@@ -18,14 +19,33 @@ export function formatInvalidRows(rows: readonly InvalidRow[]): string[] {
   );
 }
 
+function listStageWarnings({config, lineup}: FestivalSource): string[] {
+  const entriesByStage = groupByKey(lineup.entries, entry =>
+    getNameKey(entry.stageName),
+  );
+  const unusedStages = config.stages.filter(
+    ({name}) => !entriesByStage.has(getNameKey(name)),
+  );
+  const soleEntries = [...entriesByStage.values()]
+    .filter(entries => entries.length === 1)
+    .flat();
+  return [
+    ...unusedStages.map(
+      ({name}) => `stage "${name}" in festival.json has no sets`,
+    ),
+    ...soleEntries.map(
+      ({location, stageName}) =>
+        `${location}: this is the only set on stage "${stageName}"; check the spelling`,
+    ),
+  ];
+}
+
 export function formatLineupWarnings(
-  {config, lineup}: FestivalSource,
+  source: FestivalSource,
   {stages}: FestivalRecords,
 ): string[] {
-  const stageKeys = new Set(stages.map(stage => getNameKey(stage.name)));
-  const warnings = config.stages
-    .filter(({name}) => !stageKeys.has(getNameKey(name)))
-    .map(({name}) => `stage "${name}" in festival.json has no sets`);
+  const {config, lineup} = source;
+  const warnings = listStageWarnings(source);
   if (!stages.some(stage => stage.isMainStage)) {
     warnings.push(
       'there is no main stage; give a stage a capacity or isMainStage in festival.json',

@@ -2,6 +2,7 @@ import {readFileSync, statSync} from 'node:fs';
 import {z} from 'zod';
 
 import {PublisherError} from '../errors';
+import {cleanText} from '../names';
 
 const MAX_FILE_SIZE_MB = 20;
 const BYTES_PER_MB = 1_000_000;
@@ -44,8 +45,9 @@ export function readJsonFile(filePath: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const location = locateSyntaxError(filePath, text, String(error));
-    throw new PublisherError(`${location}: invalid JSON (${String(error)})`);
+    const message = cleanText(String(error));
+    const location = locateSyntaxError(filePath, text, message);
+    throw new PublisherError(`${location}: invalid JSON (${message})`);
   }
 }
 
