@@ -1,4 +1,3 @@
-import {hasErrorCode} from '../../services/serviceError';
 import type {Services} from '../../services/services';
 import {selectIsForeground, selectIsOnline} from '../device/slice';
 import type {ListenerContext} from '../listenerContext';
@@ -6,18 +5,6 @@ import {getSliceKey} from '../persistence/storedValue';
 import {retryWithBackoff} from '../sync/retryWithBackoff';
 import type {RootState} from '../types';
 import {localDataErased, serverDeletionFinished} from './slice';
-
-async function deleteServerAccount({auth, account}: Services): Promise<void> {
-  try {
-    await auth.signIn();
-    await account.deleteAccount();
-  } catch (error) {
-    // The Auth user is deleted last, so its absence means that an earlier attempt finished.
-    if (!hasErrorCode(error, 'unauthenticated')) {
-      throw error;
-    }
-  }
-}
 
 /** Keeps the account slice, whose `isDeletionPending` resumes this step if the app is killed. */
 async function eraseDeviceData({
@@ -51,7 +38,7 @@ export function startDeletionListeners({
   runWhile(selectCanDeleteOnServer, () =>
     startTask('deleteServerAccount', async signal => {
       await flushStorage();
-      await retryWithBackoff(() => deleteServerAccount(services), signal);
+      await retryWithBackoff(services.account.deleteAccount, signal);
       if (!signal.aborted) {
         dispatch(serverDeletionFinished());
       }

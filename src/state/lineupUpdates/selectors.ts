@@ -4,10 +4,6 @@ import type {RootState} from '../types';
 
 const NO_CHANGES: LineupChange[] = [];
 
-export function selectIsCheckingUpdates(state: RootState): boolean {
-  return state.lineupUpdates.activeCheckId !== null;
-}
-
 export function selectLastCheckTime(state: RootState): number | null {
   const festivalId = selectFestivalId(state);
   return festivalId === null
