@@ -1,0 +1,151 @@
+import type {Facility, FacilityKind} from '../../festival/schemas';
+import {createShapeTest} from '../areaSymbols';
+import {
+  type Box,
+  expandBox,
+  getBoxCentre,
+  getBoxSize,
+  intersectsBox,
+  type Size,
+} from '../box';
+import {type Camera, getRenderBox} from '../camera';
+import type {AreaShape, MapScene} from '../scene';
+import {
+  createFacilityMarker,
+  FACILITY_RULES,
+  type FacilityRule,
+  listFacilityMarkers,
+} from './facilityMarkers';
+import type {MapMarker} from './marker';
+import {getMarkerBox} from './markerGeometry';
+import {listStageCandidates} from './stageMarkers';
+
+/** The least distances to any other marker, in points. */
+const STAGE_SPACING = 3;
+const FACILITY_SPACING = 8;
+const MIN_LABELLED_AREA_WIDTH = 64;
+
+export interface MarkerLayoutInput {
+  scene: MapScene;
+  camera: Camera;
+  size: Size;
+  /** People, pins and saved locations. They are always shown, and the rest avoid them. */
+  fixedMarkers: readonly MapMarker[];
+  artistNamesByStageId: ReadonlyMap<string, string>;
+  selectedStageId: string | null;
+  selectedFacility: Facility | null;
+  /** When set, facilities of this kind are shown at every scale, and the others not at all. */
+  highlightedKind: FacilityKind | null;
+}
+
+/** Adds the first of `candidates` that is `spacing` clear of every earlier marker. */
+type PlaceMarker = (candidates: readonly MapMarker[], spacing: number) => void;
+
+function placeStages(
+  {
+    scene,
+    camera,
+    size,
+    artistNamesByStageId,
+    selectedStageId,
+  }: MarkerLayoutInput,
+  placeMarker: PlaceMarker,
+): void {
+  const renderBox = getRenderBox(camera, size);
+  const stages = scene.stages.filter(({box}) => intersectsBox(box, renderBox));
+  for (const stage of [
+    ...stages.filter(({id}) => id === selectedStageId),
+    ...stages.filter(({id}) => id !== selectedStageId),
+  ]) {
+    const artistName = artistNamesByStageId.get(stage.id) ?? null;
+    const isSelected = stage.id === selectedStageId;
+    placeMarker(
+      listStageCandidates(stage, camera.scale, artistName, isSelected),
+      STAGE_SPACING,
+    );
+  }
+}
+
+function placeFacilities(
+  {scene, camera, size, highlightedKind}: MarkerLayoutInput,
+  placeMarker: PlaceMarker,
+): void {
+  const {scale} = camera;
+  const renderBox = getRenderBox(camera, size);
+  const isShown = ({kind, minScale}: FacilityRule): boolean =>
+    highlightedKind ? kind === highlightedKind : scale >= minScale;
+  for (const {kind, minLabelScale} of FACILITY_RULES.filter(isShown)) {
+    const isHighlighted = kind === highlightedKind;
+    const markers = listFacilityMarkers(
+      scene,
+      kind,
+      renderBox,
+      scale,
+      isHighlighted,
+    );
+    for (const marker of markers) {
+      const iconMarker = {...marker, label: null};
+      placeMarker(
+        scale >= minLabelScale ? [marker, iconMarker] : [iconMarker],
+        FACILITY_SPACING,
+      );
+    }
+  }
+}
+
+function listAreaCandidates(area: AreaShape, scale: number): MapMarker[] {
+  const centre = getBoxCentre(area.box);
+  if (
+    area.name === null ||
+    area.kind === 'boundary' ||
+    getBoxSize(area.box).width * scale < MIN_LABELLED_AREA_WIDTH ||
+    !createShapeTest(area)(centre)
+  ) {
+    return [];
+  }
+  return [
+    {
+      kind: 'area',
+      key: `area:${area.id}`,
+      ...centre,
+      label: area.name,
+      description: area.name,
+      areaKind: area.kind,
+    },
+  ];
+}
+
+/** The markers around the camera, in drawing order. Only `fixedMarkers` can overlap each other. */
+export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
+  const {scene, camera, size, fixedMarkers, selectedFacility} = input;
+  const {scale} = camera;
+  const markers = [...fixedMarkers];
+  if (selectedFacility) {
+    markers.push(createFacilityMarker(scene, selectedFacility, true));
+  }
+  const boxes: Box[] = markers.map(marker => getMarkerBox(marker, scale));
+
+  const placeMarker: PlaceMarker = (candidates, spacing) => {
+    for (const candidate of candidates) {
+      const box = getMarkerBox(candidate, scale);
+      const spacedBox = expandBox(box, spacing / scale);
+      if (!boxes.some(other => intersectsBox(other, spacedBox))) {
+        markers.push(candidate);
+        boxes.push(box);
+        return;
+      }
+    }
+  };
+
+  placeStages(input, placeMarker);
+  placeFacilities(input, placeMarker);
+  const renderBox = getRenderBox(camera, size);
+  for (const area of scene.areas) {
+    // A campsite is often both an area and a facility of the same name.
+    const isLabelled = markers.some(marker => marker.label === area.name);
+    if (!isLabelled && intersectsBox(area.box, renderBox)) {
+      placeMarker(listAreaCandidates(area, scale), STAGE_SPACING);
+    }
+  }
+  return markers.reverse();
+}

@@ -1,0 +1,101 @@
+import type {AreaKind, FestivalPack} from '../festival/schemas';
+import type {LatLng} from '../geo/coordinates';
+import type {PathGraph, PlanarPoint} from '../routing/pathGraph';
+import {type Box, getBoundingBox} from './box';
+import {createFacilityIndex, type FacilityIndex} from './facilityIndex';
+import {listPathLines} from './pathLines';
+import {createProjection, type Projection} from './projection';
+
+const AREA_DRAWING_ORDER: AreaKind[] = [
+  'boundary',
+  'campsite',
+  'woodland',
+  'lake',
+];
+
+export interface Shape {
+  id: string;
+  points: PlanarPoint[];
+  box: Box;
+}
+
+export interface AreaShape extends Shape {
+  kind: AreaKind;
+  name: string | null;
+}
+
+export interface StageShape extends Shape {
+  name: string;
+  rank: number;
+  centre: PlanarPoint;
+}
+
+/** The grounds in projected coordinates. It depends on the festival alone, so it is built once. */
+export interface MapScene {
+  projection: Projection;
+  groundsBox: Box;
+  /** The part to show first: the stages, or all of the grounds when under two have a location. */
+  initialBox: Box;
+  /** In drawing order. */
+  areas: AreaShape[];
+  /** The stages that have a location, largest first. */
+  stages: StageShape[];
+  paths: Shape[];
+  facilityIndex: FacilityIndex;
+}
+
+export function createShape(
+  {projectPoint}: Projection,
+  id: string,
+  line: readonly LatLng[],
+): Shape {
+  const points = line.map(projectPoint);
+  return {id, points, box: getBoundingBox(points)};
+}
+
+/** Returns null for a festival without grounds data. */
+export function createMapScene(
+  pack: FestivalPack,
+  pathGraph: PathGraph,
+): MapScene | null {
+  if (!pack.festival.bounds) {
+    return null;
+  }
+  const {n, s, e, w} = pack.festival.bounds;
+  const projection = createProjection({lat: (n + s) / 2, lng: (e + w) / 2});
+  const groundsBox = getBoundingBox([
+    projection.projectPoint({lat: n, lng: w}),
+    projection.projectPoint({lat: s, lng: e}),
+  ]);
+  const stages = pack.stages.flatMap(({id, name, polygon, centroid}, rank) =>
+    centroid
+      ? {
+          ...createShape(projection, id, polygon),
+          name,
+          rank,
+          centre: projection.projectPoint(centroid),
+        }
+      : [],
+  );
+  const areas = AREA_DRAWING_ORDER.flatMap(kind =>
+    pack.areas.filter(area => area.kind === kind),
+  ).map(({id, kind, name, polygon}) => ({
+    ...createShape(projection, id, polygon),
+    kind,
+    name,
+  }));
+  return {
+    projection,
+    groundsBox,
+    initialBox:
+      stages.length >= 2
+        ? getBoundingBox(stages.map(stage => stage.centre))
+        : groundsBox,
+    areas,
+    stages,
+    paths: listPathLines(pathGraph).map((line, index) =>
+      createShape(projection, `path-${index}`, line),
+    ),
+    facilityIndex: createFacilityIndex(pack.facilities),
+  };
+}

@@ -1,0 +1,26 @@
+import {type Box, expandBox, intersectsBox} from '../../../../domain/map/box';
+import type {Shape} from '../../../../domain/map/scene';
+import type {PlanarPoint} from '../../../../domain/routing/pathGraph';
+
+/** How far a stroke or a symbol can reach beyond its shape, in points. */
+const MAX_OVERHANG = 12;
+
+export interface TileArea extends Box {
+  scale: number;
+}
+
+export function isInTile(shape: Shape, tile: TileArea): boolean {
+  return intersectsBox(shape.box, expandBox(tile, MAX_OVERHANG / tile.scale));
+}
+
+export function formatPoint({x, y}: PlanarPoint): string {
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
+export function formatLine({points}: Shape): string {
+  return `M${points.map(formatPoint).join('L')}`;
+}
+
+export function formatPolygon(shape: Shape): string {
+  return `${formatLine(shape)}Z`;
+}

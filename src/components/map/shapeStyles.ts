@@ -1,0 +1,32 @@
+import type {MapScene} from '../../../domain/map/scene';
+import {getMapPalette} from '../../theme/mapPalette';
+import {applyOpacity, type Theme} from '../../theme/theme';
+
+export const ROUTE_WIDTH = 5;
+export const ROUTE_OUTLINE_WIDTH = 1.5;
+
+interface StageStyle {
+  fillColor: string;
+  strokeColor: string;
+  strokeWidth: number;
+}
+
+export function getStageStyle(
+  theme: Theme,
+  rank: number,
+  isSelected: boolean,
+): StageStyle {
+  const color = theme.getCategoricalColor(rank);
+  return {
+    fillColor: applyOpacity(color, isSelected ? 0.32 : 0.18),
+    strokeColor: color,
+    strokeWidth: isSelected ? 3 : 1.5,
+  };
+}
+
+/** Grounds without a boundary extend to every edge of the map. */
+export function getBackdropColor(theme: Theme, scene: MapScene): string {
+  return scene.areas.some(area => area.kind === 'boundary')
+    ? theme.colors.background
+    : getMapPalette(theme).areas.boundary.fill;
+}

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {Marker} from 'react-native-yamap-plus';
+
+import type {MapMarker} from '../../../../domain/map/markers/marker';
+import type {Projection} from '../../../../domain/map/projection';
+import {MarkerView} from '../../../components/map/markers/MarkerView';
+import {useTheme} from '../../../theme/useTheme';
+import {toYandexPoint} from './yandexPoints';
+import {Z_INDEXES} from './zIndexes';
+
+const GROUNDS_MARKER_KINDS = ['stage', 'facility', 'facilityCluster', 'area'];
+
+interface YandexMarkerProps {
+  marker: MapMarker;
+  projection: Projection;
+}
+
+/** It does not set `handled`, so a tap reaches the map and gets the same hit test as offline. */
+export function YandexMarker({
+  marker,
+  projection,
+}: YandexMarkerProps): ReactElement {
+  const {isDark} = useTheme();
+  const {x, y, ...content} = marker;
+  return (
+    <Marker
+      // MapKit takes one snapshot of the child, so new content needs a new marker.
+      key={JSON.stringify([content, isDark])}
+      point={toYandexPoint(projection, {x, y})}
+      zIndex={
+        GROUNDS_MARKER_KINDS.includes(marker.kind)
+          ? Z_INDEXES.groundsMarker
+          : Z_INDEXES.userMarker
+      }>
+      <MarkerView marker={marker} />
+    </Marker>
+  );
+}
