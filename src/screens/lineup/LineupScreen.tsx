@@ -1,12 +1,77 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {
+  SegmentedControl,
+  type SegmentOption,
+} from '../../components/SegmentedControl';
+import {StateMessage} from '../../components/StateMessage';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useFestivalPack} from '../../hooks/useFestivalPack';
+import {selectShownDay} from '../../state/lineup/daySelectors';
+import {
+  type LineupView,
+  selectLineupView,
+  viewSelected,
+} from '../../state/lineup/slice';
+import {spacing} from '../../theme/metrics';
+import {DaySelector} from './components/DaySelector';
+import {ListView} from './list/ListView';
+import {TimelineView} from './timeline/TimelineView';
+
+const VIEW_OPTIONS: SegmentOption<LineupView>[] = [
+  {value: 'list', label: 'List'},
+  {value: 'timeline', label: 'Timeline'},
+];
 
 export function LineupScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const {festival} = useFestivalPack();
+  const view = useAppSelector(selectLineupView);
+  const day = useAppSelector(selectShownDay);
   return (
     <Screen>
-      <ScreenHeader overline="Pennant" title="Lineup" />
+      <ScreenHeader
+        overline={festival.name}
+        title="Lineup"
+        trailing={
+          <SegmentedControl
+            label="View"
+            variant="filled"
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={newView => dispatch(viewSelected(newView))}
+          />
+        }
+      />
+      {day ? (
+        <View key={festival.id} style={styles.content}>
+          {view === 'list' ? (
+            <ListView day={day} />
+          ) : (
+            <DaySelector date={day.date} />
+          )}
+          {view === 'timeline' && (
+            <TimelineView
+              key={day.date}
+              date={day.date}
+              onBrowseLineup={() => dispatch(viewSelected('list'))}
+            />
+          )}
+        </View>
+      ) : (
+        <StateMessage
+          icon="calendar-blank-outline"
+          title="No set times yet"
+          message="The lineup appears here as soon as it’s published."
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {flex: 1, gap: spacing.md},
+});

@@ -1,0 +1,98 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {LineupEntry} from '../../../domain/festival/lineupEntry';
+import {spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/useTheme';
+import {AppText} from '../AppText';
+import {Card} from '../Card';
+import {StarButton} from '../StarButton';
+import {Tag} from '../Tag';
+import {Tile} from '../Tile';
+import {Touchable} from '../Touchable';
+import {SetProgress} from './SetProgress';
+import {useSetActions} from './useSetActions';
+import {useSetPhase} from './useSetPhase';
+import {useSetTags} from './useSetTags';
+
+interface SetCardProps {
+  entry: LineupEntry;
+  title: ReactNode;
+  subtitle: string;
+  /** `title` and `subtitle` for screen readers; the phase and the tags are appended. */
+  accessibilityLabel: string;
+}
+
+export function SetCard({
+  entry: {set, artist, stageRank},
+  title,
+  subtitle,
+  accessibilityLabel,
+}: SetCardProps): ReactElement {
+  const {colors, getCategoricalColor} = useTheme();
+  const {openDetails, openLink} = useSetActions(set.id);
+  const phase = useSetPhase(set);
+  const tags = useSetTags(set);
+  const isMuted = phase === 'finished' || phase === 'cancelled';
+  const labelParts = [
+    accessibilityLabel,
+    phase === 'playing' && 'On now',
+    phase === 'finished' && 'Finished',
+    ...tags.map(tag => tag.label),
+  ];
+  return (
+    <Card style={phase === 'finished' && styles.finished}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={labelParts.filter(Boolean).join(', ')}
+          onPress={openDetails}
+          onLongPress={openLink}
+          style={styles.pressable}>
+          <Tile
+            monogramName={artist.name}
+            color={isMuted ? colors.textMuted : getCategoricalColor(stageRank)}
+          />
+          <View style={styles.text}>
+            <AppText
+              variant="rowTitle"
+              color={isMuted ? colors.textMuted : colors.text}
+              isStruckThrough={phase === 'cancelled'}
+              numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption">{subtitle}</AppText>
+            {tags.length > 0 && (
+              <View style={styles.tags}>
+                {tags.map(({kind, ...tag}) => (
+                  <Tag key={kind} {...tag} />
+                ))}
+              </View>
+            )}
+          </View>
+        </Touchable>
+        <StarButton setId={set.id} artistName={artist.name} />
+      </View>
+      {phase === 'playing' && (
+        <View style={styles.progress}>
+          <SetProgress set={set} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  finished: {backgroundColor: 'transparent'},
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: 6},
+  pressable: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: {flex: 1, gap: 1},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs},
+  progress: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
+});

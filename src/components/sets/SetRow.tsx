@@ -1,0 +1,37 @@
+import {memo, type ReactElement} from 'react';
+
+import {formatDayAndTimeRange} from '../../../domain/lineup/setText';
+import {joinDetails} from '../../../domain/text/textFormat';
+import {formatTimeRange} from '../../../domain/time/timeFormat';
+import {useAppSelector} from '../../hooks/store';
+import {useFestivalPack} from '../../hooks/useFestivalPack';
+import {selectLineupEntry} from '../../state/festival/selectors';
+import {SetCard} from './SetCard';
+
+interface SetRowProps {
+  setId: string;
+  isDayShown?: boolean;
+}
+
+export const SetRow = memo(function SetRowContent({
+  setId,
+  isDayShown,
+}: SetRowProps): ReactElement | null {
+  const {festival} = useFestivalPack();
+  const entry = useAppSelector(state => selectLineupEntry(state, setId));
+  if (!entry) {
+    return null;
+  }
+  const {set, artist, stage} = entry;
+  const timeText = isDayShown
+    ? formatDayAndTimeRange(festival, set, 'short')
+    : formatTimeRange(festival, set);
+  return (
+    <SetCard
+      entry={entry}
+      title={artist.name}
+      subtitle={joinDetails([stage.name, timeText])}
+      accessibilityLabel={`${artist.name}, ${stage.name}, ${timeText}`}
+    />
+  );
+});
