@@ -10,14 +10,29 @@ import {
   MAX_FRIEND_COUNT,
 } from '../../../domain/friends/friendLinks';
 import {listFriendRequests} from '../../../domain/friends/friendRequests';
+import type {FriendLink} from '../../../domain/friends/schemas';
 import {selectIsSessionOnline, selectUid} from '../account/selectors';
 import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
-import {selectQueuedCommands} from './slice';
+import {selectQueuedCommands, selectRejectedCodes} from './slice';
+
+function listFriends(links: FriendLink[], ownUid: string | null): Friend[] {
+  if (ownUid === null) {
+    return [];
+  }
+  return links
+    .filter(link => link.status === 'accepted' && link.users.includes(ownUid))
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .map(link => getLinkPeer(link, ownUid));
+}
+
+function selectStoredLinks(state: RootState): FriendLink[] {
+  return state.friends.links;
+}
 
 /** The user's links, without those whose removal or decline still awaits a connection. */
 export const selectFriendLinks = createSelector(
-  [(state: RootState) => state.friends.links, selectQueuedCommands, selectUid],
+  [selectStoredLinks, selectQueuedCommands, selectUid],
   (links, commands, ownUid) => {
     const hiddenUids = commands.flatMap(command =>
       command.kind === 'remove' || command.kind === 'decline'
@@ -36,13 +51,7 @@ export const selectFriendLinks = createSelector(
 /** Accepted friends, oldest link first. */
 export const selectFriends = createSelector(
   [selectFriendLinks, selectUid],
-  (links, ownUid): Friend[] =>
-    ownUid === null
-      ? []
-      : links
-          .filter(link => link.status === 'accepted')
-          .sort((first, second) => first.createdAt - second.createdAt)
-          .map(link => getLinkPeer(link, ownUid)),
+  listFriends,
 );
 
 export const selectFriendsByUid = createSelector(
@@ -83,6 +92,20 @@ export const selectQueuedCodes = createSelector(
     commands.flatMap(command =>
       command.kind === 'request' ? command.friendCode : [],
     ),
+);
+
+export function selectHasRequestRows(state: RootState): boolean {
+  return [
+    selectFriendRequests(state),
+    selectQueuedCodes(state),
+    selectRejectedCodes(state),
+  ].some(rows => rows.length > 0);
+}
+
+export const selectFriendsAwaitingRemoval = createSelector(
+  [selectStoredLinks, selectFriendsByUid, selectUid],
+  (links, friendsByUid, ownUid) =>
+    listFriends(links, ownUid).filter(({uid}) => !friendsByUid.has(uid)),
 );
 
 export function selectIsCommandQueued(

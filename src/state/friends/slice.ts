@@ -10,6 +10,7 @@ import {
   getCommandKey,
   type PeerCommand,
 } from '../../../domain/friends/friendCommands';
+import {stripInvitation} from '../../../domain/friends/invitationText';
 import {
   type FriendLink,
   friendLinkSchema,
@@ -62,6 +63,13 @@ const friendsSlice = createSlice({
   reducers: {
     linksReceived: (state, action: PayloadAction<FriendLink[]>) => {
       state.links = action.payload;
+      if (
+        !state.links.some(({users}) =>
+          users.some(uid => uid === state.openPeerUid),
+        )
+      ) {
+        state.openPeerUid = null;
+      }
     },
     /** The live query can be ahead of the response, so a link of the same request is kept. */
     requestConfirmed: (state, {payload: link}: PayloadAction<FriendLink>) => {
@@ -94,7 +102,7 @@ const friendsSlice = createSlice({
       state.isQueueDelayed = false;
     },
     codeTextChanged: (state, action: PayloadAction<string>) => {
-      state.codeEntry = {text: action.payload, error: null};
+      state.codeEntry = {text: stripInvitation(action.payload), error: null};
     },
     /** Empties the entry field, unless the user has typed another code since. */
     codeEntryFinished: (state, action: PayloadAction<string>) => {

@@ -1,8 +1,8 @@
 import {
   findCodeFormatError,
-  formatFriendCode,
   normalizeFriendCode,
 } from '../../../domain/friends/friendCode';
+import {formatInvitation} from '../../../domain/friends/invitationText';
 import {selectIsSessionOnline, selectUser} from '../account/selectors';
 import {userReceived} from '../account/slice';
 import {enableSharingForFirstRequest} from '../sharing/thunks';
@@ -56,9 +56,7 @@ export function copyFriendCode(friendCode: string): AppThunk {
 export function shareFriendCode(friendCode: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {share}) => {
     try {
-      await share.shareText(
-        `Add me on Pennant, so we can find each other at the festival. My code is ${formatFriendCode(friendCode)}`,
-      );
+      await share.shareText(formatInvitation(friendCode));
     } catch {
       dispatch(showErrorToast('Couldn’t share your code. Copy it instead.'));
     }

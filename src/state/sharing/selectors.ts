@@ -73,6 +73,24 @@ export function selectVisibleFix(
   return selectVisibleFixes(state).find(({fix}) => fix.uid === uid) ?? null;
 }
 
+const selectFriendsByName = createSelector([selectFriends], friends =>
+  [...friends].sort((first, second) =>
+    first.displayName.localeCompare(second.displayName),
+  ),
+);
+
+/** Friends who are on the map first, each group by name. */
+export const selectSortedFriends = createSelector(
+  [selectFriendsByName, selectVisibleFixes],
+  (friends, visibleFixes) => {
+    const visibleUids = new Set(visibleFixes.map(({fix}) => fix.uid));
+    return [
+      ...friends.filter(({uid}) => visibleUids.has(uid)),
+      ...friends.filter(({uid}) => !visibleUids.has(uid)),
+    ];
+  },
+);
+
 /** When friends' fixes were last read from the server; null if they never were. */
 export function selectFixesUpdatedAt(state: RootState): number | null {
   return state.sharing.fixesUpdatedAt;
