@@ -13,10 +13,11 @@ import {startCrashReporting} from './src/services/native/crashlytics/crashReport
 import {createKeychainStorage} from './src/services/native/keychainStorage';
 import {createNativeDeviceServices} from './src/services/native/nativeDeviceServices';
 import {parseReleaseConfig} from './src/services/native/releaseConfig';
+import {createYandexMapView} from './src/services/native/yandexMap/yandexMapView';
 import {createStore} from './src/state/store';
 
 // Precedes crash reporting, which would redact the message that names an invalid variable.
-const {firebaseOptions} = parseReleaseConfig({
+const {firebaseOptions, yandexApiKey} = parseReleaseConfig({
   FIREBASE_API_KEY,
   FIREBASE_APP_ID,
   FIREBASE_PROJECT_ID,
@@ -35,7 +36,7 @@ const services = {
   }),
   clock: createClock(),
   crashReporter,
-  OnlineMapView: null,
+  OnlineMapView: yandexApiKey ? createYandexMapView(yandexApiKey) : null,
 };
 const store = createStore(services);
 
