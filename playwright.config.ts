@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
 
 import {PREVIEW_URL} from './dev/preview/server/previewAddress.mts';
+import {requireCommand} from './dev/scripts/prerequisites';
 
 export default defineConfig({
   globalSetup: './tests/e2e/support/globalSetup.ts',
@@ -29,7 +29,9 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        requireCommand('chromium', 'Chromium, or set CHROMIUM_PATH'),
       args: [
         '--disable-background-networking',
         '--disable-component-update',

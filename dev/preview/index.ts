@@ -1,4 +1,4 @@
-const MIN_FRAME_WINDOW_WIDTH = 760;
+const largeWindowQuery = matchMedia('(min-width: 760px)');
 
 /** The app runs in an iframe, so that its window has the size of a phone. */
 function showPhoneFrame(): void {
@@ -11,7 +11,8 @@ function showPhoneFrame(): void {
   document.body.append(template.content);
 }
 
-if (window === window.top && window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+largeWindowQuery.addEventListener('change', () => location.reload());
+if (largeWindowQuery.matches) {
   showPhoneFrame();
 } else {
   import('./main');

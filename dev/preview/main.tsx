@@ -25,7 +25,8 @@ installReactNativePolyfills();
 
 const parameters = new URLSearchParams(location.search);
 const testId = parameters.get('test');
-const panelElement = window.parent.document.getElementById('panel');
+const panelElement =
+  window.frameElement?.ownerDocument.getElementById('panel') ?? null;
 const preview = createPreview({
   deviceName: parameters.get('device') ?? 'default',
   festivalProjectId: parameters.get('festivalProject') ?? EMULATOR_PROJECT_ID,

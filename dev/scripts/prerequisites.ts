@@ -3,10 +3,13 @@ import {connect} from 'node:net';
 
 import which from 'which';
 
-export function requireCommand(command: string, requirement: string): void {
-  if (which.sync(command, {nothrow: true}) === null) {
+/** Returns the path of `command`. */
+export function requireCommand(command: string, requirement: string): string {
+  const commandPath = which.sync(command, {nothrow: true});
+  if (commandPath === null) {
     throw new Error(`"${command}" is not on PATH. Install ${requirement}.`);
   }
+  return commandPath;
 }
 
 export async function isPortInUse(port: number): Promise<boolean> {

@@ -14,7 +14,7 @@ const METRO_PORT = 8081;
 /** Runs once the emulators are ready. Its last step runs until Ctrl-C. */
 const EMULATOR_SCRIPT = [
   'tsx dev/seed/main.ts',
-  `wait-on ${PREVIEW_URL} tcp:127.0.0.1:${METRO_PORT}`,
+  `wait-on tcp:127.0.0.1:${PREVIEW_PORT} tcp:127.0.0.1:${METRO_PORT}`,
   `echo Pennant is ready at ${PREVIEW_URL} - press Ctrl-C to stop`,
   'tsx dev/simulatedUsers/main.ts',
 ].join(' && ');

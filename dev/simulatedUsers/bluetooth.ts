@@ -1,5 +1,4 @@
 import {getProximityUuid} from '../../domain/bluetooth/proximityUuid';
-import type {PairingToken} from '../../domain/bluetooth/schemas';
 import {SECOND_MS} from '../../domain/time/units';
 import type {RelayClient} from '../relay/relayClient';
 import type {ScanRequest} from '../relay/relayMessages';
@@ -7,31 +6,44 @@ import type {PhoneRegistry} from './phoneRegistry';
 import {repeatTask} from './repeatTask';
 import type {SimulatedUser} from './simulatedUser';
 
+/** Longer than the one second to which a hidden tab's timers are throttled. */
 const SCAN_TIMEOUT_MS = 1.5 * SECOND_MS;
 /** The distance in each second of an approach. */
 const PAIRING_DISTANCES_M = [4, 2, 1, 0.6, 0.1];
-const PROXIMITY_DISTANCES_M = [
-  25, 22, 18, 15, 12, 9, 7, 5, 4, 3, 2, 1.5, 1, 0.5,
-];
+const PROXIMITY_DISTANCES_M = [25, 20, 16, 12, 9, 7, 5, 4, 3, 2, 1.5, 1, 0.5];
 
 interface Scan {
   request: ScanRequest;
   requestedAt: number;
   remainingDistancesM: number[];
-  pairingToken: PairingToken | null;
-  advertisedUuid: string | undefined;
+  advertisedUuid?: string;
 }
 
-function findScannedUuid(
-  users: SimulatedUser[],
-  serviceUuids: string[],
-): string | undefined {
-  return users
-    .flatMap(({account, proximityKeys}) =>
-      proximityKeys.filter(({uid}) => uid === account.uid),
-    )
-    .map(({keyHex}) => getProximityUuid(keyHex, Date.now()))
-    .find(serviceUuid => serviceUuids.includes(serviceUuid));
+function createScan(request: ScanRequest): Scan {
+  const distancesM = request.serviceUuids
+    ? PROXIMITY_DISTANCES_M
+    : PAIRING_DISTANCES_M;
+  return {
+    request,
+    requestedAt: Date.now(),
+    remainingDistancesM: [...distancesM],
+  };
+}
+
+function listOwnProximityUuids({
+  account,
+  proximityKeys,
+}: SimulatedUser): string[] {
+  return proximityKeys
+    .filter(({uid}) => uid === account.uid)
+    .map(({keyHex}) => getProximityUuid(keyHex, Date.now()));
+}
+
+async function getPairingUuid(user: SimulatedUser): Promise<string> {
+  if (!user.pairingToken || user.pairingToken.expiresAt <= Date.now()) {
+    user.pairingToken = await user.backend.pairing.createToken();
+  }
+  return user.pairingToken.serviceUuid;
 }
 
 /** When a preview scans, a simulated user advertises and approaches until the slider is moved. */
@@ -43,17 +55,10 @@ export function startBluetooth(
   const scansByPhoneId = new Map<string, Scan>();
 
   function answerScanRequest(request: ScanRequest): void {
-    const scan = scansByPhoneId.get(request.phoneId) ?? {
-      remainingDistancesM: [
-        ...(request.serviceUuids ? PROXIMITY_DISTANCES_M : PAIRING_DISTANCES_M),
-      ],
-      pairingToken: null,
-      advertisedUuid: undefined,
-    };
-    scansByPhoneId.set(
-      request.phoneId,
-      Object.assign(scan, {request, requestedAt: Date.now()}),
-    );
+    const scan = scansByPhoneId.get(request.phoneId) ?? createScan(request);
+    scan.request = request;
+    scan.requestedAt = Date.now();
+    scansByPhoneId.set(request.phoneId, scan);
     if (scan.advertisedUuid) {
       relay.sendMessage({
         kind: 'advertisement',
@@ -63,30 +68,39 @@ export function startBluetooth(
   }
 
   /** Prefers a user who is not yet a friend. Two previews that both scan pair with each other. */
-  async function getPairingUuid(scan: Scan): Promise<string | undefined> {
-    const phone = phones
+  function findPairingUser(phoneId: string): SimulatedUser | undefined {
+    const uid = phones
       .listPhones()
-      .find(({phoneId}) => phoneId === scan.request.phoneId);
-    const user =
-      users.findLast(
-        ({account}) => phone && !account.friendUids.includes(phone.uid),
-      ) ?? users[0];
-    if (!user || scansByPhoneId.size > 1) {
+      .find(phone => phone.phoneId === phoneId)?.uid;
+    if (!uid || scansByPhoneId.size > 1) {
       return undefined;
     }
-    if (!scan.pairingToken || scan.pairingToken.expiresAt <= Date.now()) {
-      scan.pairingToken = await user.backend.pairing.createToken();
+    return (
+      users.findLast(({account}) => !account.friendUids.includes(uid)) ??
+      users[0]
+    );
+  }
+
+  async function getAdvertisedUuid({
+    phoneId,
+    serviceUuids,
+  }: ScanRequest): Promise<string | undefined> {
+    if (serviceUuids) {
+      return users
+        .flatMap(listOwnProximityUuids)
+        .find(uuid => serviceUuids.includes(uuid));
     }
-    return scan.pairingToken.serviceUuid;
+    const user = findPairingUser(phoneId);
+    return user && getPairingUuid(user);
   }
 
   async function advanceApproach(scan: Scan): Promise<void> {
-    const {serviceUuids} = scan.request;
-    scan.advertisedUuid = serviceUuids
-      ? findScannedUuid(users, serviceUuids)
-      : await getPairingUuid(scan);
-    const distanceM = scan.advertisedUuid && scan.remainingDistancesM.shift();
-    if (distanceM) {
+    scan.advertisedUuid = await getAdvertisedUuid(scan.request);
+    if (!scan.advertisedUuid) {
+      return;
+    }
+    const distanceM = scan.remainingDistancesM.shift();
+    if (distanceM !== undefined) {
       relay.sendMessage({kind: 'distance', distanceM});
     }
   }

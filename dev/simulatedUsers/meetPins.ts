@@ -72,11 +72,14 @@ export function startReplyingToPins(user: SimulatedUser): void {
   async function updateReply(pin: MeetPin): Promise<void> {
     const previousReply = repliesByPinId.get(pin.id);
     const status = getReplyStatus(user, pin, previousReply);
-    if (status === previousReply?.status) {
-      return;
-    }
-    if (status === 'enRoute') {
+    const isChanged = status !== previousReply?.status;
+    // A walk ends elsewhere when the pin has been moved.
+    const isStanding = user.remainingPositions.length === 0;
+    if (status === 'enRoute' && (isChanged || isStanding)) {
       startWalk(user, pin);
+    }
+    if (!isChanged) {
+      return;
     }
     const walkMs = user.remainingPositions.length * SECOND_MS;
     const reply = {

@@ -1,5 +1,5 @@
 import type {User} from '../../domain/account/schemas';
-import type {ProximityKey} from '../../domain/bluetooth/schemas';
+import type {PairingToken, ProximityKey} from '../../domain/bluetooth/schemas';
 import type {FestivalPack} from '../../domain/festival/schemas';
 import type {FriendLink} from '../../domain/friends/schemas';
 import type {LatLng} from '../../domain/geo/coordinates';
@@ -18,6 +18,7 @@ export interface SimulatedUser {
   links: FriendLink[];
   friendPins: MeetPin[];
   proximityKeys: ProximityKey[];
+  pairingToken: PairingToken | null;
   /** The revision of the latest write to any of the user's documents. */
   revision: number;
   pack: FestivalPack | null;
@@ -50,6 +51,7 @@ export async function createSimulatedUser(
     links: [],
     friendPins: [],
     proximityKeys: [],
+    pairingToken: null,
     revision: account.revision,
     pack: null,
     position: null,
@@ -63,7 +65,11 @@ export async function createSimulatedUser(
   );
   backend.friends.watchLinks(
     uid,
-    createObserver(links => (user.links = links)),
+    createObserver(links => {
+      user.links = links;
+      // The change can be a pairing, which consumes the token.
+      user.pairingToken = null;
+    }),
   );
   backend.pins.watchFriendPins(
     uid,

@@ -9,6 +9,10 @@ const CHOICES: Choice<PermissionStatus>[] = [
   {value: 'undetermined', label: 'Ask'},
   {value: 'blocked', label: 'Deny'},
 ];
+const LOCATION_CHOICES: Choice<PermissionStatus>[] = [
+  ...CHOICES,
+  {value: 'approximate', label: 'Coarse'},
+];
 
 interface PermissionsSectionProps {
   device: PreviewDevice;
@@ -22,7 +26,7 @@ export function PermissionsSection({
       <h2>Permissions</h2>
       <ChoiceRow
         label="Location"
-        choices={[...CHOICES, {value: 'approximate', label: 'Coarse'}]}
+        choices={LOCATION_CHOICES}
         selection={permissions.statuses.location}
         onSelect={status => setPermission('location', status)}
       />

@@ -42,7 +42,7 @@
 .panel :is(button, select, input[type='url']) {
   box-sizing: border-box;
   min-width: 0;
-  height: 30px;
+  height: 28px;
   padding: 0 8px;
   border: 1px solid var(--border);
   border-radius: 8px;
@@ -74,7 +74,7 @@
   display: flex;
   align-items: center;
   gap: 6px;
-  margin-top: 8px;
+  margin-top: 6px;
 }
 
 .panel-row > * {

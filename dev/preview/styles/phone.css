@@ -43,6 +43,7 @@ body {
 
 #app {
   display: flex;
+  user-select: none;
 }
 
 #app * {
