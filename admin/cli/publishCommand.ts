@@ -7,6 +7,7 @@ import {EMPTY_RECORDS} from '../records/buildRecords';
 import {
   formatChangeCounts,
   formatSetChanges,
+  formatSkippedSets,
   formatWriteCounts,
 } from '../report/changeReport';
 import type {FestivalSource} from '../source/readFestivalSource';
@@ -55,6 +56,7 @@ async function publishSource(
   const published = await store.readFestivalPack(id);
   const plan = planPublish(source, published, Date.now());
   context.writeOutput(formatSourceReport(source, plan.next));
+  context.writeOutput(joinLines(['', ...formatSkippedSets(plan)]));
   if (published && !plan.hasChanges) {
     context.writeOutput(
       `No changes: "${id}" stays at version ${published.festival.lineupVersion}.\n`,
@@ -70,7 +72,6 @@ async function publishSource(
       : [];
   context.writeOutput(
     joinLines([
-      '',
       ...changeLines,
       formatChangeCounts(changes),
       formatWriteCounts(plan),

@@ -2,21 +2,22 @@ import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
 import type {Lineup, LineupEntry} from '../lineup/parseLineup';
 import {listCandidatePairs} from './candidatePairs';
 import {APPROXIMATE_RULES, EXACT_RULES, type MatchRule} from './matchRules';
-import {listPublishedSets} from './publishedSets';
+import {listPublishedSets, type PublishedSet} from './publishedSets';
 import {
   APPROXIMATE_IDENTITIES,
   EXACT_IDENTITIES,
   findSkippedSets,
   type IdentityFields,
+  isPossibleMatch,
 } from './skippedSets';
 
 /** Every published set is in exactly one of the three. */
 interface SetMatching {
   matches: Map<LineupEntry, LineupSet>;
   /** Sets whose row is invalid. */
-  skippedSets: LineupSet[];
+  skippedSets: PublishedSet[];
   /** Sets without a row. */
-  removedSets: LineupSet[];
+  removedSets: PublishedSet[];
 }
 
 /** Pairs the lineup's rows with published sets, whose ids the attendees' favourites refer to. */
@@ -28,7 +29,7 @@ export function matchSets(
   const unmatchedEntries = new Set(lineup.entries);
   const unmatchedInvalidRows = new Set(lineup.invalidRows);
   const matches = new Map<LineupEntry, LineupSet>();
-  const skippedSets: LineupSet[] = [];
+  const skippedSets: PublishedSet[] = [];
 
   function matchEntries(rule: MatchRule): void {
     const pairs = listCandidatePairs(rule, unmatchedSets, unmatchedEntries);
@@ -52,7 +53,7 @@ export function matchSets(
     }
     for (const published of [...new Set(setsByRow.values())].flat()) {
       unmatchedSets.delete(published);
-      skippedSets.push(published.record);
+      skippedSets.push(published);
     }
   }
 
@@ -61,6 +62,14 @@ export function matchSets(
   APPROXIMATE_RULES.forEach(matchEntries);
   APPROXIMATE_IDENTITIES.forEach(matchInvalidRows);
 
-  const removedSets = [...unmatchedSets].map(({record}) => record);
+  const remainingRows = [...unmatchedInvalidRows];
+  const removedSets: PublishedSet[] = [];
+  for (const set of unmatchedSets) {
+    if (remainingRows.some(row => isPossibleMatch(row, set))) {
+      skippedSets.push(set);
+    } else {
+      removedSets.push(set);
+    }
+  }
   return {matches, skippedSets, removedSets};
 }

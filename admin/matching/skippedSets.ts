@@ -1,6 +1,7 @@
 import {groupByKey} from '../../domain/collections';
 import type {InvalidRow} from '../lineup/parseLineup';
-import {getNameKey} from '../names';
+import {getNameKey, isPlaceholderName} from '../names';
+import {getNameSimilarity, MIN_NAME_SIMILARITY} from './nameSimilarity';
 import type {PublishedSet} from './publishedSets';
 
 type Identity = Partial<
@@ -51,4 +52,18 @@ export function findSkippedSets(
     }
   }
   return setsByRow;
+}
+
+/** The fallback for a row that no identity matches. A false positive only delays a cancellation. */
+export function isPossibleMatch(row: InvalidRow, set: PublishedSet): boolean {
+  const {artist = '', stage = ''} = row.cells;
+  if (getNameSimilarity(artist, set.artistName) >= MIN_NAME_SIMILARITY) {
+    return true;
+  }
+  if (artist !== '' && !isPlaceholderName(set.artistName)) {
+    return false;
+  }
+  return row.start === undefined
+    ? getNameKey(stage) === getNameKey(set.stageName)
+    : stage === '' && row.start === set.start;
 }

@@ -7,6 +7,7 @@ import type {
 } from '../../domain/festival/schemas';
 import {splitIntoChunks} from '../../domain/festival/textChunks';
 import {computeBounds} from '../grounds/groundsRecords';
+import type {PublishedSet} from '../matching/publishedSets';
 import {createHashId} from '../recordIds';
 import {buildRecords, EMPTY_RECORDS} from '../records/buildRecords';
 import type {FestivalSource} from '../source/readFestivalSource';
@@ -32,6 +33,7 @@ export interface PublishPlan {
   published: FestivalPack | null;
   next: FestivalPack;
   hasChanges: boolean;
+  skippedSets: PublishedSet[];
   snapshotChunks: {id: string; text: string}[];
   /** Committed together with the festival document. */
   atomicWrites: RecordWrite[];
@@ -65,7 +67,7 @@ export function planPublish(
   const settings = getSettings(source.config);
   const publishedRecords = published ?? EMPTY_RECORDS;
   const version = (published?.festival.lineupVersion ?? 0) + 1;
-  const records = buildRecords(source, publishedRecords);
+  const {records, skippedSets} = buildRecords(source, publishedRecords);
   const writes = listRecordWrites(
     publishedRecords,
     records,
@@ -96,6 +98,7 @@ export function planPublish(
     published,
     next: {festival, ...records},
     hasChanges: writes.length > 0 || !hasSameSettings,
+    skippedSets,
     snapshotChunks,
     atomicWrites: isAtomic ? writes : [],
     deferredCommits: isAtomic ? [] : commits,

@@ -4,6 +4,7 @@ import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
 import {buildGroundsRecords} from '../grounds/groundsRecords';
 import {matchSets} from '../matching/matchSets';
 import {matchStages} from '../matching/matchStages';
+import type {PublishedSet} from '../matching/publishedSets';
 import type {FestivalSource} from '../source/readFestivalSource';
 import {buildArtists} from './buildArtists';
 import {buildSets} from './buildSets';
@@ -20,8 +21,14 @@ export const EMPTY_RECORDS: FestivalRecords = {
   areas: [],
 };
 
-function cancelSet(set: LineupSet): LineupSet {
-  return {...set, status: 'cancelled'};
+interface NextRecords {
+  records: FestivalRecords;
+  /** Published sets that stay unchanged because their row is invalid. */
+  skippedSets: PublishedSet[];
+}
+
+function cancelSet({record}: PublishedSet): LineupSet {
+  return {...record, status: 'cancelled'};
 }
 
 /** Adds the published records that the lineup no longer lists but a set still refers to. */
@@ -38,13 +45,13 @@ function addReferencedRecords<Item extends {id: string}>(
 export function buildRecords(
   source: FestivalSource,
   published: FestivalRecords,
-): FestivalRecords {
+): NextRecords {
   const lineup = matchStages(source.lineup, published);
   const {matches, skippedSets, removedSets} = matchSets(lineup, published);
   const listedSets = buildSets(lineup.entries, matches, published.sets);
   const sets = [
     ...listedSets.map(({set}) => set),
-    ...skippedSets,
+    ...skippedSets.map(({record}) => record),
     ...removedSets.map(cancelSet),
   ];
   const artists = addReferencedRecords(
@@ -58,10 +65,11 @@ export function buildRecords(
     new Set(sets.flatMap(set => [set.stageId, set.previousSlot?.stageId])),
   );
   const grounds = buildGroundsRecords(source.features);
-  return sortRecords({
+  const records = sortRecords({
     stages: addWalkingDistances(buildStages(namedStages, source), grounds),
     artists,
     sets,
     ...grounds,
   });
+  return {records, skippedSets};
 }

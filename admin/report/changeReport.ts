@@ -12,37 +12,51 @@ import type {PublishPlan} from '../plan/planPublish';
 import type {SetChanges} from '../plan/setChanges';
 import {formatSection} from './formatSection';
 
+function formatSlot(set: PublishedSet, festival: Festival): string {
+  const date = formatDate(getFestivalDate(festival, set.start), 'd MMM');
+  return `${formatWeekday(festival, set.start)} ${date} ${formatTimeRange(festival, set)}, ${set.stageName}`;
+}
+
+function formatSet(set: PublishedSet, festival: Festival): string {
+  return `${set.artistName}: ${formatSlot(set, festival)}`;
+}
+
+function formatSetSection(
+  heading: string,
+  sets: readonly PublishedSet[],
+  festival: Festival,
+): string[] {
+  return formatSection(
+    heading,
+    sets.map(set => formatSet(set, festival)),
+  );
+}
+
+export function formatSkippedSets({skippedSets, next}: PublishPlan): string[] {
+  return formatSetSection(
+    'Unchanged because of an invalid row',
+    skippedSets,
+    next.festival,
+  );
+}
+
 export function formatSetChanges(
   {added, moved, renamed, reinstated, cancelled}: SetChanges,
   festival: Festival,
 ): string[] {
-  function formatSlot(set: PublishedSet): string {
-    const date = getFestivalDate(festival, set.start);
-    const day = `${formatWeekday(festival, set.start)} ${formatDate(date, 'd MMM')}`;
-    return `${day} ${formatTimeRange(festival, set)}, ${set.stageName}`;
-  }
-
-  function formatSet(set: PublishedSet): string {
-    return `${set.artistName}: ${formatSlot(set)}`;
-  }
-
+  const movedLines = moved.map(
+    ({before, after}) =>
+      `${formatSet(before, festival)} → ${formatSlot(after, festival)}`,
+  );
+  const renamedLines = renamed.map(
+    ({before, after}) => `${before.artistName} → ${formatSet(after, festival)}`,
+  );
   return [
-    ...formatSection('Added', added.map(formatSet)),
-    ...formatSection(
-      'Moved',
-      moved.map(
-        ({before, after}) =>
-          `${after.artistName}: ${formatSlot(before)} → ${formatSlot(after)}`,
-      ),
-    ),
-    ...formatSection(
-      'Renamed',
-      renamed.map(
-        ({before, after}) => `${before.artistName} → ${formatSet(after)}`,
-      ),
-    ),
-    ...formatSection('Reinstated', reinstated.map(formatSet)),
-    ...formatSection('Cancelled', cancelled.map(formatSet)),
+    ...formatSetSection('Added', added, festival),
+    ...formatSection('Moved', movedLines),
+    ...formatSection('Renamed', renamedLines),
+    ...formatSetSection('Reinstated', reinstated, festival),
+    ...formatSetSection('Cancelled', cancelled, festival),
   ];
 }
 
