@@ -3,15 +3,20 @@ import type {ReactElement} from 'react';
 
 import {MAX_FRIEND_COUNT} from '../../../domain/friends/friendLinks';
 import {Button} from '../../components/Button';
+import {PermissionNotice} from '../../components/PermissionNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useAppSelector} from '../../hooks/store';
 import {selectUser} from '../../state/account/selectors';
-import {selectFriends} from '../../state/friends/selectors';
+import {
+  selectFriends,
+  selectHasRequestRows,
+} from '../../state/friends/selectors';
 import {CodeCard} from './components/CodeCard';
 import {FriendList} from './components/FriendList';
 import {NoAccountState} from './components/NoAccountState';
+import {NoFriendsState} from './components/NoFriendsState';
 import {PeerSheet} from './components/PeerSheet';
 import {RequestList} from './components/RequestList';
 import {SharingCard} from './components/SharingCard';
@@ -20,6 +25,7 @@ export function FriendsScreen(): ReactElement {
   const navigation = useNavigation();
   const friendCode = useAppSelector(state => selectUser(state)?.friendCode);
   const friendCount = useAppSelector(state => selectFriends(state).length);
+  const hasRequestRows = useAppSelector(selectHasRequestRows);
 
   if (friendCode === undefined) {
     return (
@@ -51,6 +57,15 @@ export function FriendsScreen(): ReactElement {
         <CodeCard friendCode={friendCode} />
         <RequestList />
         <FriendList />
+        {friendCount === 0 && !hasRequestRows ? (
+          <NoFriendsState friendCode={friendCode} />
+        ) : (
+          <PermissionNotice
+            kind="notifications"
+            title="Get friend alerts"
+            reason="Know when a friend accepts, reaches your stage or drops a pin."
+          />
+        )}
       </ScreenScrollView>
       <PeerSheet />
     </Screen>

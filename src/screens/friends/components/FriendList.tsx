@@ -1,21 +1,19 @@
 import type {ReactElement} from 'react';
 
 import {Avatar} from '../../../components/Avatar';
-import {PermissionNotice} from '../../../components/PermissionNotice';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {useAppSelector} from '../../../hooks/store';
 import {selectFriendsAwaitingRemoval} from '../../../state/friends/selectors';
 import {selectSortedFriends} from '../../../state/sharing/selectors';
 import {FriendRow} from './FriendRow';
-import {NoFriendsState} from './NoFriendsState';
 import {QueuedCommandRow} from './QueuedCommandRow';
 
-export function FriendList(): ReactElement {
+export function FriendList(): ReactElement | null {
   const friends = useAppSelector(selectSortedFriends);
   const removedFriends = useAppSelector(selectFriendsAwaitingRemoval);
   if (friends.length === 0 && removedFriends.length === 0) {
-    return <NoFriendsState />;
+    return null;
   }
   return (
     <>
@@ -35,11 +33,6 @@ export function FriendList(): ReactElement {
           <FriendRow key={friend.uid} friend={friend} />
         ))}
       </RowGroup>
-      <PermissionNotice
-        kind="notifications"
-        title="Get friend alerts"
-        reason="Know when a friend reaches your stage or drops a pin."
-      />
     </>
   );
 }

@@ -1,19 +1,17 @@
 import type {ReactElement} from 'react';
 
 import {StateMessage} from '../../../components/StateMessage';
-import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {selectUser} from '../../../state/account/selectors';
-import {selectHasRequestRows} from '../../../state/friends/selectors';
+import {useAppDispatch} from '../../../hooks/store';
 import {shareFriendCode} from '../../../state/friends/thunks';
 
-/** Hidden while there are requests, which are the next step. */
-export function NoFriendsState(): ReactElement | null {
+interface NoFriendsStateProps {
+  friendCode: string;
+}
+
+export function NoFriendsState({
+  friendCode,
+}: NoFriendsStateProps): ReactElement {
   const dispatch = useAppDispatch();
-  const user = useAppSelector(selectUser);
-  const hasRequestRows = useAppSelector(selectHasRequestRows);
-  if (!user || hasRequestRows) {
-    return null;
-  }
   return (
     <StateMessage
       icon="account-multiple-plus-outline"
@@ -21,7 +19,7 @@ export function NoFriendsState(): ReactElement | null {
       message="Swap codes or tap phones, and you’ll see each other on the map."
       action={{
         label: 'Invite a friend',
-        onPress: () => dispatch(shareFriendCode(user.friendCode)),
+        onPress: () => dispatch(shareFriendCode(friendCode)),
       }}
     />
   );

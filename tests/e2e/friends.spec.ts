@@ -1,0 +1,49 @@
+import {queryDocuments} from './support/emulatorDocuments';
+import {expect, test} from './support/fixtures';
+import {enterFriendCode, sendFriendRequest} from './support/friendsScreen';
+
+test('entering the own code shows "That\'s you" and creates no request', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const {uid, friendCode} = await phone.getAccount();
+
+  await enterFriendCode(phone, friendCode.toLowerCase());
+
+  await expect(phone.page.getByRole('alert')).toHaveText("That's you");
+  expect(
+    await queryDocuments('friendLinks', 'users', 'array-contains', uid),
+  ).toEqual([]);
+});
+
+test('the notification of a request opens it', async ({openPhone}) => {
+  const [alex, mina] = await Promise.all([
+    openPhone(),
+    openPhone({displayName: 'Mina'}),
+  ]);
+  await sendFriendRequest(alex, mina);
+
+  await mina.pressNotification('Alex sent you a friend request');
+
+  await expect(
+    mina.page.getByRole('button', {name: 'Accept Alex'}),
+  ).toBeVisible();
+});
+
+test('a code entered offline is sent after a relaunch and a reconnect', async ({
+  openPhone,
+}) => {
+  const [alex, mina] = await Promise.all([
+    openPhone(),
+    openPhone({displayName: 'Mina'}),
+  ]);
+  await alex.setConnection('offline');
+  await sendFriendRequest(alex, mina);
+  await alex.relaunchApp();
+
+  await alex.setConnection('online');
+
+  await expect(
+    mina.page.getByRole('tab', {name: 'Friends, 1 request'}),
+  ).toBeVisible({timeout: 30_000});
+});
