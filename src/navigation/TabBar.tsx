@@ -2,6 +2,8 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useAppSelector} from '../hooks/store';
+import {selectIncomingRequests} from '../state/friends/selectors';
 import {useTheme} from '../theme/useTheme';
 import {TabButton, type TabDefinition} from './TabButton';
 
@@ -27,6 +29,9 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {colors} = useTheme();
+  const requestCount = useAppSelector(
+    state => selectIncomingRequests(state).length,
+  );
   const selectedName = state.routes[state.index]?.name;
   return (
     <View
@@ -43,6 +48,7 @@ export function TabBar({
         <TabButton
           key={tab.name}
           tab={tab}
+          requestCount={tab.name === 'Friends' ? requestCount : 0}
           isSelected={tab.name === selectedName}
           onPress={() => navigation.navigate(tab.name)}
         />

@@ -18,14 +18,14 @@ export interface TabDefinition {
 interface TabButtonProps {
   tab: TabDefinition;
   isSelected: boolean;
-  requestCount?: number;
+  requestCount: number;
   onPress(): void;
 }
 
 export function TabButton({
   tab,
   isSelected,
-  requestCount = 0,
+  requestCount,
   onPress,
 }: TabButtonProps): ReactElement {
   const {colors} = useTheme();

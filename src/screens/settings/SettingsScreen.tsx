@@ -7,6 +7,7 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionLabel} from '../../components/SectionLabel';
 import {useServices} from '../../hooks/useServices';
 import {AppearanceCard} from './components/AppearanceCard';
+import {BatteryModeCard} from './components/BatteryModeCard';
 import {DeleteAccountCard} from './components/DeleteAccountCard';
 import {DownloadsCard} from './components/DownloadsCard';
 import {LineupVersionCard} from './components/LineupVersionCard';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader overline="Pennant" title="Settings" />
       <ScreenScrollView>
         <ProfileCard />
+        <BatteryModeCard />
         <LineupVersionCard />
         <SectionLabel label="Notifications" />
         <NotificationsCard />

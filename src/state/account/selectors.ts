@@ -2,6 +2,8 @@ import {shallowEqual} from 'react-redux';
 
 import type {Profile, User} from '../../../domain/account/schemas';
 import {selectIsOnline} from '../device/slice';
+import {selectHasQueuedRemoval} from '../friends/slice';
+import {selectIsSharingActive} from '../sharing/activeSharing';
 import {getPendingRevision} from '../sync/revision';
 import type {RootState} from '../types';
 
@@ -48,7 +50,7 @@ export function selectChangedProfile(state: RootState): Profile | null {
   const profile = {
     displayName,
     pushEndpoint,
-    sharing: state.sharing.isEnabled,
+    sharing: selectIsSharingActive(state),
     festivalId: state.festival.activeFestivalId,
   };
   return shallowEqual(profile, queuedProfile) ? null : profile;
@@ -61,7 +63,11 @@ export function selectIsProfileSynced(state: RootState): boolean {
   );
 }
 
-/** The profile goes first: its upload deletes the stored fix when sharing is off. */
+/** Revocations go first: the profile upload deletes the stored fix, and a removal ends a friend's access. */
 export function selectCanUpload(state: RootState): boolean {
-  return selectIsSessionOnline(state) && selectIsProfileSynced(state);
+  return (
+    selectIsSessionOnline(state) &&
+    selectIsProfileSynced(state) &&
+    !selectHasQueuedRemoval(state)
+  );
 }
