@@ -1,9 +1,6 @@
 import type {FestivalPack} from '../../domain/festival/schemas';
-import {
-  getDistanceM,
-  isInsidePolygon,
-  type LatLng,
-} from '../../domain/geo/coordinates';
+import {getDistanceM, type LatLng} from '../../domain/geo/coordinates';
+import {findStageAt} from '../../domain/location/stageLookup';
 import {createPathGraph} from '../../domain/routing/pathGraph';
 import {findRoute} from '../../domain/routing/route';
 
@@ -24,10 +21,7 @@ export function getStartPoint(pack: FestivalPack): LatLng | null {
     pack.pathNodes
       .map(node => ({...node, distanceM: getDistanceM(node, centre)}))
       .sort((first, second) => first.distanceM - second.distanceM)
-      .find(
-        node =>
-          !pack.stages.some(({polygon}) => isInsidePolygon(node, polygon)),
-      ) ?? centre;
+      .find(node => !findStageAt(node, pack.stages)) ?? centre;
   return {lat, lng};
 }
 

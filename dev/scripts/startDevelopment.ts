@@ -38,7 +38,7 @@ runScript(async () => {
       },
       {name: 'preview', command: 'vite dev/preview --logLevel warn'},
     ],
-    {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
+    {killOthersOn: ['failure', 'success'], raw: true},
   );
   await result.catch(() => {
     throw new Error('A development server exited; its output is above.');

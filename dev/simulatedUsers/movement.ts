@@ -1,9 +1,6 @@
 import type {FestivalPack, Stage} from '../../domain/festival/schemas';
-import {
-  getDistanceM,
-  isInsidePolygon,
-  type LatLng,
-} from '../../domain/geo/coordinates';
+import {getDistanceM, type LatLng} from '../../domain/geo/coordinates';
+import {findStageAt} from '../../domain/location/stageLookup';
 import {MINUTE_MS} from '../../domain/time/units';
 import {listWalkPositions} from '../fakes/fakeWalking';
 import type {PhoneRegistry} from './phoneRegistry';
@@ -11,13 +8,6 @@ import {repeatTask} from './repeatTask';
 import type {SimulatedUser} from './simulatedUser';
 
 const STAY_DURATION_MS = 3 * MINUTE_MS;
-
-export function findStageAt(
-  pack: FestivalPack,
-  point: LatLng,
-): Stage | undefined {
-  return pack.stages.find(({polygon}) => isInsidePolygon(point, polygon));
-}
 
 /** The centre of a random stage; undefined when no stage has a location. */
 export function pickStagePoint({stages}: FestivalPack): LatLng | undefined {
@@ -58,11 +48,11 @@ export function startFollowingPhone(
   user: SimulatedUser,
   phones: PhoneRegistry,
 ): void {
-  let previousStage: Stage | undefined;
+  let previousStage: Stage | null = null;
   repeatTask('followPhone', () => {
     const position = phones.listPhones()[0]?.position;
     const stage =
-      user.pack && position ? findStageAt(user.pack, position) : undefined;
+      user.pack && position ? findStageAt(position, user.pack.stages) : null;
     if (stage !== previousStage) {
       previousStage = stage;
       startWalk(user, stage?.centroid);

@@ -1,7 +1,7 @@
 import type {RelayClient} from '../relay/relayClient';
 import type {PhoneStatus} from '../relay/relayMessages';
 
-export interface KnownPhone extends PhoneStatus {
+interface KnownPhone extends PhoneStatus {
   /** When this page load first reported its account at its current festival. */
   joinedAt: number;
 }

@@ -1,6 +1,6 @@
+import {findStageAt} from '../../domain/location/stageLookup';
 import {getFestivalPhase} from '../../domain/time/festivalCalendar';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time/units';
-import {findStageAt} from './movement';
 import {repeatTask} from './repeatTask';
 import type {SimulatedUser} from './simulatedUser';
 
@@ -18,7 +18,7 @@ export async function uploadFix(user: SimulatedUser): Promise<void> {
     at: Date.now(),
     uid: account.uid,
     festivalId: pack.festival.id,
-    stageId: findStageAt(pack, position)?.id ?? null,
+    stageId: findStageAt(position, pack.stages)?.id ?? null,
   });
 }
 
@@ -33,7 +33,7 @@ export async function reportStats(user: SimulatedUser): Promise<void> {
   if (!festival || getFestivalPhase(festival, Date.now()) !== 'live') {
     return;
   }
-  const stage = findStageAt(pack, position);
+  const stage = findStageAt(position, pack.stages);
   if (stage && !totals.stagesVisited.includes(stage.id)) {
     totals.stagesVisited.push(stage.id);
   }
