@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import {IsInSheetContext, useSurfaceStyle} from '../hooks/useSurfaceStyle';
+import {useTypedText} from '../hooks/useTypedText';
 import {radius, spacing} from '../theme/metrics';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
@@ -47,19 +48,7 @@ export function TextField({
   const surfaceStyle = useSurfaceStyle();
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
-
-  // A sheet's portal delivers `value` one render late, which would move the cursor while typing.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
-
-  function changeText(newText: string): void {
-    setText(newText);
-    onChangeText(newText);
-  }
+  const [text, changeText] = useTypedText(value, onChangeText);
 
   const focusColor = color ?? colors.accent;
   const outlineColor = isFocused ? focusColor : colors.border;
