@@ -10,6 +10,7 @@ import type {FestivalRecords, LineupSet} from './schemas';
 
 /** Holds names, since a later version may no longer contain the artist or the stage. */
 const setSummarySchema = z.object({
+  setId: z.string(),
   artistName: z.string(),
   stageName: z.string(),
   start: z.number(),
@@ -37,6 +38,7 @@ export type LineupChange = z.infer<typeof lineupChangeSchema>;
 
 function summarizeEntry({set, artist, stage}: LineupEntry): SetSummary {
   return {
+    setId: set.id,
     artistName: artist.name,
     stageName: stage.name,
     start: set.start,
@@ -116,7 +118,12 @@ export function findLineupChanges(
     }
   }
 
-  return changes.sort(
-    (first, second) => first.current.start - second.current.start,
+  const replacementIds = new Set(
+    changes
+      .filter(({kind}) => kind === 'replaced')
+      .map(({current}) => current.setId),
   );
+  return changes
+    .filter(({kind, setId}) => kind !== 'added' || !replacementIds.has(setId))
+    .sort((first, second) => first.current.start - second.current.start);
 }

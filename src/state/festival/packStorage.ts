@@ -68,12 +68,10 @@ export async function readStoredFestival(
   return (await readManifest(storage, festivalId)).festival;
 }
 
-export async function readPack(
-  storage: KeyValueStorage,
-  festivalId: string,
-): Promise<FestivalPack> {
-  const {festival, chunkKeys} = await readManifest(storage, festivalId);
-  const chunks = await Promise.all(chunkKeys.map(key => storage.getItem(key)));
+export function parsePack(
+  festival: Festival,
+  chunks: (string | null)[],
+): FestivalPack {
   // The records were validated at download; validating them again would dominate the launch time.
   const records: FestivalRecords = JSON.parse(chunks.join(''));
   if (!hasPublishedRecordCounts(records, festival)) {
@@ -82,6 +80,15 @@ export async function readPack(
     );
   }
   return {festival, ...records};
+}
+
+export async function readPack(
+  storage: KeyValueStorage,
+  festivalId: string,
+): Promise<FestivalPack> {
+  const {festival, chunkKeys} = await readManifest(storage, festivalId);
+  const chunks = await Promise.all(chunkKeys.map(key => storage.getItem(key)));
+  return parsePack(festival, chunks);
 }
 
 /** Writes the manifest last, so that a failure at any point leaves the previous version whole. */

@@ -33,9 +33,8 @@ export function ChangeRow({change}: ChangeRowProps): ReactElement {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const {festival} = useFestivalPack();
-  const hasDetails = useAppSelector(state =>
-    selectSetsById(state).has(change.setId),
-  );
+  const {setId} = change.current;
+  const hasDetails = useAppSelector(state => selectSetsById(state).has(setId));
   const {title, body} = describeChange(festival, change);
   const {icon, colorName} = KIND_STYLES[change.kind];
   return (
@@ -46,7 +45,7 @@ export function ChangeRow({change}: ChangeRowProps): ReactElement {
         subtitle={body}
         onPress={
           hasDetails
-            ? () => navigation.navigate('SetDetails', {setId: change.setId})
+            ? () => navigation.navigate('SetDetails', {setId})
             : undefined
         }
       />
