@@ -33,16 +33,15 @@ export interface PublishOptions extends SourceOptions {
 }
 
 /** A truncated or filtered export would otherwise notify every attendee of cancellations. */
-function assertCancellationLimit(
+function findCancellationError(
   {cancelled}: SetChanges,
   {sets}: FestivalRecords,
-): void {
+): string | null {
   const activeCount = sets.filter(set => set.status !== 'cancelled').length;
-  if (cancelled.length * 100 > activeCount * MAX_CANCELLED_PERCENT) {
-    throw new PublisherError(
-      `this would cancel ${formatInteger(cancelled.length)} of ${formatCount(activeCount, 'set')}, more than ${MAX_CANCELLED_PERCENT}%; check that the lineup is complete, or pass --force`,
-    );
+  if (cancelled.length * 100 <= activeCount * MAX_CANCELLED_PERCENT) {
+    return null;
   }
+  return `this would cancel ${formatInteger(cancelled.length)} of ${formatCount(activeCount, 'set')}, more than ${MAX_CANCELLED_PERCENT}%; check that the lineup is complete, or pass --force`;
 }
 
 async function publishSource(
@@ -64,7 +63,8 @@ async function publishSource(
     return;
   }
 
-  const changes = listSetChanges(published ?? EMPTY_RECORDS, plan.next);
+  const publishedRecords = published ?? EMPTY_RECORDS;
+  const changes = listSetChanges(publishedRecords, plan.next);
   // A first version adds every set, so only a dry run lists them.
   const changeLines =
     published || options.dryRun
@@ -78,14 +78,18 @@ async function publishSource(
     ]),
   );
   const versionLabel = `version ${plan.next.festival.lineupVersion} of "${id}"`;
+  const error = options.force
+    ? null
+    : findCancellationError(changes, publishedRecords);
   if (options.dryRun) {
+    context.writeError(joinLines(error ? [`warning: ${error}`] : []));
     context.writeOutput(`Dry run: ${versionLabel} was not published.\n`);
     return;
   }
-
-  if (published && !options.force) {
-    assertCancellationLimit(changes, published);
+  if (error) {
+    throw new PublisherError(error);
   }
+
   await confirmOnRealProject(
     context,
     options.project,

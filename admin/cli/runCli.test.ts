@@ -144,13 +144,16 @@ describe('publish', () => {
     expect(stdout).toContain('because of an invalid row (1):\n  Odd Hours');
   });
 
-  it('explains the cancellation limit', async () => {
-    await publishRows(ROWS);
+  it.each([[[]], [['--dry-run']]])(
+    'explains the cancellation limit with the flags %j',
+    async flags => {
+      await publishRows(ROWS);
 
-    const {stderr} = await publishRows(ROWS.slice(3));
+      const {stderr} = await publishRows(ROWS.slice(3), ...flags);
 
-    expect(stderr).toContain('cancel 3 of 10 sets, more than 20%');
-  });
+      expect(stderr).toContain('cancel 3 of 10 sets, more than 20%');
+    },
+  );
 
   it('refuses a fourth festival', async () => {
     for (const id of ['a', 'b', 'c']) {

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {formatInteger} from '../../domain/text/textFormat';
 import {PublisherError} from '../errors';
 
-const MAX_ROW_COUNT = 50_000;
+export const MAX_ROW_COUNT = 50_000;
 
 export const LINEUP_FIELDS = [
   'artist',
