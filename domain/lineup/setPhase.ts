@@ -11,3 +11,17 @@ export function getSetPhase(set: LineupSet, nowMs: number): SetPhase {
   }
   return nowMs < set.end ? 'playing' : 'finished';
 }
+
+export function isOverOrCancelled(phase: SetPhase): boolean {
+  return phase === 'finished' || phase === 'cancelled';
+}
+
+export function moveFinishedSetsLast(
+  sets: readonly LineupSet[],
+  nowMs: number,
+): LineupSet[] {
+  return [
+    ...sets.filter(set => set.end > nowMs),
+    ...sets.filter(set => set.end <= nowMs),
+  ];
+}

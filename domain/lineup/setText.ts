@@ -1,5 +1,11 @@
 import type {LineupEntry} from '../festival/lineupEntry';
-import type {Festival, FestivalPack, LineupSet} from '../festival/schemas';
+import type {
+  Festival,
+  FestivalPack,
+  LineupSet,
+  Stage,
+} from '../festival/schemas';
+import {formatDistance, formatWalk, type Walk} from '../geo/walking';
 import {joinDetails} from '../text/textFormat';
 import {type FestivalCalendar, getFestivalDate} from '../time/festivalCalendar';
 import {
@@ -79,6 +85,16 @@ export function describeSetPhase(set: LineupSet, nowMs: number): string | null {
         ? `Starts in ${formatDuration(getMinutesUntil(set.start, nowMs))}`
         : null;
   }
+}
+
+/** "Main stage · 430 m · 6 min walk". `walk` is from the own position, when there is one. */
+export function describeStageLocation(stage: Stage, walk: Walk | null): string {
+  return joinDetails([
+    stage.isMainStage && 'Main stage',
+    stage.centroid === null && 'Not on the map',
+    walk && formatDistance(walk.distanceM),
+    walk && formatWalk(walk),
+  ]);
 }
 
 export function formatSharedSet(

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {LineupEntry} from '../../../domain/festival/lineupEntry';
+import {isOverOrCancelled} from '../../../domain/lineup/setPhase';
 import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
@@ -33,7 +34,7 @@ export function SetCard({
   const {openDetails, openLink} = useSetActions(set.id);
   const phase = useSetPhase(set);
   const tags = useSetTags(set);
-  const isMuted = phase === 'finished' || phase === 'cancelled';
+  const isMuted = isOverOrCancelled(phase);
   const labelParts = [
     accessibilityLabel,
     phase === 'playing' && 'On now',

@@ -6,16 +6,20 @@ import {formatTimeRange} from '../../../domain/time/timeFormat';
 import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
 import {selectLineupEntry} from '../../state/festival/selectors';
+import {HighlightedName} from './HighlightedName';
 import {SetCard} from './SetCard';
 
 interface SetRowProps {
   setId: string;
   isDayShown?: boolean;
+  /** A search query to highlight in the artist's name. */
+  query?: string;
 }
 
 export const SetRow = memo(function SetRowContent({
   setId,
   isDayShown,
+  query,
 }: SetRowProps): ReactElement | null {
   const {festival} = useFestivalPack();
   const entry = useAppSelector(state => selectLineupEntry(state, setId));
@@ -29,7 +33,13 @@ export const SetRow = memo(function SetRowContent({
   return (
     <SetCard
       entry={entry}
-      title={artist.name}
+      title={
+        query ? (
+          <HighlightedName name={artist.name} query={query} />
+        ) : (
+          artist.name
+        )
+      }
       subtitle={joinDetails([stage.name, timeText])}
       accessibilityLabel={`${artist.name}, ${stage.name}, ${timeText}`}
     />

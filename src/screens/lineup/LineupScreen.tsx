@@ -18,12 +18,14 @@ import {
 } from '../../state/lineup/slice';
 import {spacing} from '../../theme/metrics';
 import {DaySelector} from './components/DaySelector';
+import {GridView} from './grid/GridView';
 import {ListView} from './list/ListView';
 import {TimelineView} from './timeline/TimelineView';
 
 const VIEW_OPTIONS: SegmentOption<LineupView>[] = [
   {value: 'list', label: 'List'},
   {value: 'timeline', label: 'Timeline'},
+  {value: 'grid', label: 'Grid'},
 ];
 
 export function LineupScreen(): ReactElement {
@@ -49,7 +51,7 @@ export function LineupScreen(): ReactElement {
       {day ? (
         <View key={festival.id} style={styles.content}>
           {view === 'list' ? (
-            <ListView day={day} />
+            <ListView date={day.date} />
           ) : (
             <DaySelector date={day.date} />
           )}
@@ -60,6 +62,7 @@ export function LineupScreen(): ReactElement {
               onBrowseLineup={() => dispatch(viewSelected('list'))}
             />
           )}
+          {view === 'grid' && <GridView date={day.date} />}
         </View>
       ) : (
         <StateMessage

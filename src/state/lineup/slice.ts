@@ -1,6 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {NO_FILTERS, type SetFilters} from '../../../domain/lineup/setFilters';
+import {
+  NO_FILTERS,
+  removeUnknownFilters,
+  type SetFilters,
+} from '../../../domain/lineup/setFilters';
 import {packLoaded} from '../festival/slice';
 
 export type LineupView = 'list' | 'timeline' | 'grid';
@@ -56,15 +60,20 @@ const lineupSlice = createSlice({
     friendsOnlyChanged: ({filters}, action: PayloadAction<boolean>) => {
       filters.isFriendsOnly = action.payload;
     },
+    /** The query named a genre or a stage, and the user chose to filter by it. */
+    suggestionAccepted: (state, action: PayloadAction<SetFilters>) => {
+      state.query = '';
+      state.filters = action.payload;
+    },
     filtersCleared: state => {
       state.filters = NO_FILTERS;
     },
   },
   extraReducers: builder => {
-    builder.addCase(packLoaded, (state, {payload: {festival}}) =>
-      festival.id === state.festivalId
-        ? state
-        : {...initialState, festivalId: festival.id},
+    builder.addCase(packLoaded, (state, {payload: pack}) =>
+      pack.festival.id === state.festivalId
+        ? {...state, filters: removeUnknownFilters(state.filters, pack)}
+        : {...initialState, festivalId: pack.festival.id},
     );
   },
   selectors: {
@@ -83,6 +92,7 @@ export const {
   genreToggled,
   stageToggled,
   friendsOnlyChanged,
+  suggestionAccepted,
   filtersCleared,
 } = lineupSlice.actions;
 export const {

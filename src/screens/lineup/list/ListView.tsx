@@ -1,33 +1,32 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import type {LineupDay} from '../../../../domain/lineup/lineupDays';
-import {SetRow} from '../../../components/sets/SetRow';
-import {spacing} from '../../../theme/metrics';
+import {useAppSelector} from '../../../hooks/store';
+import {selectIsSearching} from '../../../state/lineup/searchSelectors';
+import {selectFilters} from '../../../state/lineup/slice';
 import {DaySelector} from '../components/DaySelector';
+import {FilterChipRow} from '../filters/FilterChipRow';
+import {DaySetList} from './DaySetList';
+import {SearchBar} from './SearchBar';
+import {SearchResults} from './SearchResults';
 
 interface ListViewProps {
-  day: LineupDay;
+  date: string;
 }
 
-export function ListView({day}: ListViewProps): ReactElement {
+export function ListView({date}: ListViewProps): ReactElement {
+  const isSearching = useAppSelector(selectIsSearching);
+  const filters = useAppSelector(selectFilters);
   return (
     <>
-      <DaySelector date={day.date} />
-      <FlashList
-        key={day.date}
-        data={day.sets}
-        renderItem={({item}) => (
-          <View style={styles.row}>
-            <SetRow setId={item.id} />
-          </View>
-        )}
-      />
+      <SearchBar />
+      {!isSearching && <DaySelector date={date} />}
+      <FilterChipRow />
+      {isSearching ? (
+        <SearchResults />
+      ) : (
+        // Another day or filter is another list, which opens at the current time again.
+        <DaySetList key={JSON.stringify([date, filters])} date={date} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingHorizontal: spacing.screen, paddingBottom: spacing.md},
-});

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {Text} from 'react-native';
+
+import {splitNameByMatch} from '../../../domain/search/highlight';
+import {useTheme} from '../../theme/useTheme';
+
+interface HighlightedNameProps {
+  name: string;
+  query: string;
+}
+
+/** Text spans, to be nested in an `AppText`. */
+export function HighlightedName({
+  name,
+  query,
+}: HighlightedNameProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <>
+      {splitNameByMatch(name, query).map(({text, isMatch}, index) => (
+        <Text key={index} style={isMatch && {color: colors.accent}}>
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import {type ReactElement, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import {
+  getTimeY,
+  type GridLayout,
+  type Rectangle,
+} from '../../../../domain/grid/gridLayout';
+import {
+  getGridWindow,
+  listWindowCells,
+  listWindowColumns,
+} from '../../../../domain/grid/gridWindow';
+import {containsTime} from '../../../../domain/time/units';
+import {spacing} from '../../../theme/metrics';
+import {
+  BACK_TO_NOW_CLEARANCE,
+  BackToNowButton,
+  type NowPosition,
+} from '../components/BackToNowButton';
+import {useScrollToNow} from '../components/useScrollToNow';
+import {GRID_TOP_PADDING, TIME_AXIS_WIDTH} from './gridMetrics';
+import {NowLine} from './NowLine';
+import {SetCell} from './SetCell';
+import {StageHeaderRow} from './StageHeaderRow';
+import {TimeSlots} from './TimeSlots';
+import {useGridScroll} from './useGridScroll';
+
+interface ScheduleGridProps {
+  layout: GridLayout;
+  scale: number;
+  /** Null unless the grid shows the current day. */
+  nowMs: number | null;
+}
+
+function getNowPosition(nowY: number, viewport: Rectangle): NowPosition {
+  if (nowY < viewport.y) {
+    return 'above';
+  }
+  return nowY > viewport.y + viewport.height ? 'below' : 'visible';
+}
+
+export function ScheduleGrid({
+  layout,
+  scale,
+  nowMs,
+}: ScheduleGridProps): ReactElement {
+  const {axis, width, height} = layout;
+  const axisWidth = TIME_AXIS_WIDTH * scale;
+  const frame = useSafeAreaFrame();
+  const verticalScrollRef = useRef<Animated.ScrollView>(null);
+  const hasOpenedRef = useRef(false);
+
+  const nowY = Math.min(Math.max(getTimeY(axis, nowMs ?? 0), 0), height);
+  const nowScrollY = Math.max(0, nowY - axis.hourHeight);
+  const {viewport, updateViewport, scrollX, scrollY, ...scrollHandlers} =
+    useGridScroll(layout, {
+      x: 0,
+      y: nowScrollY,
+      width: frame.width - axisWidth,
+      height: frame.height,
+    });
+  const gridWindow = getGridWindow(layout, viewport);
+  const nowPosition = getNowPosition(nowY, viewport);
+
+  function scrollToNow(): void {
+    verticalScrollRef.current?.scrollTo({y: nowScrollY});
+  }
+  useScrollToNow(nowPosition === 'visible', scrollToNow);
+
+  function openAtNow(): void {
+    if (!hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      verticalScrollRef.current?.scrollTo({y: nowScrollY, animated: false});
+    }
+  }
+
+  return (
+    <View style={styles.grid}>
+      <StageHeaderRow
+        columns={listWindowColumns(layout, gridWindow)}
+        scale={scale}
+        scrollX={scrollX}
+        scrollY={scrollY}
+      />
+      <Animated.ScrollView
+        ref={verticalScrollRef}
+        testID="grid-times"
+        onScroll={scrollHandlers.handleVerticalScroll}
+        onContentSizeChange={openAtNow}
+        onLayout={({nativeEvent}) =>
+          updateViewport({
+            width: nativeEvent.layout.width - axisWidth,
+            height: nativeEvent.layout.height,
+          })
+        }
+        contentContainerStyle={styles.content}>
+        <View style={{height}}>
+          <TimeSlots axis={axis} axisWidth={axisWidth} nowMs={nowMs} />
+          <Animated.ScrollView
+            horizontal
+            testID="grid-stages"
+            onScroll={scrollHandlers.handleHorizontalScroll}
+            showsHorizontalScrollIndicator={false}
+            style={{marginLeft: axisWidth}}>
+            <View style={{width: width + spacing.md, height}}>
+              {listWindowCells(layout, gridWindow).map(cell => (
+                <SetCell
+                  key={cell.entry.set.id}
+                  cell={cell}
+                  scale={scale}
+                  scrollX={scrollX}
+                  scrollY={scrollY}
+                />
+              ))}
+            </View>
+          </Animated.ScrollView>
+          {nowMs !== null && containsTime(axis, nowMs) && (
+            <NowLine nowMs={nowMs} y={nowY} axisWidth={axisWidth} />
+          )}
+        </View>
+      </Animated.ScrollView>
+      <BackToNowButton nowPosition={nowPosition} onScrollToNow={scrollToNow} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flex: 1},
+  content: {paddingTop: GRID_TOP_PADDING, paddingBottom: BACK_TO_NOW_CLEARANCE},
+});

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {formatCount} from '../../../../domain/text/textFormat';
+import {AppText} from '../../../components/AppText';
+import {useAppSelector} from '../../../hooks/store';
+import {selectShownSetCount} from '../../../state/lineup/listSelectors';
+import {selectHasOnlyCloseMatches} from '../../../state/lineup/searchSelectors';
+import {spacing} from '../../../theme/metrics';
+import {FilterSuggestions} from './FilterSuggestions';
+
+export function SearchSummary(): ReactElement {
+  const setCount = useAppSelector(selectShownSetCount);
+  const hasOnlyCloseMatches = useAppSelector(selectHasOnlyCloseMatches);
+  return (
+    <View style={styles.summary}>
+      <FilterSuggestions />
+      <View aria-live="polite" style={styles.row}>
+        {hasOnlyCloseMatches && (
+          <AppText role="heading" variant="label">
+            Close matches
+          </AppText>
+        )}
+        <AppText variant="caption">{`${formatCount(setCount, 'set')}, all days`}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: spacing.md, paddingBottom: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+
+import type {LineupEntry} from '../../../../domain/festival/lineupEntry';
+import {
+  describeSetMove,
+  describeStageLocation,
+  formatDayAndTimeRange,
+  formatSetDate,
+} from '../../../../domain/lineup/setText';
+import {joinDetails} from '../../../../domain/text/textFormat';
+import {formatDuration} from '../../../../domain/time/timeFormat';
+import {roundToMinutes} from '../../../../domain/time/units';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {useFestivalPack} from '../../../hooks/useFestivalPack';
+import {useWalkTo} from '../../../hooks/useWalkTo';
+import {useTheme} from '../../../theme/useTheme';
+
+interface SetFactsProps {
+  entry: LineupEntry;
+}
+
+/** When and where the set plays. */
+export function SetFacts({entry: {set, stage}}: SetFactsProps): ReactElement {
+  const {colors} = useTheme();
+  const pack = useFestivalPack();
+  const walk = useWalkTo(stage.centroid);
+  const moveText = describeSetMove(pack, set);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="clock-outline"
+        title={formatDayAndTimeRange(pack.festival, set, 'long')}
+        subtitle={joinDetails([
+          formatSetDate(pack.festival, set),
+          formatDuration(roundToMinutes(set.end - set.start)),
+          'festival time',
+        ])}
+      />
+      <ListRow
+        icon="map-marker-outline"
+        title={stage.name}
+        subtitle={describeStageLocation(stage, walk)}
+      />
+      {moveText !== null && (
+        <ListRow icon="update" title={moveText} color={colors.warning} />
+      )}
+    </RowGroup>
+  );
+}
