@@ -9,10 +9,11 @@ import {setLogLevel} from 'firebase/firestore';
 
 import {
   closeProject,
-  firestore,
   resetProject,
   TEST_PROJECT_ID,
+  writeDocuments,
 } from '../integration/support/testProject';
+import {buildUser} from '../support/userBuilders';
 
 export const SIGNED_OUT = 'signedOut';
 
@@ -54,9 +55,14 @@ export function writeAsOwner(path: string, data: object) {
 
 /** Leaves one user, `owner`, who has the friend `friend` and sharing on. */
 export async function resetOwner() {
-  await resetProject(['owner']);
-  await firestore
-    .doc('users/owner')
-    .update({friendUids: ['friend'], sharing: true, revision: 5});
-  await firestore.doc('festivals/harrowfield').set({id: 'harrowfield'});
+  await resetProject();
+  await writeDocuments({
+    'users/owner': buildUser({
+      uid: 'owner',
+      friendUids: ['friend'],
+      sharing: true,
+      revision: 5,
+    }),
+    'festivals/harrowfield': {id: 'harrowfield'},
+  });
 }

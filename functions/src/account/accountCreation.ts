@@ -15,6 +15,9 @@ function findOrCreateUser(
   const {firestore, uid, nowMs} = call;
   return runTransaction(call, async context => {
     const existingUser = await readUser(context, uid);
+    if (existingUser && !existingUser.isDeleting) {
+      return existingUser;
+    }
     const authRecord = await findAuthRecord(call);
     if (existingUser?.isDeleting || !authRecord || authRecord.disabled) {
       throw new HttpsError(
@@ -22,9 +25,6 @@ function findOrCreateUser(
         'the account of the caller has been deleted',
         ACCOUNT_DELETED_DETAILS,
       );
-    }
-    if (existingUser) {
-      return existingUser;
     }
 
     const user: User = {

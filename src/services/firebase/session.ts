@@ -2,7 +2,7 @@ import {type Auth, signInAnonymously, signOut, type User} from 'firebase/auth';
 
 import type {AuthService} from '../backendServices';
 import {ServiceError} from '../serviceError';
-import {runRequest} from './requests';
+import {runRequest, toServiceError} from './requests';
 import {createSessionBackup, type SessionOptions} from './sessionBackup';
 
 export interface Session extends AuthService {
@@ -33,15 +33,19 @@ export function createSession(auth: Auth, options: SessionOptions): Session {
     return user.uid;
   }
 
+  // No timeout: this sends no request, and must succeed even if Auth's start-up request hangs first.
   async function clearSession(): Promise<void> {
-    await backup.removeUser();
-    await signOut(auth);
+    try {
+      await backup.removeUser();
+      await signOut(auth);
+    } catch (error) {
+      throw toServiceError('clearSession', error);
+    }
   }
 
   return {
     signIn: () => runRequest('signIn', () => runSerially(signIn)),
-    clearSession: () =>
-      runRequest('clearSession', () => runSerially(clearSession)),
+    clearSession: () => runSerially(clearSession),
     async requireUser() {
       const user = await runSerially(restoreUser);
       if (!user) {

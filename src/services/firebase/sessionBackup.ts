@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import type {CredentialStorage} from '../backendServices';
 import {ServiceError} from '../serviceError';
+import {runRequest} from './requests';
 
 export interface SessionOptions {
   /** The storage behind the persistence that `createAuth` uses. */
@@ -89,7 +90,8 @@ export function createSessionBackup(
       if (backupText === null) {
         return null;
       }
-      if (await isTokenRevoked(parseRefreshToken(backupText))) {
+      const refreshToken = parseRefreshToken(backupText);
+      if (await runRequest('checkToken', () => isTokenRevoked(refreshToken))) {
         throw new ServiceError(
           'unauthenticated',
           'the stored account no longer exists',
