@@ -13,7 +13,7 @@ export const CODE_ERROR_MESSAGES: Record<CodeError, string> = {
   wrongLength: `A code has ${FRIEND_CODE_LENGTH} letters and numbers.`,
   wrongCharacter: 'Codes use letters and numbers, but never 0, O, 1 or I.',
   ownCode: "That's you",
-  unknownCode: 'Nobody has that code. Check it with your friend.',
+  unknownCode: 'Nobody has that code. Check it again.',
   declined: 'They declined your last request. They can still add you.',
   rateLimited: 'Too many wrong codes. Try again in 10 minutes.',
 };

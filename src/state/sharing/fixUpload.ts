@@ -56,7 +56,7 @@ function uploadPendingFix(owner: DocumentOwner): AppThunk<Promise<void>> {
 }
 
 export function startFixUpload(context: ListenerContext): void {
-  const {dispatch, watchState} = context;
+  const {services, dispatch, watchState} = context;
 
   // Queues each new position, and the current one when sharing starts or the friend count changes.
   watchState(
@@ -76,7 +76,7 @@ export function startFixUpload(context: ListenerContext): void {
 
   watchState(selectIsSharingActive, isActive => {
     if (!isActive) {
-      dispatch(fixUploadsStopped());
+      dispatch(fixUploadsStopped(services.clock.getNowMs()));
     }
   });
 

@@ -29,6 +29,7 @@ interface FixUpload {
 
 interface SharingState extends z.infer<typeof storedSharingSchema> {
   upload: FixUpload;
+  uploadsStoppedAt: number | null;
   isBackgroundSessionActive: boolean;
 }
 
@@ -40,6 +41,7 @@ const initialState: SharingState = {
   friendFixes: [],
   fixesUpdatedAt: null,
   upload: {pendingFix: null, pendingSince: null, uploadedFixAt: null},
+  uploadsStoppedAt: null,
   isBackgroundSessionActive: false,
 };
 
@@ -83,7 +85,10 @@ const sharingSlice = createSlice({
         upload.uploadedFixAt = fix.at;
       }
     },
-    fixUploadsStopped: resetUpload,
+    fixUploadsStopped: (state, {payload: nowMs}: PayloadAction<number>) => {
+      resetUpload(state);
+      state.uploadsStoppedAt = nowMs;
+    },
     serverFixDeleted: state => {
       state.mayHaveServerFix = false;
     },

@@ -12,7 +12,7 @@ import type {RootState} from '../types';
 import {selectIsSharingActive} from './activeSharing';
 import {selectIsSharingEnabled} from './selectors';
 
-const UPLOAD_OVERDUE_MS = 10 * SECOND_MS;
+const MAX_WRITE_DELAY_MS = 10 * SECOND_MS;
 
 export type SharingStatus =
   | 'noAccount'
@@ -47,13 +47,19 @@ function selectPositionStatus(state: RootState): SharingStatus | null {
   return selectIsSharingActive(state) ? null : 'outsideArea';
 }
 
+/** A saturated cell still reports a connection, so a slow write counts too. */
+function selectIsWriteDelayed(
+  state: RootState,
+  pendingSince: number | null,
+): boolean {
+  const pendingMs =
+    pendingSince === null ? 0 : selectNowMs(state) - pendingSince;
+  return pendingMs >= MAX_WRITE_DELAY_MS || !selectIsSessionOnline(state);
+}
+
 function selectUploadStatus(state: RootState): SharingStatus {
   const {pendingSince, uploadedFixAt} = state.sharing.upload;
-  // A saturated cell still reports a connection.
-  const isOverdue =
-    pendingSince !== null &&
-    selectNowMs(state) - pendingSince >= UPLOAD_OVERDUE_MS;
-  if (isOverdue || !selectIsSessionOnline(state)) {
+  if (selectIsWriteDelayed(state, pendingSince)) {
     return 'noConnection';
   }
   if (uploadedFixAt === null) {
@@ -70,7 +76,9 @@ export function selectSharingStatus(state: RootState): SharingStatus {
     return 'noAccount';
   }
   if (state.sharing.mayHaveServerFix && !selectIsSharingActive(state)) {
-    return selectIsSessionOnline(state) ? 'deletingFix' : 'deletionQueued';
+    return selectIsWriteDelayed(state, state.sharing.uploadsStoppedAt)
+      ? 'deletionQueued'
+      : 'deletingFix';
   }
   if (!selectIsSharingEnabled(state)) {
     return 'off';

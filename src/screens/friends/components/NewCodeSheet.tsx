@@ -1,16 +1,18 @@
 import type {ReactElement} from 'react';
 
 import {ConfirmSheet} from '../../../components/sheet/ConfirmSheet';
-import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useAppSelector} from '../../../hooks/store';
 import {selectIsSessionOnline} from '../../../state/account/selectors';
-import {regenerateFriendCode} from '../../../state/friends/thunks';
 
 interface NewCodeSheetProps {
+  onConfirm(): void;
   onClose(): void;
 }
 
-export function NewCodeSheet({onClose}: NewCodeSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
+export function NewCodeSheet({
+  onConfirm,
+  onClose,
+}: NewCodeSheetProps): ReactElement {
   const isOnline = useAppSelector(selectIsSessionOnline);
   return (
     <ConfirmSheet
@@ -18,7 +20,7 @@ export function NewCodeSheet({onClose}: NewCodeSheetProps): ReactElement {
       message="Your current code stops working. You keep your friends and requests."
       confirmLabel={isOnline ? 'Replace code' : 'Connect to replace'}
       isConfirmDisabled={!isOnline}
-      onConfirm={() => dispatch(regenerateFriendCode())}
+      onConfirm={onConfirm}
       onClose={onClose}
     />
   );

@@ -8,7 +8,11 @@ import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
 import {useAppDispatch} from '../../../hooks/store';
-import {copyFriendCode, shareFriendCode} from '../../../state/friends/thunks';
+import {
+  copyFriendCode,
+  regenerateFriendCode,
+  shareFriendCode,
+} from '../../../state/friends/thunks';
 import {MIN_TARGET_SIZE, spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {NewCodeSheet} from './NewCodeSheet';
@@ -24,15 +28,26 @@ export function OwnCode({friendCode}: OwnCodeProps): ReactElement {
   const {width} = useSafeAreaFrame();
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isRegenerating, setIsRegenerating] = useState(false);
   const spelledCode = friendCode.split('').join(' ');
+
+  async function regenerateCode(): Promise<void> {
+    setIsRegenerating(true);
+    await dispatch(regenerateFriendCode());
+    setIsRegenerating(false);
+  }
+
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={`Copy my code, ${spelledCode}`}
+        disabled={isRegenerating}
         onPress={() => dispatch(copyFriendCode(friendCode))}
         style={styles.codeButton}>
         <View style={styles.label}>
-          <AppText variant="overline">My code</AppText>
+          <AppText variant="overline">
+            {isRegenerating ? 'Replacing…' : 'My code'}
+          </AppText>
           <Icon name="content-copy" size={13} />
         </View>
         <AppText
@@ -47,14 +62,21 @@ export function OwnCode({friendCode}: OwnCodeProps): ReactElement {
       <IconButton
         icon="share-variant"
         label="Share my code"
+        isDisabled={isRegenerating}
         onPress={() => dispatch(shareFriendCode(friendCode))}
       />
       <IconButton
         icon="refresh"
         label="Get a new code"
+        isDisabled={isRegenerating}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <NewCodeSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <NewCodeSheet
+          onConfirm={regenerateCode}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {Icon} from '../../../components/Icon';
 import {PermissionNotice} from '../../../components/PermissionNotice';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {usePermission} from '../../../hooks/usePermission';
 import {selectIsSharingEnabled} from '../../../state/sharing/selectors';
 import {sharingDisabled} from '../../../state/sharing/slice';
 import {selectSharingStatus} from '../../../state/sharing/status';
@@ -17,6 +18,7 @@ export function SharingCard(): ReactElement {
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(selectIsSharingEnabled);
   const status = useAppSelector(selectSharingStatus);
+  const permission = usePermission('location');
   const {text, icon, tone} = SHARING_LINES[status];
   return (
     <>
@@ -32,7 +34,7 @@ export function SharingCard(): ReactElement {
           }
         />
       </Card>
-      {isEnabled && (
+      {(isEnabled || permission.status === 'blocked') && (
         <PermissionNotice
           kind="location"
           title="Allow location"
