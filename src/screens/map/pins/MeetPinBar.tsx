@@ -1,0 +1,54 @@
+import {type ReactElement, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {MeetPinCard} from '../../../components/pins/MeetPinCard';
+import {useAppSelector} from '../../../hooks/store';
+import {selectActivePins} from '../../../state/pins/selectors';
+import {spacing} from '../../../theme/metrics';
+import {MeetHereButton} from './MeetHereButton';
+
+/** The visible part of the next card, which shows that the row scrolls. */
+const NEXT_CARD_WIDTH = 28;
+
+export function MeetPinBar(): ReactElement {
+  const activePins = useAppSelector(selectActivePins);
+  const [rowWidth, setRowWidth] = useState(0);
+  const cardWidth = Math.max(
+    0,
+    activePins.length > 1 ? rowWidth - NEXT_CARD_WIDTH : rowWidth,
+  );
+  return (
+    <View style={styles.bar}>
+      {activePins.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={cardWidth + spacing.sm}
+          decelerationRate="fast"
+          onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
+          style={styles.row}
+          contentContainerStyle={styles.cards}>
+          {activePins.map(activePin => (
+            <View key={activePin.pin.ownerUid} style={{width: cardWidth}}>
+              <MeetPinCard activePin={activePin} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      <MeetHereButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  row: {flex: 1},
+  cards: {gap: spacing.sm},
+});
