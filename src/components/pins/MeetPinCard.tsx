@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {formatTime} from '../../../domain/time/timeFormat';
+import {formatClockTime} from '../../../domain/time/timeFormat';
 import {useAppDispatch} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
 import {navigationRequested} from '../../state/navigation/slice';
@@ -27,7 +27,7 @@ export function MeetPinCard({
         title={
           pin.meetAt === null
             ? subject
-            : `${subject} at ${formatTime(festival, pin.meetAt)}`
+            : `${subject} at ${formatClockTime(festival, pin.meetAt)}`
         }
         subtitle={pin.note}
         leading={<Tile icon="flag" color={colors.meetPin} size={40} />}
