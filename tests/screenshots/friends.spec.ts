@@ -100,14 +100,22 @@ test('Friends with requests', async ({openPhone}) => {
   const requester = await receiveRequest(phone, 'Maximiliana Featherstone');
   const recipient = await createPeer('Sam');
   await phone.setPermission('notifications', 'undetermined');
+  await phone.openTab('Friends');
+  await expect(phone.page.getByText('7 days left')).toBeVisible();
+  await captureScreen(phone, 'friends-first-request');
+
   await enterFriendCode(phone, requester.user.friendCode);
   await phone.page.getByRole('dialog').waitFor();
   await captureScreen(phone, 'friends-crossed-request');
 
-  await phone.page.keyboard.press('Escape');
-  await captureScreen(phone, 'friends-first-request');
+  await clickButton(phone, 'Decline');
+  await captureScreen(phone, 'friends-decline');
 
+  await clickButton(phone, 'Cancel');
   await enterFriendCode(phone, recipient.user.friendCode);
+  await expect(phone.page.getByText('Sam', {exact: true})).toBeVisible();
+  await captureScreen(phone, 'friends-requests');
+
   await clickButton(phone, 'Cancel request to Sam');
   await captureScreen(phone, 'friends-sent-request');
 });
