@@ -5,7 +5,7 @@ const UNSPACED_RANGE_SEPARATOR = /\s*[-‐-―−]\s*/;
 const DATE_TIME_PATTERN =
   /^(?:(.+?)(?:(?<=\d)T|,? at |,? ))?(\d{1,2}[:h]\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]\.?m\.?)?|\d{1,2}(?:\.\d{2})? ?[ap]\.?m\.?) ?(Z|UTC|[+-]\d{2}(?::?\d{2})?)?$/i;
 
-export interface DateTimeText {
+interface DateTimeText {
   dateText?: string;
   clockText: string;
   offsetText?: string;

@@ -2,7 +2,7 @@ import type {FestivalRecords} from '../../domain/festival/schemas';
 import {listPublishedSets, type PublishedSet} from '../matching/publishedSets';
 import {isSameSlot} from '../records/buildSets';
 
-export interface SetChange {
+interface SetChange {
   before: PublishedSet;
   after: PublishedSet;
 }

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {promisify} from 'node:util';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore/lite';
-import {Firestore} from 'firebase-admin/firestore';
+import {Firestore, WriteBatch} from 'firebase-admin/firestore';
 
 import {planPublish} from '../../admin/plan/planPublish';
 import {publishDirectory} from '../../admin/publishDirectory';
@@ -62,8 +62,8 @@ async function downloadPack() {
 }
 
 /** Runs `action` until its first call of the Admin SDK's `methodName`, as if the process were killed there. */
-async function interruptAt(methodName, action) {
-  jest.spyOn(Firestore.prototype, methodName).mockImplementationOnce(() => {
+async function interruptAt(sdkClass, methodName, action) {
+  jest.spyOn(sdkClass.prototype, methodName).mockImplementationOnce(() => {
     throw new Error('interrupted');
   });
   await expect(action()).rejects.toThrow('interrupted');
@@ -175,7 +175,7 @@ describe('publishing', () => {
   it('leaves the old version whole when interrupted before the commit', async () => {
     const pack = await publishRows(ROWS);
 
-    await interruptAt('runTransaction', () => publishRows(MOVED_ROWS));
+    await interruptAt(WriteBatch, 'update', () => publishRows(MOVED_ROWS));
 
     expect(await downloadPack()).toEqual(pack);
   });
@@ -193,6 +193,23 @@ describe('publishing', () => {
       await downloadPack(),
     ]);
   });
+
+  it.each([
+    ['first versions', []],
+    ['updates', [ROWS]],
+  ])(
+    'explains the conflict between concurrent %s',
+    async (_description, publishedVersions) => {
+      await Promise.all(publishedVersions.map(rows => publishRows(rows)));
+      const plans = [await planRows(MOVED_ROWS), await planRows(EXTENDED_ROWS)];
+
+      const results = await Promise.allSettled(plans.map(store.commitPlan));
+
+      expect(results.flatMap(result => result.reason?.message ?? [])).toEqual([
+        expect.stringContaining('another command changed "testfield"'),
+      ]);
+    },
+  );
 
   it('refuses a plan made before the festival was removed and published again', async () => {
     await publishRows(ROWS);
@@ -231,13 +248,17 @@ describe('removing', () => {
   });
 
   it('blocks a new publish when interrupted', async () => {
-    await interruptAt('bulkWriter', () => store.removeFestival('testfield'));
+    await interruptAt(Firestore, 'bulkWriter', () =>
+      store.removeFestival('testfield'),
+    );
 
     await expect(publishRows(ROWS)).rejects.toThrow('did not finish');
   });
 
   it('can be repeated after an interruption', async () => {
-    await interruptAt('bulkWriter', () => store.removeFestival('testfield'));
+    await interruptAt(Firestore, 'bulkWriter', () =>
+      store.removeFestival('testfield'),
+    );
 
     await store.removeFestival('testfield');
 
