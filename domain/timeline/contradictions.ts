@@ -8,50 +8,58 @@ import {
 /** Resolutions by the id of their preferred set. */
 type PriorityGraph = Map<string, ClashResolution[]>;
 
-function hasPath(graph: PriorityGraph, fromId: string, toId: string): boolean {
-  const reachedIds = new Set([fromId]);
-  // The iteration also visits the ids that it adds.
-  for (const id of reachedIds) {
-    for (const resolution of graph.get(id) ?? []) {
-      reachedIds.add(getYieldingSetId(resolution));
-    }
-  }
-  return reachedIds.has(toId);
+/** A shortest chain of resolutions that ranks `fromId` above `toId`, by breadth-first search. */
+function findPath(
+  graph: PriorityGraph,
+  fromId: string,
+  toId: string,
+): ClashResolution[] | undefined {
+  const pathsBySetId = new Map<string, ClashResolution[]>([[fromId, []]]);
+  // The iteration also visits the entries that it adds.
+  pathsBySetId.forEach((path, setId) => {
+    graph.get(setId)?.forEach(resolution => {
+      const nextId = getYieldingSetId(resolution);
+      if (!pathsBySetId.has(nextId)) {
+        pathsBySetId.set(nextId, path.concat(resolution));
+      }
+    });
+  });
+  return pathsBySetId.get(toId);
 }
 
 /**
- * True when priorities form a cycle (A over B, B over C, C over A). A split also prefers `first`
+ * The resolutions of one cycle (A over B, B over C, C over A), or none. A split also prefers `first`
  * until the change of stage, so it contradicts choices that rank `second` above `first` throughout.
  */
-function hasContradiction(resolutions: readonly ClashResolution[]): boolean {
+function findContradiction(resolutions: ClashResolution[]): ClashResolution[] {
   const graph = groupByKey(resolutions, getPreferredSetId);
   const graphWithoutSplits = groupByKey(
     resolutions.filter(({choice}) => choice !== 'split'),
     getPreferredSetId,
   );
-  return resolutions.some(resolution => {
+  for (const resolution of resolutions) {
     const preferredId = getPreferredSetId(resolution);
     const yieldingId = getYieldingSetId(resolution);
-    return (
-      hasPath(graph, yieldingId, preferredId) ||
+    const path =
+      findPath(graph, yieldingId, preferredId) ??
       (resolution.choice === 'split' &&
-        hasPath(graphWithoutSplits, preferredId, yieldingId))
-    );
-  });
+        findPath(graphWithoutSplits, preferredId, yieldingId));
+    if (path) {
+      return [resolution, ...path];
+    }
+  }
+  return [];
 }
 
-/** Drops each resolution that contradicts newer ones. `resolutions` is ordered newest first. */
+/** Drops the oldest resolution of each contradiction. `resolutions` is ordered newest first. */
 export function removeContradictions(
   resolutions: ClashResolution[],
 ): ClashResolution[] {
-  if (!hasContradiction(resolutions)) {
-    return resolutions;
-  }
-  const consistentResolutions: ClashResolution[] = [];
-  for (const resolution of resolutions) {
-    if (!hasContradiction([...consistentResolutions, resolution])) {
-      consistentResolutions.push(resolution);
-    }
-  }
-  return consistentResolutions;
+  const contradiction = findContradiction(resolutions);
+  const oldest = resolutions
+    .filter(item => contradiction.includes(item))
+    .at(-1);
+  return oldest
+    ? removeContradictions(resolutions.filter(item => item !== oldest))
+    : resolutions;
 }

@@ -30,6 +30,7 @@ export interface Plan {
   /** Includes cancelled sets. */
   entries: readonly PlanEntry[];
   clashes: PlanClash[];
+  clashesBySetId: Map<string, PlanClash[]>;
   /** The resolutions that still apply, newest first. */
   resolutions: ClashResolution[];
   visits: Visit[];
@@ -61,6 +62,20 @@ function listResolvedClashes(
       ? [{first, second, resolution}]
       : [];
   });
+}
+
+/** Lists each clash under both of its sets. */
+function groupClashesBySetId(
+  clashes: readonly PlanClash[],
+): Map<string, PlanClash[]> {
+  const clashesBySetId = groupByKey(clashes, ({second}) => second.set.id);
+  groupByKey(clashes, ({first}) => first.set.id).forEach((group, setId) =>
+    clashesBySetId.set(
+      setId,
+      clashesBySetId.get(setId)?.concat(group) ?? group,
+    ),
+  );
+  return clashesBySetId;
 }
 
 /** `entries` must be in time order, and `storedResolutions` free of contradictions. */
@@ -110,6 +125,7 @@ export function buildPlan(
   return {
     entries,
     clashes,
+    clashesBySetId: groupClashesBySetId(clashes),
     resolutions: resolvedClashes.map(({resolution}) => resolution),
     visits,
     visitsBySetId: groupByKey(visits, visit => visit.entry.set.id),
@@ -122,18 +138,4 @@ export function needsResolution(clash: PlanClash, nowMs: number): boolean {
 
 export function getOtherEntry(clash: PlanClash, setId: string): PlanEntry {
   return clash.first.set.id === setId ? clash.second : clash.first;
-}
-
-/** Lists each clash under both of its sets. */
-export function groupClashesBySetId(
-  clashes: readonly PlanClash[],
-): Map<string, PlanClash[]> {
-  const clashesBySetId = groupByKey(clashes, ({second}) => second.set.id);
-  groupByKey(clashes, ({first}) => first.set.id).forEach((group, setId) =>
-    clashesBySetId.set(
-      setId,
-      clashesBySetId.get(setId)?.concat(group) ?? group,
-    ),
-  );
-  return clashesBySetId;
 }

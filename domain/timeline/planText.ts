@@ -1,6 +1,6 @@
 import type {Festival} from '../festival/schemas';
 import {formatWalk} from '../geo/walking';
-import {formatNameList, joinDetails} from '../text/textFormat';
+import {formatCount, formatNameList, joinDetails} from '../text/textFormat';
 import type {FestivalCalendar, FestivalZone} from '../time/festivalCalendar';
 import {
   formatClockTime,
@@ -9,7 +9,7 @@ import {
   formatTimeRange,
   formatWeekday,
 } from '../time/timeFormat';
-import {getOtherEntry, groupClashesBySetId, type Plan} from './plan';
+import {getOtherEntry, type Plan} from './plan';
 import {getDepartureTime, isReachable, MIN_GAP_MS, type Visit} from './visits';
 
 /** "Sun 16:00" */
@@ -78,28 +78,54 @@ export function describePartialVisit(
   return isEndSkipped ? `Leave at ${formatClockTime(festival, end)}` : null;
 }
 
+function listDayVisits(plan: Plan, date: string): Visit[] {
+  return plan.visits.filter(
+    visit => visit.entry.date === date && isReachable(visit),
+  );
+}
+
+/** "6 sets · 48 min of walking". The walks are unknown while a clash is undecided. Null for a day without visits. */
+export function describeDayTotals(plan: Plan, date: string): string | null {
+  const visits = listDayVisits(plan, date);
+  if (visits.length === 0) {
+    return null;
+  }
+  const setCount = new Set(visits.map(visit => visit.entry)).size;
+  const walkMinutes = visits.reduce(
+    (total, {transfer}) => total + (transfer?.walk?.minutes ?? 0),
+    0,
+  );
+  const hasUndecidedClash = plan.clashes.some(
+    ({isUndecided, second}) => isUndecided && second.date === date,
+  );
+  return joinDetails([
+    formatCount(setCount, 'set'),
+    walkMinutes > 0 &&
+      !hasUndecidedClash &&
+      `${formatDuration(walkMinutes)} of walking`,
+  ]);
+}
+
 /** Plain text with one line for each visit of `date`. */
 export function formatDayPlan(
   festival: Festival,
   plan: Plan,
   date: string,
 ): string {
-  const clashesBySetId = groupClashesBySetId(
-    plan.clashes.filter(clash => clash.isUndecided),
-  );
-  const lines = plan.visits
-    .filter(visit => visit.entry.date === date && isReachable(visit))
-    .map(({entry: {set, artist, stage}, arrivalTime, end}) => {
-      const clashingNames = clashesBySetId
-        .get(set.id)
-        ?.map(clash => getOtherEntry(clash, set.id).artist.name);
+  const lines = listDayVisits(plan, date).map(
+    ({entry: {set, artist, stage}, arrivalTime, end}) => {
+      const clashingNames = (plan.clashesBySetId.get(set.id) ?? [])
+        .filter(clash => clash.isUndecided)
+        .map(clash => getOtherEntry(clash, set.id).artist.name);
       return joinDetails([
         `${formatTimeRange(festival, {start: arrivalTime, end})} ${artist.name}`,
         stage.name,
         (arrivalTime > set.start || end < set.end) && 'part of the set',
-        clashingNames && `clashes with ${formatNameList(clashingNames)}`,
+        clashingNames.length > 0 &&
+          `clashes with ${formatNameList(clashingNames)}`,
       ]);
-    });
+    },
+  );
   const title = `My ${festival.name} plan for ${formatDate(date, 'EEEE d MMMM')}`;
   return [title, '', ...lines].join('\n');
 }

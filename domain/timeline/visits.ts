@@ -33,6 +33,15 @@ export function isReachable(visit: Visit): boolean {
   return visit.arrivalTime < visit.end;
 }
 
+export function countAttendedMinutes(visits: readonly Visit[]): number {
+  return roundToMinutes(
+    visits.reduce(
+      (totalMs, visit) => totalMs + visit.end - visit.arrivalTime,
+      0,
+    ),
+  );
+}
+
 /** The latest time to set off and still arrive for the start of `visit`. */
 export function getDepartureTime(visit: Visit, walk: Walk | null): number {
   return visit.start - (walk?.minutes ?? 0) * MINUTE_MS;

@@ -1,23 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {
-  groupClashesBySetId,
-  needsResolution,
-  type PlanClash,
-} from '../../../domain/timeline/plan';
+import {needsResolution, type PlanClash} from '../../../domain/timeline/plan';
 import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
 import {selectPlan} from './selectors';
 
 const NO_CLASHES: PlanClash[] = [];
 
-const selectClashesBySetId = createSelector([selectPlan], plan =>
-  groupClashesBySetId(plan.clashes),
-);
-
 export function selectSetClashes(state: RootState, setId: string): PlanClash[] {
-  return selectClashesBySetId(state).get(setId) ?? NO_CLASHES;
+  return selectPlan(state).clashesBySetId.get(setId) ?? NO_CLASHES;
 }
 
 /** The largest overlap of a starred set with another, decided or not. */
@@ -42,4 +34,14 @@ export const selectDatesWithUndecidedClashes = createSelector(
     ),
   ],
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+export const selectUndecidedClashes = createSelector(
+  [selectPlan, selectNowMinuteMs, (_state: RootState, date: string) => date],
+  (plan, nowMs, date): PlanClash[] =>
+    plan.clashes.filter(
+      clash =>
+        needsResolution(clash, nowMs) &&
+        (clash.first.date === date || clash.second.date === date),
+    ),
 );

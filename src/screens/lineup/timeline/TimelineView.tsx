@@ -1,10 +1,31 @@
-import type {ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {ListRow} from '../../../components/ListRow';
+import {
+  countSetRows,
+  removeFinishedRows,
+} from '../../../../domain/timeline/timelineRow';
+import {PermissionNotice} from '../../../components/PermissionNotice';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {StateMessage} from '../../../components/StateMessage';
 import {useAppSelector} from '../../../hooks/store';
-import {selectPlan} from '../../../state/favourites/selectors';
+import {selectNowMinuteMs} from '../../../state/device/slice';
+import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
+import {selectHasUpcomingReminders} from '../../../state/favourites/reminders';
+import {
+  selectNextVisit,
+  selectTimelineRows,
+} from '../../../state/favourites/timelineSelectors';
+import {spacing} from '../../../theme/metrics';
+import {FinishedSetsToggle} from './FinishedSetsToggle';
+import {TimelineRowView} from './TimelineRowView';
+import {type SheetRequest, TimelineSheet} from './TimelineSheet';
+import {TimelineToolbar} from './TimelineToolbar';
+import {UpNextCard} from './UpNextCard';
+
+/** Expanding the finished sets must reveal them, not hold the row that was on top. */
+const NO_SCROLL_ANCHOR = {disabled: true};
 
 interface TimelineViewProps {
   date: string;
@@ -15,24 +36,91 @@ export function TimelineView({
   date,
   onBrowseLineup,
 }: TimelineViewProps): ReactElement {
-  const entries = useAppSelector(selectPlan).entries.filter(
-    entry => entry.date === date,
+  const rows = useAppSelector(state => selectTimelineRows(state, date));
+  const undecidedClashes = useAppSelector(state =>
+    selectUndecidedClashes(state, date),
   );
-  if (entries.length === 0) {
+  const nextVisit = useAppSelector(state => selectNextVisit(state, date));
+  const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
+  const nowMs = useAppSelector(selectNowMinuteMs);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+
+  if (countSetRows(rows) === 0) {
     return (
-      <StateMessage
-        icon="star-outline"
-        title="Nothing planned yet"
-        message="Star acts to build your day."
-        action={{label: 'Browse the lineup', onPress: onBrowseLineup}}
-      />
+      <ScreenScrollView>
+        {rows.map(row => (
+          <TimelineRowView
+            key={row.key}
+            row={row}
+            onOpenSheet={setSheetRequest}
+          />
+        ))}
+        <StateMessage
+          icon="star-outline"
+          title="Nothing planned yet"
+          message="Star acts to build your day."
+          action={{label: 'Browse the lineup', onPress: onBrowseLineup}}
+        />
+      </ScreenScrollView>
     );
   }
+
+  const remainingRows = removeFinishedRows(rows, nowMs);
+  const finishedCount = countSetRows(rows) - countSetRows(remainingRows);
+  const header = (
+    <View style={[styles.row, styles.header]}>
+      {nextVisit && <UpNextCard visit={nextVisit} />}
+      {hasUpcomingReminders && (
+        <PermissionNotice
+          kind="notifications"
+          title="Get reminders"
+          reason="Know when it’s time to leave."
+        />
+      )}
+      <TimelineToolbar
+        date={date}
+        undecidedCount={undecidedClashes.length}
+        onDecideClashes={() => setSheetRequest({kind: 'undecidedClashes'})}
+      />
+      {finishedCount > 0 && (
+        <FinishedSetsToggle
+          finishedCount={finishedCount}
+          isExpanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </View>
+  );
+
   return (
-    <ScreenScrollView>
-      {entries.map(({set, artist, stage}) => (
-        <ListRow key={set.id} title={artist.name} subtitle={stage.name} />
-      ))}
-    </ScreenScrollView>
+    <>
+      <FlashList
+        data={isExpanded ? rows : remainingRows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={({item}) => (
+          <View style={styles.row}>
+            <TimelineRowView row={item} onOpenSheet={setSheetRequest} />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={styles.content}
+      />
+      {sheetRequest && (
+        <TimelineSheet
+          request={sheetRequest}
+          undecidedClashes={undecidedClashes}
+          onClose={() => setSheetRequest(null)}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.md},
+  header: {gap: spacing.md},
+  row: {paddingHorizontal: spacing.screen, paddingBottom: spacing.md},
+});

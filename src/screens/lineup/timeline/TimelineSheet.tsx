@@ -1,0 +1,51 @@
+import {type ReactElement, useEffect} from 'react';
+
+import type {Gap} from '../../../../domain/timeline/gapSuggestions';
+import type {PlanClash} from '../../../../domain/timeline/plan';
+import {ClashSheet} from '../../../components/clash/ClashSheet';
+import {useAppSelector} from '../../../hooks/store';
+import {selectPlan} from '../../../state/favourites/selectors';
+import {GapSheet} from './GapSheet';
+
+export type SheetRequest =
+  | {kind: 'gap'; gap: Gap}
+  | {kind: 'clash'; clashId: string}
+  | {kind: 'undecidedClashes'};
+
+interface TimelineSheetProps {
+  request: SheetRequest;
+  undecidedClashes: readonly PlanClash[];
+  onClose(): void;
+}
+
+export function TimelineSheet({
+  request,
+  undecidedClashes,
+  onClose,
+}: TimelineSheetProps): ReactElement | null {
+  const plan = useAppSelector(selectPlan);
+  const clashes =
+    request.kind === 'clash'
+      ? plan.clashes.filter(({id}) => id === request.clashId)
+      : undecidedClashes;
+  const [clash] = clashes;
+  const isFinished = request.kind !== 'gap' && !clash;
+
+  // One choice can settle all remaining clashes, and a lineup update can remove the open one.
+  useEffect(() => {
+    if (isFinished) {
+      onClose();
+    }
+  }, [isFinished, onClose]);
+
+  if (request.kind === 'gap') {
+    return <GapSheet gap={request.gap} onClose={onClose} />;
+  }
+  return clash ? (
+    <ClashSheet
+      clash={clash}
+      remainingCount={clashes.length}
+      onClose={onClose}
+    />
+  ) : null;
+}

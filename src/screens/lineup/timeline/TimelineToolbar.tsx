@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {formatCount} from '../../../../domain/text/textFormat';
+import {describeDayTotals} from '../../../../domain/timeline/planText';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {selectPlan} from '../../../state/favourites/selectors';
+import {shareDayPlan} from '../../../state/favourites/thunks';
+import {spacing} from '../../../theme/metrics';
+import {useTheme} from '../../../theme/useTheme';
+
+interface TimelineToolbarProps {
+  date: string;
+  undecidedCount: number;
+  onDecideClashes(): void;
+}
+
+export function TimelineToolbar({
+  date,
+  undecidedCount,
+  onDecideClashes,
+}: TimelineToolbarProps): ReactElement | null {
+  const {colors} = useTheme();
+  const dispatch = useAppDispatch();
+  const totals = describeDayTotals(useAppSelector(selectPlan), date);
+  if (totals === null) {
+    return null;
+  }
+  return (
+    <View style={styles.toolbar}>
+      <AppText variant="caption" style={styles.totals}>
+        {totals}
+      </AppText>
+      {undecidedCount > 0 && (
+        <Button
+          label={`Decide ${formatCount(undecidedCount, 'clash', 'clashes')}`}
+          variant="tinted"
+          size="compact"
+          color={colors.danger}
+          onPress={onDecideClashes}
+          style={styles.decideButton}
+        />
+      )}
+      <IconButton
+        icon="share-variant"
+        label="Share this day’s plan"
+        onPress={() => dispatch(shareDayPlan(date))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  totals: {flex: 1, minWidth: 56},
+  decideButton: {flexShrink: 1},
+});

@@ -1,0 +1,79 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import type {LineupEntry} from '../../../domain/festival/lineupEntry';
+import {
+  getFestivalDate,
+  getFestivalDay,
+} from '../../../domain/time/festivalCalendar';
+import {
+  findGapSuggestions,
+  type Gap,
+} from '../../../domain/timeline/gapSuggestions';
+import {findReplacement} from '../../../domain/timeline/swaps';
+import {buildTimelineRows} from '../../../domain/timeline/timelineRows';
+import {findNextVisit} from '../../../domain/timeline/upNext';
+import type {Visit} from '../../../domain/timeline/visits';
+import {selectNowMinuteMs} from '../device/slice';
+import {
+  selectFestival,
+  selectLineupEntry,
+  selectLineupIndex,
+  selectSets,
+  selectSetsByArtistId,
+} from '../festival/selectors';
+import {selectActivePins} from '../pins/selectors';
+import type {RootState} from '../types';
+import {selectPlan} from './selectors';
+
+export const selectTimelineRows = createSelector(
+  [
+    selectFestival,
+    selectPlan,
+    selectActivePins,
+    (_state: RootState, date: string) => date,
+  ],
+  (festival, plan, activePins, date) =>
+    festival
+      ? buildTimelineRows(
+          plan,
+          getFestivalDay(festival, date),
+          activePins.map(({pin}) => pin),
+        )
+      : [],
+);
+
+/** Null unless `date` is the current programme date. */
+export function selectNextVisit(state: RootState, date: string): Visit | null {
+  const festival = selectFestival(state);
+  const nowMs = selectNowMinuteMs(state);
+  return festival && getFestivalDate(festival, nowMs) === date
+    ? findNextVisit(festival, selectPlan(state), nowMs)
+    : null;
+}
+
+/** Another set by the same artist, at a time that is free. */
+export function selectReplacement(
+  state: RootState,
+  entry: LineupEntry,
+): LineupEntry | null {
+  const artistSets = selectSetsByArtistId(state).get(entry.artist.id) ?? [];
+  return findReplacement(
+    selectPlan(state),
+    entry,
+    artistSets.flatMap(set => selectLineupEntry(state, set.id) ?? []),
+    selectNowMinuteMs(state),
+  );
+}
+
+export const selectGapSuggestions = createSelector(
+  [
+    selectSets,
+    selectLineupIndex,
+    selectNowMinuteMs,
+    (_state: RootState, gap: Gap) => gap,
+    (_state: RootState, _gap: Gap, favourites: readonly LineupEntry[]) =>
+      favourites,
+  ],
+  (sets, index, nowMs, gap, favourites) =>
+    findGapSuggestions({gap, sets, index, favourites, nowMs}),
+);
