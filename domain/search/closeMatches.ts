@@ -6,7 +6,7 @@ import type {NormalizedText} from './normalizeText';
 import {getEntries, type IndexedArtist, type SearchIndex} from './searchIndex';
 
 const MIN_QUERY_LENGTH = 3;
-const CANDIDATE_COUNT = 40;
+const CANDIDATE_COUNT = 20;
 const MAX_MATCH_COUNT = 8;
 /** The part of the query's bigrams that a candidate must contain. */
 const MIN_SHARED_FRACTION = 0.4;
