@@ -163,10 +163,11 @@ service cloud.firestore {
 
     match /pinReplies/{replyId} {
       function isValidReply(data) {
-        return hasExactFields(data, ['uid', 'pinOwnerUid', 'pinId', 'status', 'walkMinutes', 'at', 'readerUids', 'revision'])
+        return hasExactFields(data, ['uid', 'pinOwnerUid', 'pinId', 'pinHash', 'status', 'walkMinutes', 'at', 'readerUids', 'revision'])
           && replyId == data.uid + '_' + data.pinOwnerUid
           && data.pinOwnerUid in data.readerUids
           && isId(data.pinId)
+          && isId(data.pinHash)
           && data.status in ['seen', 'enRoute', 'arrived', 'declined']
           && (data.walkMinutes == null
             || (data.walkMinutes is int && isNumberBetween(data.walkMinutes, 0, 1000000)))

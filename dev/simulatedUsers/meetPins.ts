@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {getDistanceM} from '../../domain/geo/coordinates';
+import {hashPin} from '../../domain/pins/pinHash';
 import {
   PIN_LIFETIME_MS,
   type MeetPin,
@@ -62,7 +63,10 @@ function getReplyStatus(
     return persona.isAcceptingPins ? 'enRoute' : 'declined';
   }
   const isAtPin = position && getDistanceM(position, pin) <= ARRIVAL_DISTANCE_M;
-  return status === 'enRoute' && isAtPin ? 'arrived' : status;
+  if (status === 'enRoute' || status === 'arrived') {
+    return isAtPin ? 'arrived' : 'enRoute';
+  }
+  return status;
 }
 
 /** Sees each pin of a friend, replies to it and, after accepting, walks there. */
@@ -72,7 +76,9 @@ export function startReplyingToPins(user: SimulatedUser): void {
   async function updateReply(pin: MeetPin): Promise<void> {
     const previousReply = repliesByPinId.get(pin.id);
     const status = getReplyStatus(user, pin, previousReply);
-    const isChanged = status !== previousReply?.status;
+    const pinHash = hashPin(pin);
+    const isChanged =
+      status !== previousReply?.status || pinHash !== previousReply.pinHash;
     // A walk ends elsewhere when the pin has been moved.
     const isStanding = user.remainingPositions.length === 0;
     if (status === 'enRoute' && (isChanged || isStanding)) {
@@ -86,6 +92,7 @@ export function startReplyingToPins(user: SimulatedUser): void {
       uid: user.account.uid,
       pinOwnerUid: pin.ownerUid,
       pinId: pin.id,
+      pinHash,
       status,
       walkMinutes: status === 'enRoute' ? Math.ceil(walkMs / MINUTE_MS) : null,
       at: Date.now(),

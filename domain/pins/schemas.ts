@@ -22,6 +22,8 @@ export const pinReplySchema = z.object({
   uid: z.string(),
   pinOwnerUid: z.string(),
   pinId: z.string(),
+  /** `hashPin` of the pin as the replier last saw it. */
+  pinHash: z.string(),
   status: z.enum(['seen', 'enRoute', 'arrived', 'declined']),
   walkMinutes: z.int().nonnegative().nullable(),
   at: z.number(),

@@ -118,6 +118,7 @@ describe('a reply', () => {
 
   it.each([
     {status: 'late'},
+    {pinHash: 7},
     {walkMinutes: -1},
     {walkMinutes: 1.5},
     {at: CREATED_AT + HOUR_MS},

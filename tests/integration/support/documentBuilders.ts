@@ -40,6 +40,7 @@ export function buildReplyOf(
     pinId: 'pin-1',
     status: 'enRoute',
     walkMinutes: 6,
+    pinHash: '0123456789abcdef',
     at,
   };
 }
