@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler} from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onPress` and does not navigate. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(

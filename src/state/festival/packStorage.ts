@@ -76,7 +76,7 @@ export function parsePack(
   const records: FestivalRecords = JSON.parse(chunks.join(''));
   if (!hasPublishedRecordCounts(records, festival)) {
     throw new Error(
-      `stored records of festivalId ${festivalId} differ from its recordCounts`,
+      `stored records of festivalId ${festival.id} differ from its recordCounts`,
     );
   }
   return {festival, ...records};
