@@ -78,13 +78,14 @@ export function framePoints(
   return frameBox(getBoundingBox(points), viewport);
 }
 
-/** Centres `point`, and zooms in if the map is too small to show its surroundings. */
+/** Centres `point`, and zooms in to `minScale` if the scale is lower. */
 export function focusPoint(
   camera: Camera,
   point: PlanarPoint,
   viewport: Viewport,
+  minScale: number = DETAIL_SCALE,
 ): Camera {
-  return centrePoint(point, Math.max(camera.scale, DETAIL_SCALE), viewport);
+  return centrePoint(point, Math.max(camera.scale, minScale), viewport);
 }
 
 function getExcess(offset: number, limit: number): number {

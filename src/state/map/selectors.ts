@@ -2,17 +2,15 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getDistanceM, type LatLng} from '../../../domain/geo/coordinates';
 import {createWalk, type Walk} from '../../../domain/geo/walking';
-import {createPathGraph} from '../../../domain/routing/pathGraph';
+import type {SavedLocation} from '../../../domain/map/savedLocations';
 import {findRoute, type Route} from '../../../domain/routing/route';
-import {selectPack} from '../festival/selectors';
+import {selectFestivalId} from '../festival/selectors';
 import {selectOwnPosition} from '../location/selectors';
 import type {RootState} from '../types';
+import {selectPathGraph} from './sceneSelectors';
 
 const MAX_WALK_DISTANCE_M = 8000;
-
-const selectPathGraph = createSelector([selectPack], pack =>
-  createPathGraph(pack?.pathNodes ?? [], pack?.pathEdges ?? []),
-);
+const NO_SAVED_LOCATIONS: SavedLocation[] = [];
 
 /** From the own position. Null without one, or when `point` is too far away to walk to. */
 export const selectRouteTo = createSelector(
@@ -38,3 +36,11 @@ export const selectWalkTo = createSelector(
   (route): Walk | null =>
     route && createWalk(route.distanceM, route.isEstimate),
 );
+
+export function selectSavedLocations(state: RootState): SavedLocation[] {
+  const festivalId = selectFestivalId(state);
+  return (
+    (festivalId !== null && state.map.savedLocationsByFestivalId[festivalId]) ||
+    NO_SAVED_LOCATIONS
+  );
+}

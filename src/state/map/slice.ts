@@ -33,14 +33,14 @@ export type MapSelection =
 export interface Directions {
   point: LatLng;
   label: string;
-  /** The route follows this stage, pin or friend, and ends when it leaves the map. */
-  target?: MapTarget;
+  /** The route follows this subject as it moves, and ends when it leaves the map. */
+  target?: MapSelection;
 }
 
 /** What the camera keeps in view until the user moves the map. */
 export type CameraFocus =
   | {kind: 'grounds' | 'ownPosition' | 'route' | 'selection' | 'pressedPoint'}
-  | {kind: 'point'; point: LatLng};
+  | {kind: 'point'; point: LatLng; minScale?: number};
 
 interface MapState extends z.infer<typeof storedMapSchema> {
   /** The festival that the fields below refer to. */

@@ -1,0 +1,61 @@
+import {memo, type ReactElement, useCallback} from 'react';
+
+import type {MapMarker} from '../../../../domain/map/markers/marker';
+import {findMarkerAt} from '../../../../domain/map/markers/markerGeometry';
+import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import type {MapViewProps} from '../../../services/mapView';
+import {
+  selectAccuracyCircle,
+  selectRouteShape,
+} from '../../../state/map/markerSelectors';
+import {selectSelectedStageId} from '../../../state/map/selectionSelectors';
+import {
+  activateMarker,
+  longPressMap,
+  pressMap,
+} from '../../../state/map/thunks';
+import {useMapMarkers} from '../useMapMarkers';
+import {useMapView} from '../useMapView';
+
+type MapCanvasProps = Pick<
+  MapViewProps,
+  'scene' | 'viewport' | 'camera' | 'onCameraChange'
+>;
+
+/** Connects the chosen map view to the store. */
+export const MapCanvas = memo(function MapCanvas(
+  props: MapCanvasProps,
+): ReactElement {
+  const {scene, viewport, camera} = props;
+  const {unprojectPoint} = scene.projection;
+  const dispatch = useAppDispatch();
+  const {MapView, onError} = useMapView();
+  const markers = useMapMarkers(scene, camera, viewport);
+  const route = useAppSelector(selectRouteShape);
+  const accuracyCircle = useAppSelector(selectAccuracyCircle);
+  const selectedStageId = useAppSelector(selectSelectedStageId);
+  const onMarkerActivate = useCallback(
+    (marker: MapMarker) => dispatch(activateMarker(marker)),
+    [dispatch],
+  );
+  return (
+    <MapView
+      {...props}
+      markers={markers}
+      route={route}
+      accuracyCircle={accuracyCircle}
+      selectedStageId={selectedStageId}
+      onPress={point =>
+        dispatch(
+          pressMap(
+            unprojectPoint(point),
+            findMarkerAt(markers, point, camera.scale),
+          ),
+        )
+      }
+      onLongPress={point => dispatch(longPressMap(unprojectPoint(point)))}
+      onMarkerActivate={onMarkerActivate}
+      onError={onError}
+    />
+  );
+});

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+
+import type {FacilityKind} from '../../../../domain/festival/schemas';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {FACILITY_ICONS} from '../../../components/map/mapIcons';
+import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {selectFacilitiesByKind} from '../../../state/map/sceneSelectors';
+import {selectionChanged} from '../../../state/map/slice';
+import {showNearestFacility} from '../../../state/map/thunks';
+
+const FACILITY_CHIPS: {kind: FacilityKind; label: string}[] = [
+  {kind: 'water', label: 'Water'},
+  {kind: 'toilet', label: 'Toilets'},
+  {kind: 'medical', label: 'First aid'},
+];
+
+export function MapChips(): ReactElement {
+  const dispatch = useAppDispatch();
+  const facilitiesByKind = useAppSelector(selectFacilitiesByKind);
+  return (
+    <ChipRow overflow="scroll">
+      <Chip
+        icon="speaker"
+        label="Stages"
+        onPress={() => dispatch(selectionChanged({kind: 'stageList'}))}
+      />
+      {FACILITY_CHIPS.filter(({kind}) => facilitiesByKind.has(kind)).map(
+        ({kind, label}) => (
+          <Chip
+            key={kind}
+            icon={FACILITY_ICONS[kind]}
+            label={label}
+            accessibilityLabel={`Nearest ${label.toLowerCase()}`}
+            onPress={() => dispatch(showNearestFacility(kind))}
+          />
+        ),
+      )}
+      <Chip
+        icon="bookmark"
+        label="Saved"
+        accessibilityLabel="Saved places"
+        onPress={() => dispatch(selectionChanged({kind: 'savedLocationList'}))}
+      />
+    </ChipRow>
+  );
+}

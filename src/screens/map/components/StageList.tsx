@@ -1,0 +1,56 @@
+import {type ReactElement, useState} from 'react';
+
+import {filterStages} from '../../../../domain/map/stageStatus';
+import {formatCount} from '../../../../domain/text/textFormat';
+import {Button} from '../../../components/Button';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {TextField} from '../../../components/TextField';
+import {useAppSelector} from '../../../hooks/store';
+import {selectStageStatuses} from '../../../state/map/stageSelectors';
+import {StageRow} from './StageRow';
+
+/** A longer list gets a search field, and shows its smaller stages on request. */
+const PAGE_SIZE = 16;
+
+export function StageList(): ReactElement {
+  const statuses = useAppSelector(selectStageStatuses);
+  const [query, setQuery] = useState('');
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const matches = filterStages(statuses, query);
+  const hiddenCount = matches.length - rowLimit;
+  return (
+    <>
+      {statuses.length > PAGE_SIZE && (
+        <TextField
+          label="Search stages"
+          placeholder="Search stages"
+          icon="magnify"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <RowGroup>
+        {matches.slice(0, rowLimit).map(status => (
+          <StageRow key={status.stage.id} status={status} />
+        ))}
+        {matches.length === 0 && (
+          <ListRow
+            icon="magnify-close"
+            title="No stage has that name"
+            subtitle="Try fewer letters."
+          />
+        )}
+      </RowGroup>
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'more stage')}`}
+          variant="outlined"
+          onPress={() => setRowLimit(statuses.length)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type {ReactElement} from 'react';
+
+import {describePoint} from '../../../../domain/map/describePoint';
+import {joinDetails} from '../../../../domain/text/textFormat';
+import {Avatar} from '../../../components/Avatar';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Card} from '../../../components/Card';
+import {useFriendLocationText} from '../../../components/friends/useFriendLocationText';
+import {ListRow} from '../../../components/ListRow';
+import {SheetHeader} from '../../../components/sheet/SheetHeader';
+import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useFestivalPack} from '../../../hooks/useFestivalPack';
+import {selectFriendsByUid} from '../../../state/friends/selectors';
+import {navigationRequested} from '../../../state/navigation/slice';
+import {selectVisibleFix} from '../../../state/sharing/selectors';
+import {MapSheet} from '../components/MapSheet';
+import {useWalkSummary} from './useWalkSummary';
+import {WalkHereButton} from './WalkHereButton';
+
+interface FriendSheetProps {
+  uid: string;
+}
+
+export function FriendSheet({uid}: FriendSheetProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const pack = useFestivalPack();
+  const friend = useAppSelector(state => selectFriendsByUid(state).get(uid));
+  const visibleFix = useAppSelector(state => selectVisibleFix(state, uid));
+  const locationText = useFriendLocationText(uid);
+  const walkSummary = useWalkSummary(visibleFix?.fix ?? null);
+  if (!friend) {
+    return null;
+  }
+  const {displayName} = friend;
+  const footer = (
+    <ButtonRow>
+      <Button
+        icon="radar"
+        label="Find Nearby"
+        variant="outlined"
+        onPress={() =>
+          dispatch(navigationRequested({screen: 'Proximity', friendUid: uid}))
+        }
+      />
+      {visibleFix && (
+        <WalkHereButton
+          point={visibleFix.fix}
+          label={displayName}
+          target={{kind: 'friend', uid}}
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <MapSheet label={displayName} footer={footer}>
+      <SheetHeader
+        leading={
+          <Avatar
+            uid={uid}
+            displayName={displayName}
+            size={48}
+            isMuted={visibleFix?.isStale ?? true}
+          />
+        }
+        title={displayName}
+        subtitle={locationText}
+      />
+      {visibleFix && (
+        <Card>
+          <ListRow
+            icon="map-marker-outline"
+            title={describePoint(pack, visibleFix.fix)}
+            subtitle={joinDetails([
+              walkSummary,
+              visibleFix.isStale && 'May have moved since',
+            ])}
+          />
+        </Card>
+      )}
+    </MapSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import {useCallback, useEffect, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+
+import {
+  type Camera,
+  frameBox,
+  getMinScale,
+  getVisibleCentre,
+  MAX_SCALE,
+  type Viewport,
+  zoomCamera,
+} from '../../../domain/map/camera';
+import {resolveCameraGoal} from '../../../domain/map/cameraGoal';
+import type {MapScene} from '../../../domain/map/scene';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import type {SourcedCamera} from '../../services/mapView';
+import {selectCameraGoal} from '../../state/map/cameraSelectors';
+import {cameraFocusChanged, centreChanged} from '../../state/map/slice';
+
+const ZOOM_STEP = 2;
+
+interface MapCamera {
+  camera: SourcedCamera;
+  reportGesture(camera: Camera): void;
+  /** Null at the limit of the scale. */
+  zoomIn: (() => void) | null;
+  zoomOut: (() => void) | null;
+}
+
+/** Keeps the store's camera focus in view, until the user moves the map. */
+export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
+  const dispatch = useAppDispatch();
+  const goal = useAppSelector(selectCameraGoal, shallowEqual);
+  const [camera, setCamera] = useState<SourcedCamera>(() => ({
+    ...frameBox(scene.initialBox, viewport),
+    source: 'app',
+  }));
+
+  useEffect(() => {
+    if (goal) {
+      setCamera(current => ({
+        ...resolveCameraGoal(scene, goal, current, viewport),
+        source: 'app',
+      }));
+    }
+  }, [scene, goal, viewport]);
+
+  useEffect(() => {
+    const centre = getVisibleCentre(camera, viewport);
+    dispatch(centreChanged(scene.projection.unprojectPoint(centre)));
+  }, [dispatch, scene, camera, viewport]);
+
+  const reportGesture = useCallback(
+    (gestureCamera: Camera) => {
+      dispatch(cameraFocusChanged(null));
+      setCamera({...gestureCamera, source: 'gesture'});
+    },
+    [dispatch],
+  );
+
+  const minScale = getMinScale(scene.groundsBox, viewport);
+
+  function zoomMap(factor: number): void {
+    dispatch(cameraFocusChanged(null));
+    setCamera({
+      ...zoomCamera(camera, factor, minScale, viewport),
+      source: 'app',
+    });
+  }
+
+  return {
+    camera,
+    reportGesture,
+    zoomIn: camera.scale < MAX_SCALE ? () => zoomMap(ZOOM_STEP) : null,
+    zoomOut: camera.scale > minScale ? () => zoomMap(1 / ZOOM_STEP) : null,
+  };
+}
