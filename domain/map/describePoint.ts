@@ -1,4 +1,4 @@
-import type {FestivalPack} from '../festival/schemas';
+import type {FestivalPack, Stage} from '../festival/schemas';
 import {
   getDistanceM,
   getDistanceToBoundsM,
@@ -6,14 +6,16 @@ import {
   type LatLng,
 } from '../geo/coordinates';
 import {formatDistance} from '../geo/walking';
+import {findNearestStage, findStageAt} from '../location/stageLookup';
 import {getCompassDirection} from './compass';
 import {getFacilityName} from './facilityNames';
-import {findNearest} from './nearest';
+import {findClosestFacility} from './nearestFacility';
 
 const SAME_POINT_DISTANCE_M = 10;
 const STAGE_CENTRE_RADIUS_M = 20;
+/** Inside a stage, a facility is the better reference only when it is this close. */
 const FACILITY_IN_STAGE_DISTANCE_M = 30;
-const NEAR_STAGE_DISTANCE_M = 250;
+const NEAR_STAGE_DISTANCE_M = 300;
 const OUTSIDE_GROUNDS_DISTANCE_M = 200;
 
 type Grounds = Pick<
@@ -21,52 +23,70 @@ type Grounds = Pick<
   'festival' | 'stages' | 'facilities' | 'areas'
 >;
 
-interface NamedPoint extends LatLng {
+/** Where a point lies as seen from a named stage or facility. */
+interface Offset {
   name: string;
+  distanceM: number;
+  direction: string;
 }
 
-function describeOffset(reference: NamedPoint, point: LatLng): string {
-  const distanceM = getDistanceM(reference, point);
+function getOffset(name: string, origin: LatLng, point: LatLng): Offset {
+  return {
+    name,
+    distanceM: getDistanceM(origin, point),
+    direction: getCompassDirection(origin, point),
+  };
+}
+
+function getStageOffset(stage: Stage | null, point: LatLng): Offset | null {
+  return stage?.centroid ? getOffset(stage.name, stage.centroid, point) : null;
+}
+
+function getFacilityOffset(
+  {facilities}: Grounds,
+  point: LatLng,
+  maxDistanceM: number,
+): Offset | null {
+  const facility = findClosestFacility(facilities, point, maxDistanceM);
+  return facility && getOffset(getFacilityName(facility), facility, point);
+}
+
+function formatOffset({name, distanceM, direction}: Offset): string {
   return distanceM < SAME_POINT_DISTANCE_M
-    ? `At ${reference.name}`
-    : `${formatDistance(distanceM)} ${getCompassDirection(reference, point)} of ${reference.name}`;
+    ? `At ${name}`
+    : `${formatDistance(distanceM)} ${direction} of ${name}`;
 }
 
-function describeStageSide(stage: NamedPoint, point: LatLng): string {
-  return getDistanceM(stage, point) < STAGE_CENTRE_RADIUS_M
-    ? `At ${stage.name}`
-    : `At ${stage.name}, ${getCompassDirection(stage, point)} side`;
-}
-
-function listLocatedStages({
-  stages,
-}: Grounds): (NamedPoint & {polygon: LatLng[]})[] {
-  return stages.flatMap(({name, centroid, polygon}) =>
-    centroid ? [{...centroid, name, polygon}] : [],
-  );
-}
-
-function findEnclosingStage(
+function describePointInStage(
   grounds: Grounds,
   point: LatLng,
-): NamedPoint | undefined {
-  const enclosingStages = listLocatedStages(grounds).filter(stage =>
-    isInsidePolygon(point, stage.polygon),
+  stageOffset: Offset,
+): string {
+  const {name, distanceM, direction} = stageOffset;
+  const facilityOffset = getFacilityOffset(
+    grounds,
+    point,
+    Math.min(distanceM, FACILITY_IN_STAGE_DISTANCE_M),
   );
-  return findNearest(enclosingStages, point)?.item;
+  if (facilityOffset) {
+    return `${formatOffset(facilityOffset)}, at ${name}`;
+  }
+  return distanceM < STAGE_CENTRE_RADIUS_M
+    ? `At ${name}`
+    : `At ${name}, ${direction} side`;
 }
 
 /** "at Meridian", "in Badger Wood" or "near Foundry", never naming `excludedName`. */
 export function describeSurroundings(
-  grounds: Grounds,
+  {stages, areas}: Grounds,
   point: LatLng,
   excludedName: string,
 ): string | null {
-  const enclosingStage = findEnclosingStage(grounds, point);
+  const enclosingStage = findStageAt(point, stages);
   if (enclosingStage && enclosingStage.name !== excludedName) {
     return `at ${enclosingStage.name}`;
   }
-  const area = grounds.areas.find(
+  const area = areas.find(
     ({kind, name, polygon}) =>
       kind !== 'boundary' &&
       name !== null &&
@@ -76,41 +96,37 @@ export function describeSurroundings(
   if (area) {
     return `${area.kind === 'lake' ? 'by' : 'in'} ${area.name}`;
   }
-  const stage = findNearest(listLocatedStages(grounds), point);
-  return stage &&
-    stage.distanceM <= NEAR_STAGE_DISTANCE_M &&
-    stage.item.name !== excludedName
-    ? `near ${stage.item.name}`
-    : null;
+  const stage = findNearestStage(point, stages, NEAR_STAGE_DISTANCE_M);
+  return stage && stage.name !== excludedName ? `near ${stage.name}` : null;
 }
 
 /** "20 m east of Water point 3, near Foundry". With no stage or facility to refer to, the coordinates. */
 export function describePoint(grounds: Grounds, point: LatLng): string {
-  const {bounds, name: festivalName} = grounds.festival;
-  const outsideDistanceM = bounds ? getDistanceToBoundsM(point, bounds) : 0;
+  const {festival, stages} = grounds;
+  const outsideDistanceM = festival.bounds
+    ? getDistanceToBoundsM(point, festival.bounds)
+    : 0;
   if (outsideDistanceM > OUTSIDE_GROUNDS_DISTANCE_M) {
-    return `${formatDistance(outsideDistanceM)} outside ${festivalName}`;
+    return `${formatDistance(outsideDistanceM)} outside ${festival.name}`;
   }
 
-  const facility = findNearest(grounds.facilities, point);
-  const enclosingStage = findEnclosingStage(grounds, point);
-  const references: NamedPoint[] = listLocatedStages(grounds);
-  if (facility) {
-    references.push({...facility.item, name: getFacilityName(facility.item)});
+  const enclosingStageOffset = getStageOffset(
+    findStageAt(point, stages),
+    point,
+  );
+  if (enclosingStageOffset) {
+    return describePointInStage(grounds, point, enclosingStageOffset);
   }
-  const reference = findNearest(references, point)?.item;
-  if (!reference) {
+
+  const stageOffset = getStageOffset(findNearestStage(point, stages), point);
+  const offset =
+    getFacilityOffset(grounds, point, stageOffset?.distanceM ?? Infinity) ??
+    stageOffset;
+  if (!offset) {
     return `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
   }
-
-  const isBesideFacility =
-    facility !== null &&
-    facility.distanceM <= FACILITY_IN_STAGE_DISTANCE_M &&
-    reference.name === getFacilityName(facility.item);
-  if (enclosingStage && !isBesideFacility) {
-    return describeStageSide(enclosingStage, point);
-  }
-  const offset = describeOffset(reference, point);
-  const surroundings = describeSurroundings(grounds, point, reference.name);
-  return surroundings ? `${offset}, ${surroundings}` : offset;
+  const surroundings = describeSurroundings(grounds, point, offset.name);
+  return surroundings
+    ? `${formatOffset(offset)}, ${surroundings}`
+    : formatOffset(offset);
 }

@@ -2,7 +2,7 @@ import type {FacilityKind} from '../../../domain/festival/schemas';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import {findStageAt} from '../../../domain/location/stageLookup';
 import type {MapMarker} from '../../../domain/map/markers/marker';
-import {findNearestFacility} from '../../../domain/map/nearestFacility';
+import {findFacilityByShortestWalk} from '../../../domain/map/nearestFacility';
 import {selectPack} from '../festival/selectors';
 import {selectPinDraftPoint} from '../pins/selectors';
 import {pinDraftMoved} from '../pins/slice';
@@ -112,7 +112,8 @@ export function showNearestFacility(kind: FacilityKind): AppThunk {
     const origin = selectPositionNearGrounds(state) ?? selectMapCentre(state);
     const facilities = selectFacilitiesByKind(state).get(kind) ?? [];
     const facility =
-      origin && findNearestFacility(selectPathGraph(state), facilities, origin);
+      origin &&
+      findFacilityByShortestWalk(selectPathGraph(state), facilities, origin);
     if (facility) {
       dispatch(
         selectionChanged({

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+
+import {VIEWPORT} from '../../tests/support/mapBuilders';
+import {containsPoint, getBoxSize} from './box';
+import {getOverviewTile, listVisibleTiles} from './tiles';
+
+const cameraArbitrary = fc.record({
+  x: fc.integer({min: -5000, max: 5000}),
+  y: fc.integer({min: -5000, max: 5000}),
+  scale: fc.double({min: 0.05, max: 8, noNaN: true}),
+});
+
+it('covers every point of the screen', () => {
+  const offsetArbitrary = fc.record({
+    x: fc.integer({min: -200, max: 200}),
+    y: fc.integer({min: -400, max: 400}),
+  });
+
+  fc.assert(
+    fc.property(cameraArbitrary, offsetArbitrary, (camera, offset) => {
+      const point = {
+        x: camera.x + offset.x / camera.scale,
+        y: camera.y + offset.y / camera.scale,
+      };
+      return listVisibleTiles(camera, VIEWPORT).some(tile =>
+        containsPoint(tile, point),
+      );
+    }),
+    {seed: 1},
+  );
+});
+
+it('mounts at most 24 tiles at any scale', () => {
+  fc.assert(
+    fc.property(
+      cameraArbitrary,
+      camera => listVisibleTiles(camera, VIEWPORT).length <= 24,
+    ),
+    {seed: 1},
+  );
+});
+
+it('keeps a tile unchanged during a pan', () => {
+  const findOriginTile = x =>
+    listVisibleTiles({x, y: 0, scale: 2}, VIEWPORT).find(
+      tile => tile.key === '0:0',
+    );
+  const expected = {
+    key: '0:0',
+    scale: 2,
+    minX: 0,
+    minY: 0,
+    maxX: 128.5,
+    maxY: 128.5,
+  };
+
+  expect([findOriginTile(0), findOriginTile(90)]).toEqual([expected, expected]);
+});
+
+it('draws the overview of large grounds 512 points wide', () => {
+  const tile = getOverviewTile({minX: 0, minY: 0, maxX: 9000, maxY: 3000});
+
+  expect(getBoxSize(tile).width * tile.scale).toBeCloseTo(512);
+});
