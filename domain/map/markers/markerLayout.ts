@@ -1,7 +1,6 @@
 import type {Facility, FacilityKind} from '../../festival/schemas';
 import {createShapeTest} from '../areaSymbols';
 import {
-  type Box,
   expandBox,
   getBoxCentre,
   getBoxSize,
@@ -10,6 +9,7 @@ import {
 } from '../box';
 import {type Camera, getRenderBox} from '../camera';
 import type {AreaShape, MapScene} from '../scene';
+import {createCollisionIndex} from './collisionIndex';
 import {
   createFacilityMarker,
   FACILITY_RULES,
@@ -24,6 +24,7 @@ import {listStageCandidates} from './stageMarkers';
 const STAGE_SPACING = 3;
 const FACILITY_SPACING = 8;
 const MIN_LABELLED_AREA_WIDTH = 64;
+const COLLISION_ROW_HEIGHT = 48;
 
 export interface MarkerLayoutInput {
   scene: MapScene;
@@ -123,15 +124,15 @@ export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
   if (selectedFacility) {
     markers.push(createFacilityMarker(scene, selectedFacility, true));
   }
-  const boxes: Box[] = markers.map(marker => getMarkerBox(marker, scale));
+  const collisionIndex = createCollisionIndex(COLLISION_ROW_HEIGHT / scale);
+  markers.forEach(marker => collisionIndex.addBox(getMarkerBox(marker, scale)));
 
   const placeMarker: PlaceMarker = (candidates, spacing) => {
     for (const candidate of candidates) {
       const box = getMarkerBox(candidate, scale);
-      const spacedBox = expandBox(box, spacing / scale);
-      if (!boxes.some(other => intersectsBox(other, spacedBox))) {
+      if (!collisionIndex.hasCollision(expandBox(box, spacing / scale))) {
         markers.push(candidate);
-        boxes.push(box);
+        collisionIndex.addBox(box);
         return;
       }
     }

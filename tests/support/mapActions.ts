@@ -1,0 +1,22 @@
+import {positionReceived} from '../../src/state/location/slice';
+import {routeFocused} from '../../src/state/navigation/slice';
+import {advanceTime} from './testApp';
+
+export function moveUser({store}, point) {
+  store.dispatch(positionReceived({accuracyM: 5, at: Date.now(), ...point}));
+}
+
+/** Opens the Map and delivers fixes, each of which needs only `uid`, `lat` and `lng`. */
+export async function showFriendFixes({store, services}, fixes) {
+  store.dispatch(routeFocused('Map'));
+  services.fixes.watchFriendFixes.emitValue(
+    fixes.map(fix => ({
+      festivalId: 'harrowfield',
+      stageId: null,
+      accuracyM: 5,
+      at: Date.now(),
+      ...fix,
+    })),
+  );
+  await advanceTime();
+}
