@@ -1,5 +1,6 @@
 import type {LineupEntry} from '../festival/lineupEntry';
 import type {Stage} from '../festival/schemas';
+import {normalizeText} from '../search/normalizeText';
 import {type FestivalCalendar, getFestivalDate} from '../time/festivalCalendar';
 import {formatClockTime, formatWeekday} from '../time/timeFormat';
 
@@ -37,4 +38,15 @@ export function describeStageStatus(
   const time =
     formatDayPrefix(festival, start, nowMs) + formatClockTime(festival, start);
   return {nowText, nextText: `${time} · ${next.artist.name}`};
+}
+
+/** Ignores case, accents, spaces and punctuation. */
+export function filterStages(
+  statuses: readonly StageStatus[],
+  query: string,
+): StageStatus[] {
+  const {compact} = normalizeText(query);
+  return statuses.filter(({stage}) =>
+    normalizeText(stage.name).compact.includes(compact),
+  );
 }
