@@ -58,7 +58,7 @@ export function getVisibleCentre(
 }
 
 /** The inverse of `getVisibleCentre`. */
-function centrePoint(
+export function centrePoint(
   point: PlanarPoint,
   scale: number,
   {topInset, bottomInset}: Viewport,
@@ -66,16 +66,13 @@ function centrePoint(
   return {x: point.x, y: point.y - (topInset - bottomInset) / 2 / scale, scale};
 }
 
-export function frameBox(box: Box, viewport: Viewport): Camera {
-  const scale = getFitScale(box, getFrameSize(viewport));
-  return centrePoint(getBoxCentre(box), scale, viewport);
-}
-
 export function framePoints(
   points: readonly PlanarPoint[],
   viewport: Viewport,
 ): Camera {
-  return frameBox(getBoundingBox(points), viewport);
+  const box = getBoundingBox(points);
+  const scale = getFitScale(box, getFrameSize(viewport));
+  return centrePoint(getBoxCentre(box), scale, viewport);
 }
 
 /** Centres `point`, and zooms in to `minScale` if the scale is lower. */

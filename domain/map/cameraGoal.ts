@@ -1,8 +1,9 @@
 import type {LatLng} from '../geo/coordinates';
+import {getBoxCentre} from './box';
 import {
   type Camera,
+  centrePoint,
   focusPoint,
-  frameBox,
   framePoints,
   revealPoint,
   type Viewport,
@@ -19,6 +20,23 @@ export type CameraGoal =
   | {kind: 'route'; routePoints: LatLng[]}
   | {kind: 'routePreview'; point: LatLng; routePoints: LatLng[]};
 
+/** Fits the stages, and within that shows as much of the grounds as it can. */
+export function frameGrounds(
+  {groundsBox, initialBox}: MapScene,
+  viewport: Viewport,
+): Camera {
+  const {minX, minY, maxX, maxY} = initialBox;
+  const corners = [
+    {x: minX, y: minY},
+    {x: maxX, y: maxY},
+  ];
+  const {scale} = framePoints(corners, viewport);
+  return corners.reduce<Camera>(
+    (camera, corner) => revealPoint(camera, corner, viewport),
+    centrePoint(getBoxCentre(groundsBox), scale, viewport),
+  );
+}
+
 /** The camera that meets `goal`, starting from `camera`. */
 export function resolveCameraGoal(
   scene: MapScene,
@@ -29,7 +47,7 @@ export function resolveCameraGoal(
   const {projectPoint} = scene.projection;
   switch (goal.kind) {
     case 'grounds':
-      return frameBox(scene.initialBox, viewport);
+      return frameGrounds(scene, viewport);
     case 'reveal':
       return revealPoint(camera, projectPoint(goal.point), viewport);
     case 'focus':

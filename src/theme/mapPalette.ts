@@ -13,6 +13,7 @@ export interface MapPalette {
   areas: Record<AreaKind, AreaColors>;
   path: string;
   pathOutline: string;
+  stageFloor: string;
   drinkingWater: string;
   /** The ring around the own position. */
   ownDotOutline: string;
@@ -21,15 +22,15 @@ export interface MapPalette {
 const darkMapPalette: MapPalette = {
   areas: {
     boundary: {
-      fill: '#111B1D',
+      fill: '#142123',
       outline: '#33464A',
       symbol: '#33464A',
       text: '#A0A8B8',
     },
     woodland: {
-      fill: '#152B24',
-      outline: '#19342A',
-      symbol: '#215039',
+      fill: '#173229',
+      outline: '#1C3C30',
+      symbol: '#245840',
       text: '#9CCFB0',
     },
     lake: {
@@ -39,14 +40,15 @@ const darkMapPalette: MapPalette = {
       text: '#A5C3F0',
     },
     campsite: {
-      fill: '#212420',
-      outline: '#2E3129',
-      symbol: '#403F31',
+      fill: '#272A24',
+      outline: '#35382E',
+      symbol: '#4D4B39',
       text: '#C4BC9E',
     },
   },
-  path: '#364052',
-  pathOutline: '#0E1518',
+  path: '#3D4A5C',
+  pathOutline: '#0F181B',
+  stageFloor: '#151923',
   drinkingWater: '#6CC4F5',
   ownDotOutline: '#FFFFFF',
 };
@@ -80,6 +82,7 @@ const lightMapPalette: MapPalette = {
   },
   path: '#FFFFFF',
   pathOutline: '#CBD8C8',
+  stageFloor: '#FFFFFF',
   drinkingWater: '#0B679E',
   ownDotOutline: '#FFFFFF',
 };

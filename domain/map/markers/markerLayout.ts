@@ -1,14 +1,8 @@
 import type {Facility, FacilityKind} from '../../festival/schemas';
-import {createShapeTest} from '../areaSymbols';
-import {
-  expandBox,
-  getBoxCentre,
-  getBoxSize,
-  intersectsBox,
-  type Size,
-} from '../box';
+import {expandBox, intersectsBox, type Size} from '../box';
 import {type Camera, getRenderBox} from '../camera';
-import type {AreaShape, MapScene} from '../scene';
+import type {MapScene} from '../scene';
+import {listAreaCandidates} from './areaMarkers';
 import {createCollisionIndex} from './collisionIndex';
 import {
   createFacilityMarker,
@@ -23,7 +17,6 @@ import {listStageCandidates} from './stageMarkers';
 /** The least distances to any other marker, in points. */
 const STAGE_SPACING = 3;
 const FACILITY_SPACING = 8;
-const MIN_LABELLED_AREA_WIDTH = 64;
 const COLLISION_ROW_HEIGHT = 48;
 
 export interface MarkerLayoutInput {
@@ -94,28 +87,6 @@ function placeFacilities(
   }
 }
 
-function listAreaCandidates(area: AreaShape, scale: number): MapMarker[] {
-  const centre = getBoxCentre(area.box);
-  if (
-    area.name === null ||
-    area.kind === 'boundary' ||
-    getBoxSize(area.box).width * scale < MIN_LABELLED_AREA_WIDTH ||
-    !createShapeTest(area)(centre)
-  ) {
-    return [];
-  }
-  return [
-    {
-      kind: 'area',
-      key: `area:${area.id}`,
-      ...centre,
-      label: area.name,
-      description: area.name,
-      areaKind: area.kind,
-    },
-  ];
-}
-
 /** The markers around the camera, in drawing order. Only `fixedMarkers` can overlap each other. */
 export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
   const {scene, camera, size, fixedMarkers, selectedFacility} = input;
@@ -145,7 +116,7 @@ export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
     // A campsite is often both an area and a facility of the same name.
     const isLabelled = markers.some(marker => marker.label === area.name);
     if (!isLabelled && intersectsBox(area.box, renderBox)) {
-      placeMarker(listAreaCandidates(area, scale), STAGE_SPACING);
+      placeMarker(listAreaCandidates(scene, area, scale), STAGE_SPACING);
     }
   }
   return markers.reverse();

@@ -4,11 +4,11 @@ import type {StageMarker} from './marker';
 import {
   estimateTextWidth,
   LABEL_HEIGHT,
-  LABEL_PADDING,
   STAGE_FONT_SIZE,
 } from './markerGeometry';
 
 const MIN_ARTIST_SCALE = 0.6;
+const OUTLINE_MARGIN = 4;
 /** In points. They clear a friend's avatar or a pin at the centre of the stage. */
 const FALLBACK_OFFSETS = [-32, 32, 54, -60];
 
@@ -20,8 +20,7 @@ export function listStageCandidates(
   isSelected: boolean,
 ): [StageMarker, ...StageMarker[]] {
   const {width, height} = getBoxSize(stage.box);
-  const labelWidth =
-    estimateTextWidth(stage.name, STAGE_FONT_SIZE) + 2 * LABEL_PADDING;
+  const textWidth = estimateTextWidth(stage.name, STAGE_FONT_SIZE);
   const nameMarker: StageMarker = {
     kind: 'stage',
     key: `stage:${stage.id}`,
@@ -34,7 +33,7 @@ export function listStageCandidates(
     stageId: stage.id,
     rank: stage.rank,
     isSelected,
-    isInsideOutline: width * scale >= labelWidth,
+    isInsideOutline: width * scale >= textWidth + OUTLINE_MARGIN,
     artistName: null,
   };
   const shiftMarker = (offset: number): StageMarker => ({

@@ -18,7 +18,7 @@ export function getStageStyle(
 ): StageStyle {
   const color = theme.getCategoricalColor(rank);
   return {
-    fillColor: applyOpacity(color, isSelected ? 0.32 : 0.18),
+    fillColor: applyOpacity(color, isSelected ? 0.3 : 0.17),
     strokeColor: color,
     strokeWidth: isSelected ? 3 : 1.5,
   };

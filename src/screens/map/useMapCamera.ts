@@ -3,14 +3,13 @@ import {shallowEqual} from 'react-redux';
 
 import {
   type Camera,
-  frameBox,
   getMinScale,
   getVisibleCentre,
   MAX_SCALE,
   type Viewport,
   zoomCamera,
 } from '../../../domain/map/camera';
-import {resolveCameraGoal} from '../../../domain/map/cameraGoal';
+import {frameGrounds, resolveCameraGoal} from '../../../domain/map/cameraGoal';
 import type {MapScene} from '../../../domain/map/scene';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import type {SourcedCamera} from '../../services/mapView';
@@ -32,7 +31,7 @@ export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
   const dispatch = useAppDispatch();
   const goal = useAppSelector(selectCameraGoal, shallowEqual);
   const [camera, setCamera] = useState<SourcedCamera>(() => ({
-    ...frameBox(scene.initialBox, viewport),
+    ...frameGrounds(scene, viewport),
     source: 'app',
   }));
 

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
-import {getMapPalette} from '../../../theme/mapPalette';
 import {useTheme} from '../../../theme/useTheme';
 import {getSavedLocationIcon} from '../mapIcons';
+import {AreaLabel} from './AreaLabel';
 import {FacilityBadge} from './FacilityBadge';
 import {FriendAvatars} from './FriendAvatars';
-import {HaloText} from './HaloText';
 import {IconBadge} from './IconBadge';
 import {MarkerLabel} from './MarkerLabel';
 import {OwnPositionDot} from './OwnPositionDot';
@@ -18,8 +17,7 @@ interface MarkerContentProps {
 }
 
 export function MarkerContent({marker}: MarkerContentProps): ReactElement {
-  const theme = useTheme();
-  const {colors} = theme;
+  const {colors} = useTheme();
   switch (marker.kind) {
     case 'stage':
       return <StageLabel marker={marker} />;
@@ -54,11 +52,7 @@ export function MarkerContent({marker}: MarkerContentProps): ReactElement {
           <MarkerLabel text={marker.label} color={colors.text} />
         </>
       );
-    case 'area': {
-      const {text, fill} = getMapPalette(theme).areas[marker.areaKind];
-      return (
-        <HaloText text={marker.label} color={text} haloColor={fill} isItalic />
-      );
-    }
+    case 'area':
+      return <AreaLabel marker={marker} />;
   }
 }

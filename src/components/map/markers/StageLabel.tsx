@@ -19,15 +19,16 @@ interface StageLabelProps {
 export function StageLabel({marker}: StageLabelProps): ReactElement {
   const {colors, getCategoricalColor, getTintStyle} = useTheme();
   const color = getCategoricalColor(marker.rank);
+  const pillStyle = {
+    backgroundColor: marker.isSelected ? color : colors.surface,
+    borderColor: getTintStyle(color).borderColor,
+  };
   return (
     <>
       <View
         style={[
           styles.name,
-          {
-            backgroundColor: marker.isSelected ? color : colors.surface,
-            borderColor: getTintStyle(color).borderColor,
-          },
+          (marker.isSelected || !marker.isInsideOutline) && pillStyle,
         ]}>
         <AppText
           variant="label"
@@ -50,6 +51,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: LABEL_PADDING - 1,
     borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.tag,
   },
   text: {fontSize: STAGE_FONT_SIZE},

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Path} from 'react-native-svg';
+import Svg, {G, Rect} from 'react-native-svg';
 
 import {getBoxCentre, getBoxSize} from '../../../../domain/map/box';
 import type {MapViewProps} from '../../../services/mapView';
@@ -8,13 +8,13 @@ import {getMapPalette} from '../../../theme/mapPalette';
 import {useTheme} from '../../../theme/useTheme';
 import {
   getBackdropColor,
-  getStageStyle,
   ROUTE_OUTLINE_WIDTH,
   ROUTE_WIDTH,
 } from '../shapeStyles';
 import {AreaPaths} from './AreaPaths';
 import {OutlinedLine} from './OutlinedLine';
-import {formatLine, formatPolygon, isInTile, type TileArea} from './svgPaths';
+import {StagePaths} from './StagePaths';
+import {formatLine, isInTile, type TileArea} from './svgPaths';
 
 const PATH_WIDTH_M = 6;
 const MIN_PATH_WIDTH = 2.5;
@@ -40,7 +40,7 @@ export const GroundsTile = memo(function GroundsTile({
   const tileStyle = {
     left: -width / 2,
     top: -height / 2,
-    backgroundColor: getBackdropColor(theme, scene),
+
     transform: [
       {translateX: centre.x},
       {translateY: centre.y},
@@ -55,6 +55,12 @@ export const GroundsTile = memo(function GroundsTile({
         width={width}
         height={height}
         viewBox={`${tile.minX} ${tile.minY} ${sizeM.width} ${sizeM.height}`}>
+        <Rect
+          x={tile.minX}
+          y={tile.minY}
+          {...sizeM}
+          fill={getBackdropColor(theme, scene)}
+        />
         <G strokeLinecap="round" strokeLinejoin="round">
           {scene.areas
             .filter(area => isInTile(area, tile))
@@ -75,22 +81,14 @@ export const GroundsTile = memo(function GroundsTile({
           )}
           {scene.stages
             .filter(stage => isInTile(stage, tile))
-            .map(stage => {
-              const style = getStageStyle(
-                theme,
-                stage.rank,
-                stage.id === selectedStageId,
-              );
-              return (
-                <Path
-                  key={stage.id}
-                  d={formatPolygon(stage)}
-                  fill={style.fillColor}
-                  stroke={style.strokeColor}
-                  strokeWidth={style.strokeWidth / scale}
-                />
-              );
-            })}
+            .map(stage => (
+              <StagePaths
+                key={stage.id}
+                stage={stage}
+                scale={scale}
+                isSelected={stage.id === selectedStageId}
+              />
+            ))}
           {route && (
             <OutlinedLine
               pathData={formatLine(route)}

@@ -5,7 +5,6 @@ import {formatDistance} from '../../../../domain/geo/walking';
 import {getScaleBar} from '../../../../domain/map/scaleBar';
 import {AppText} from '../../../components/AppText';
 import {radius, spacing} from '../../../theme/metrics';
-import {applyOpacity} from '../../../theme/theme';
 import {useTheme} from '../../../theme/useTheme';
 
 interface ScaleBarProps {
@@ -18,10 +17,7 @@ export function ScaleBar({scale}: ScaleBarProps): ReactElement {
   return (
     <View
       aria-hidden
-      style={[
-        styles.container,
-        {backgroundColor: applyOpacity(colors.background, 0.8)},
-      ]}>
+      style={[styles.container, {backgroundColor: colors.surface}]}>
       <AppText variant="tag">{formatDistance(distanceM)}</AppText>
       <View style={[styles.bar, {width, borderColor: colors.textMuted}]} />
     </View>
