@@ -24,7 +24,7 @@ type GroundsTileProps = TileArea &
   Pick<MapViewProps, 'scene' | 'route' | 'selectedStageId'>;
 
 /** An opaque SVG at its true resolution, scaled down into the scene's metres. */
-export const GroundsTile = memo(function GroundsTile({
+export const GroundsTile = memo(function GroundsTileContent({
   scene,
   route,
   selectedStageId,

@@ -20,7 +20,7 @@ interface PositionedMarkerProps {
 
 /** Undoes the camera's scale, so that the marker keeps its size. Touches go to the map's gesture. */
 export const PositionedMarker = memo(
-  function PositionedMarker({
+  function PositionedMarkerContent({
     marker,
     cameraScale,
     onActivate,

@@ -23,7 +23,7 @@ type MapCanvasProps = Pick<
 >;
 
 /** Connects the chosen map view to the store. */
-export const MapCanvas = memo(function MapCanvas(
+export const MapCanvas = memo(function MapCanvasContent(
   props: MapCanvasProps,
 ): ReactElement {
   const {scene, viewport, camera} = props;

@@ -23,7 +23,7 @@ interface StageRowProps {
   status: StageStatus;
 }
 
-export const StageRow = memo(function StageRow({
+export const StageRow = memo(function StageRowContent({
   status,
 }: StageRowProps): ReactElement {
   const {stage, rank} = status;

@@ -38,7 +38,7 @@ export function StageSheet({stageId}: StageSheetProps): ReactElement | null {
   if (!status) {
     return null;
   }
-  const {name, centroid, polygon, isMainStage} = status.stage;
+  const {name, centroid, isMainStage} = status.stage;
   const footer = centroid && (
     <DestinationActions
       point={centroid}

@@ -17,7 +17,7 @@ const PATH_WIDTH = 4;
 type YandexGroundsProps = Pick<MapViewProps, 'scene' | 'selectedStageId'>;
 
 /** A Fragment, because overlays must be direct native children of the map. */
-export const YandexGrounds = memo(function YandexGrounds({
+export const YandexGrounds = memo(function YandexGroundsContent({
   scene,
   selectedStageId,
 }: YandexGroundsProps): ReactElement {
