@@ -88,12 +88,18 @@ export function describeSetPhase(set: LineupSet, nowMs: number): string | null {
 }
 
 /** "Main stage · 430 m · 6 min walk". `walk` is from the own position, when there is one. */
-export function describeStageLocation(stage: Stage, walk: Walk | null): string {
+export function describeStageLocation(
+  stage: Stage,
+  walk: Walk | null,
+  isUserAtStage: boolean,
+): string {
+  const walkParts = walk
+    ? [formatDistance(walk.distanceM), formatWalk(walk)]
+    : [];
   return joinDetails([
     stage.isMainStage && 'Main stage',
     stage.centroid === null && 'Not on the map',
-    walk && formatDistance(walk.distanceM),
-    walk && formatWalk(walk),
+    ...(isUserAtStage ? ['You’re here'] : walkParts),
   ]);
 }
 

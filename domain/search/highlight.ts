@@ -26,11 +26,15 @@ function findWordRange(text: string, pattern: RegExp): TextRange | null {
   return match && {start: match.index + 1, end: match.index + match[0].length};
 }
 
-/** The words that share most of their bigrams with the query, or else the most similar word. */
+/** The words that share most of their bigrams, swapped or not, with the query, or else the most similar word. */
 function findSimilarWords(text: string, query: ParsedQuery): TextRange[] {
   const words = Array.from(text.matchAll(/\S+/g), ({0: word, index}) => {
     const bigrams = listBigrams(` ${word} `);
-    const shared = bigrams.filter(bigram => query.spaced.includes(bigram));
+    const shared = bigrams.filter(
+      bigram =>
+        query.spaced.includes(bigram) ||
+        query.spaced.includes(bigram.charAt(1) + bigram.charAt(0)),
+    );
     const similarity = shared.length / bigrams.length;
     return {start: index, end: index + word.length, similarity};
   });

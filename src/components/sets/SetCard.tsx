@@ -19,15 +19,16 @@ import {useSetTags} from './useSetTags';
 interface SetCardProps {
   entry: LineupEntry;
   title: ReactNode;
-  subtitle: string;
-  /** `title` and `subtitle` for screen readers; the phase and the tags are appended. */
+  /** Shown on one line, or else broken between the two, so that a time range stays whole. */
+  details: [string, string];
+  /** `title` and `details` for screen readers; the phase and the tags are appended. */
   accessibilityLabel: string;
 }
 
 export function SetCard({
   entry: {set, artist, stageRank},
   title,
-  subtitle,
+  details,
   accessibilityLabel,
 }: SetCardProps): ReactElement {
   const {colors, getCategoricalColor} = useTheme();
@@ -61,7 +62,10 @@ export function SetCard({
               numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="caption">{subtitle}</AppText>
+            <View style={styles.details}>
+              <AppText variant="caption">{`${details[0]} ·`}</AppText>
+              <AppText variant="caption">{details[1]}</AppText>
+            </View>
             {tags.length > 0 && (
               <View style={styles.tags}>
                 {tags.map(({kind, ...tag}) => (
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1, gap: 1},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs},
   progress: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
 });

@@ -1,7 +1,6 @@
 import {memo, type ReactElement} from 'react';
 
 import {formatDayAndTimeRange} from '../../../domain/lineup/setText';
-import {joinDetails} from '../../../domain/text/textFormat';
 import {formatTimeRange} from '../../../domain/time/timeFormat';
 import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
@@ -40,7 +39,7 @@ export const SetRow = memo(function SetRowContent({
           artist.name
         )
       }
-      subtitle={joinDetails([stage.name, timeText])}
+      details={[stage.name, timeText]}
       accessibilityLabel={`${artist.name}, ${stage.name}, ${timeText}`}
     />
   );

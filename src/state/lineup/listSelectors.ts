@@ -19,6 +19,7 @@ import {
   countFilters,
   filterEntries,
   matchesFilters,
+  NO_FILTERS,
 } from '../../../domain/lineup/setFilters';
 import {selectNowMinuteMs} from '../device/slice';
 import {
@@ -83,6 +84,13 @@ export const selectDayList = createLatestSelector(
           nowMs,
         )
       : EMPTY_DAY_LIST,
+);
+
+/** The stage filter chooses the grid's columns; the other filters only dim its cells. */
+export const selectGridEntries = createSelector(
+  [selectDayEntries, (state: RootState) => selectFilters(state).stageIds],
+  (entries, stageIds) =>
+    filterEntries(entries, {...NO_FILTERS, stageIds}, new Set()),
 );
 
 /** The first day on which the filters match a set that is not over. */

@@ -9,7 +9,11 @@ import {radius} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {FilterSheet} from './FilterSheet';
 
-export function FilterButton(): ReactElement {
+interface FilterButtonProps {
+  variant: 'outlined' | 'plain';
+}
+
+export function FilterButton({variant}: FilterButtonProps): ReactElement {
   const {colors} = useTheme();
   const filterCount = useAppSelector(selectFilterCount);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -25,7 +29,7 @@ export function FilterButton(): ReactElement {
       <IconButton
         icon="tune-variant"
         label={hasFilters ? `Filters, ${filterCount} on` : 'Filters'}
-        variant={hasFilters ? 'tinted' : 'outlined'}
+        variant={hasFilters && variant === 'outlined' ? 'tinted' : variant}
         color={hasFilters ? colors.accent : colors.text}
         onPress={openSheet}
       />
@@ -49,8 +53,8 @@ export function FilterButton(): ReactElement {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -3,
-    right: -3,
+    top: -2,
+    right: -1,
     minWidth: 18,
     height: 18,
     paddingHorizontal: 4,

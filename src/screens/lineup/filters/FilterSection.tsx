@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 
 import type {FilterOption} from '../../../../domain/lineup/filterOptions';
+import {joinDetails} from '../../../../domain/text/textFormat';
 import {Button} from '../../../components/Button';
 import {ChipRow} from '../../../components/ChipRow';
 import {SectionLabel} from '../../../components/SectionLabel';
@@ -31,7 +32,12 @@ export function FilterSection({
   const hiddenCount = options.length - shownOptions.length;
   return (
     <>
-      <SectionLabel label={title} />
+      <SectionLabel
+        label={joinDetails([
+          title,
+          hiddenCount > 0 && `${shownOptions.length} of ${options.length}`,
+        ])}
+      />
       <ChipRow overflow="wrap">
         {shownOptions.map(option => (
           <FilterChip key={option.value} option={option} onToggle={onToggle} />

@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/sheet/Sheet';
 import {SheetHeader} from '../../../components/sheet/SheetHeader';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {selectFriendsBySetId} from '../../../state/friendPlans/selectors';
 import {
   selectFilterCount,
   selectShownSetCount,
@@ -22,6 +23,10 @@ export function FilterSheet({onClose}: FilterSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const filterCount = useAppSelector(selectFilterCount);
   const setCount = useAppSelector(selectShownSetCount);
+  const hasFriendSets = useAppSelector(
+    state => selectFriendsBySetId(state).size > 0,
+  );
+  const friendsSwitch = <FriendsOnlySwitch hasFriendSets={hasFriendSets} />;
   return (
     <Sheet
       label="Filters"
@@ -49,8 +54,9 @@ export function FilterSheet({onClose}: FilterSheetProps): ReactElement {
           />
         }
       />
-      <FriendsOnlySwitch />
+      {hasFriendSets && friendsSwitch}
       <FilterOptions />
+      {!hasFriendSets && friendsSwitch}
     </Sheet>
   );
 }

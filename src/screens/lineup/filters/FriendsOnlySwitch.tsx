@@ -3,15 +3,17 @@ import type {ReactElement} from 'react';
 import {Card} from '../../../components/Card';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {selectFriendsBySetId} from '../../../state/friendPlans/selectors';
 import {friendsOnlyChanged, selectFilters} from '../../../state/lineup/slice';
 
-export function FriendsOnlySwitch(): ReactElement {
+interface FriendsOnlySwitchProps {
+  hasFriendSets: boolean;
+}
+
+export function FriendsOnlySwitch({
+  hasFriendSets,
+}: FriendsOnlySwitchProps): ReactElement {
   const dispatch = useAppDispatch();
   const {isFriendsOnly} = useAppSelector(selectFilters);
-  const hasFriendSets = useAppSelector(
-    state => selectFriendsBySetId(state).size > 0,
-  );
   return (
     <Card>
       <SwitchRow

@@ -11,9 +11,8 @@ const LINE_HEIGHT = 16;
 const VERTICAL_PADDING = 5;
 const MAX_NAME_LINE_COUNT = 4;
 
-/** The height of a label with every line in use, before scaling. */
-export const MAX_LABEL_HEIGHT =
-  (MAX_NAME_LINE_COUNT + 2) * LINE_HEIGHT + 2 * VERTICAL_PADDING;
+/** The height of a label of three lines, before scaling. */
+export const TYPICAL_LABEL_HEIGHT = 3 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 
 interface CellLabelProps {
   name: string;

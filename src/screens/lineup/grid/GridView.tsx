@@ -1,16 +1,20 @@
 import {type ReactElement, useMemo} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {createGridLayout} from '../../../../domain/grid/gridLayout';
 import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {selectNowMinuteMs} from '../../../state/device/slice';
+import {selectIsCurrentDayShown} from '../../../state/lineup/daySelectors';
 import {
-  selectDayEntries,
-  selectIsCurrentDayShown,
-} from '../../../state/lineup/daySelectors';
-import {selectFilterCount} from '../../../state/lineup/listSelectors';
+  selectFilterCount,
+  selectGridEntries,
+} from '../../../state/lineup/listSelectors';
+import {selectFilters} from '../../../state/lineup/slice';
+import {spacing} from '../../../theme/metrics';
+import {FilterButton} from '../filters/FilterButton';
 import {FilterChipRow} from '../filters/FilterChipRow';
+import {NoMatchingSets} from '../filters/NoMatchingSets';
 import {MAX_GRID_SCALE} from './gridMetrics';
 import {ScheduleGrid} from './ScheduleGrid';
 
@@ -20,7 +24,8 @@ interface GridViewProps {
 
 export function GridView({date}: GridViewProps): ReactElement {
   const {festival} = useFestivalPack();
-  const entries = useAppSelector(selectDayEntries);
+  const entries = useAppSelector(selectGridEntries);
+  const stageIds = useAppSelector(state => selectFilters(state).stageIds);
   const hasFilters = useAppSelector(state => selectFilterCount(state) > 0);
   const nowMs = useAppSelector(state =>
     selectIsCurrentDayShown(state) ? selectNowMinuteMs(state) : null,
@@ -34,7 +39,26 @@ export function GridView({date}: GridViewProps): ReactElement {
   return (
     <>
       {hasFilters && <FilterChipRow />}
-      <ScheduleGrid key={date} layout={layout} scale={scale} nowMs={nowMs} />
+      <View style={styles.grid}>
+        {entries.length > 0 ? (
+          <ScheduleGrid
+            key={[date, ...stageIds].join()}
+            layout={layout}
+            scale={scale}
+            nowMs={nowMs}
+          />
+        ) : (
+          <NoMatchingSets date={date} />
+        )}
+        <View style={styles.corner}>
+          <FilterButton variant="plain" />
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {flex: 1},
+  corner: {position: 'absolute', top: 0, left: spacing.xs},
+});

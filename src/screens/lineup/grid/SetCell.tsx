@@ -12,13 +12,15 @@ import {selectIsFavourite} from '../../../state/favourites/selectors';
 import {selectMatchesFilters} from '../../../state/lineup/listSelectors';
 import {useTheme} from '../../../theme/useTheme';
 import {getCellAppearance} from './cellAppearance';
-import {CellLabel, MAX_LABEL_HEIGHT} from './CellLabel';
+import {CellLabel, TYPICAL_LABEL_HEIGHT} from './CellLabel';
 import {CELL_GAP, MAX_LABEL_WIDTH} from './gridMetrics';
 import {StickyLabel} from './StickyLabel';
 import type {ScrollOffsets} from './useGridScroll';
 
 /** The margin and the border, at the top and the bottom. */
 const VERTICAL_INSET = 4;
+/** A label that could move less than this is not worth an animated view. */
+const MIN_STICKY_DISTANCE = 30;
 
 interface SetCellProps extends ScrollOffsets {
   cell: GridCell;
@@ -59,7 +61,7 @@ export const SetCell = memo(function SetCellContent({
     x,
     y,
     width: width - labelWidth,
-    height: Math.max(0, height - MAX_LABEL_HEIGHT * scale),
+    height: Math.max(0, height - TYPICAL_LABEL_HEIGHT * scale),
   };
   const label = (
     <CellLabel
@@ -79,7 +81,7 @@ export const SetCell = memo(function SetCellContent({
       onLongPress={openLink}
       style={[styles.cell, {left: x, top: y, width, height, backgroundColor}]}>
       <View style={[styles.surface, appearance.surfaceStyle]}>
-        {labelRange.width > 0 || labelRange.height > 0 ? (
+        {labelRange.width > 0 || labelRange.height > MIN_STICKY_DISTANCE ? (
           <StickyLabel {...scrollOffsets} range={labelRange} width={labelWidth}>
             {label}
           </StickyLabel>

@@ -1,5 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import type {Rectangle} from '../../../../domain/grid/gridLayout';
 import {GRID_TOP_PADDING} from './gridMetrics';
@@ -20,16 +24,16 @@ export function StickyLabel({
   scrollY,
   children,
 }: StickyLabelProps): ReactElement {
-  const stickyStyle = useAnimatedStyle(() => {
-    const hiddenWidth = scrollX.get() - range.x;
-    const hiddenHeight = scrollY.get() - GRID_TOP_PADDING - range.y;
-    return {
-      transform: [
-        {translateX: clamp(hiddenWidth, 0, range.width)},
-        {translateY: clamp(hiddenHeight, 0, range.height)},
-      ],
-    };
-  });
+  // Derived values, so that the style updates only on the frames in which the label moves.
+  const translateX = useDerivedValue(() =>
+    clamp(scrollX.get() - range.x, 0, range.width),
+  );
+  const translateY = useDerivedValue(() =>
+    clamp(scrollY.get() - GRID_TOP_PADDING - range.y, 0, range.height),
+  );
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: translateX.get()}, {translateY: translateY.get()}],
+  }));
   return (
     <Animated.View style={[{width}, stickyStyle]}>{children}</Animated.View>
   );

@@ -8,7 +8,7 @@ import {useAppSelector} from '../../../hooks/store';
 import {selectDayList} from '../../../state/lineup/listSelectors';
 import {BackToNowButton, type NowPosition} from '../components/BackToNowButton';
 import {useScrollToNow} from '../components/useScrollToNow';
-import {NoMatchingSets} from './NoMatchingSets';
+import {NoMatchingSets} from '../filters/NoMatchingSets';
 import {SetList} from './SetList';
 
 interface DaySetListProps {

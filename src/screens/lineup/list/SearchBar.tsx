@@ -37,7 +37,7 @@ export function SearchBar(): ReactElement {
         onChange={text => dispatch(queryChanged(text))}
         style={styles.field}
       />
-      <FilterButton />
+      <FilterButton variant="outlined" />
     </View>
   );
 }

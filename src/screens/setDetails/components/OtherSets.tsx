@@ -9,7 +9,7 @@ import {
   formatDayAndTimeRange,
   formatSetDate,
 } from '../../../../domain/lineup/setText';
-import {formatCount, joinDetails} from '../../../../domain/text/textFormat';
+import {formatCount} from '../../../../domain/text/textFormat';
 import {Button} from '../../../components/Button';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {SetCard} from '../../../components/sets/SetCard';
@@ -57,7 +57,7 @@ export function OtherSets({entry}: OtherSetsProps): ReactElement | null {
             key={set.id}
             entry={otherEntry}
             title={title}
-            subtitle={joinDetails([formatSetDate(festival, set), stageName])}
+            details={[formatSetDate(festival, set), stageName]}
             accessibilityLabel={`${title}, ${stageName}`}
           />
         );

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import type {LineupEntry} from '../../../../domain/festival/lineupEntry';
+import {isInsidePolygon} from '../../../../domain/geo/coordinates';
 import {
   describeSetMove,
   describeStageLocation,
@@ -12,8 +13,10 @@ import {formatDuration} from '../../../../domain/time/timeFormat';
 import {roundToMinutes} from '../../../../domain/time/units';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
+import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {useWalkTo} from '../../../hooks/useWalkTo';
+import {selectOwnPosition} from '../../../state/location/selectors';
 import {useTheme} from '../../../theme/useTheme';
 
 interface SetFactsProps {
@@ -25,6 +28,9 @@ export function SetFacts({entry: {set, stage}}: SetFactsProps): ReactElement {
   const {colors} = useTheme();
   const pack = useFestivalPack();
   const walk = useWalkTo(stage.centroid);
+  const position = useAppSelector(selectOwnPosition);
+  const isUserAtStage =
+    position !== null && isInsidePolygon(position, stage.polygon);
   const moveText = describeSetMove(pack, set);
   return (
     <RowGroup>
@@ -40,7 +46,7 @@ export function SetFacts({entry: {set, stage}}: SetFactsProps): ReactElement {
       <ListRow
         icon="map-marker-outline"
         title={stage.name}
-        subtitle={describeStageLocation(stage, walk)}
+        subtitle={describeStageLocation(stage, walk, isUserAtStage)}
       />
       {moveText !== null && (
         <ListRow icon="update" title={moveText} color={colors.warning} />

@@ -1,0 +1,47 @@
+import {buildBusyDayPack} from '../../tests/support/lineupBuilders';
+import {createLineupIndex, getLineupEntry} from '../festival/lineupEntry';
+import {formatClockTime} from '../time/timeFormat';
+import {createGridLayout} from './gridLayout';
+import {getGridWindow, listWindowCells, listWindowColumns} from './gridWindow';
+
+const pack = buildBusyDayPack();
+const index = createLineupIndex(pack);
+const layout = createGridLayout(
+  pack.festival,
+  pack.sets.map(set => getLineupEntry(index, set)),
+  1,
+);
+/** Shows Stage 10 and Stage 11 from 15:00 to 17:00. */
+const VIEWPORT = {x: 1290, y: 432, width: 200, height: 288};
+
+it('mounts one column on each side of the visible ones', () => {
+  const columns = listWindowColumns(layout, getGridWindow(layout, VIEWPORT));
+
+  expect(columns.map(({stage}) => stage.name)).toEqual([
+    'Stage 9',
+    'Stage 10',
+    'Stage 11',
+    'Stage 12',
+  ]);
+});
+
+it('mounts one hour before and after the visible times', () => {
+  const cells = listWindowCells(layout, getGridWindow(layout, VIEWPORT));
+
+  const times = [cells[0].entry.set.start, cells.at(-1).entry.set.end];
+  expect(times.map(timeMs => formatClockTime(pack.festival, timeMs))).toEqual([
+    '14:00',
+    '18:00',
+  ]);
+});
+
+it.each([
+  [-80, 'Stage 0'],
+  [9000, 'Stage 49'],
+])('mounts the edge column when the grid bounces to x = %d', (x, stageName) => {
+  const gridWindow = getGridWindow(layout, {...VIEWPORT, x});
+
+  expect(
+    listWindowColumns(layout, gridWindow).map(({stage}) => stage.name),
+  ).toContain(stageName);
+});

@@ -1,0 +1,61 @@
+import {expect, test} from './support/fixtures';
+import {
+  getSetButton,
+  scrollUntilVisible,
+  searchActs,
+  starFromDetails,
+} from './support/lineupScreen';
+
+test('lists a known act in airplane mode', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.setConnection('offline');
+
+  await searchActs(phone.page, 'norrebro');
+
+  await expect(getSetButton(phone.page, 'Nørrebro Øst')).toHaveAccessibleName(
+    'Nørrebro Øst, Foundry, Sat 20:30–21:30',
+  );
+});
+
+for (const connection of ['offline', 'hanging'] as const) {
+  test(`lists a known act after a relaunch while ${connection}`, async ({
+    openPhone,
+  }) => {
+    const phone = await openPhone();
+    await phone.setConnection(connection);
+    await phone.relaunchApp();
+
+    await searchActs(phone.page, 'norrebro');
+
+    await expect(getSetButton(phone.page, 'Nørrebro Øst')).toBeInViewport();
+  });
+}
+
+test('opens at what is on now', async ({openPhone}) => {
+  const {page} = await openPhone();
+
+  await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport();
+});
+
+test('scrolls back to now', async ({openPhone}) => {
+  const {page} = await openPhone();
+  await scrollUntilVisible(getSetButton(page, 'Nørrebro Øst'), {deltaY: 300});
+
+  await page.getByRole('button', {name: 'Back to now'}).click();
+
+  await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport();
+});
+
+test('keeps the scroll offset after starring a set in its details', async ({
+  openPhone,
+}) => {
+  const {page} = await openPhone();
+  const row = getSetButton(page, 'Nørrebro Øst');
+  await scrollUntilVisible(row, {deltaY: 300});
+  await row.click({trial: true});
+  const expectedBox = await row.boundingBox();
+
+  await starFromDetails(row);
+
+  await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
+});
