@@ -1,6 +1,10 @@
 import {queryDocuments} from './support/emulatorDocuments';
 import {expect, test} from './support/fixtures';
-import {enterFriendCode, sendFriendRequest} from './support/friendsScreen';
+import {
+  enterFriendCode,
+  openAlexAndMina,
+  sendFriendRequest,
+} from './support/friendsScreen';
 
 test('entering the own code shows "That\'s you" and creates no request', async ({
   openPhone,
@@ -17,10 +21,7 @@ test('entering the own code shows "That\'s you" and creates no request', async (
 });
 
 test('the notification of a request opens it', async ({openPhone}) => {
-  const [alex, mina] = await Promise.all([
-    openPhone(),
-    openPhone({displayName: 'Mina'}),
-  ]);
+  const [alex, mina] = await openAlexAndMina(openPhone);
   await sendFriendRequest(alex, mina);
 
   await mina.pressNotification('Alex sent you a friend request');
@@ -33,10 +34,7 @@ test('the notification of a request opens it', async ({openPhone}) => {
 test('a code entered offline is sent after a relaunch and a reconnect', async ({
   openPhone,
 }) => {
-  const [alex, mina] = await Promise.all([
-    openPhone(),
-    openPhone({displayName: 'Mina'}),
-  ]);
+  const [alex, mina] = await openAlexAndMina(openPhone);
   await alex.setConnection('offline');
   await sendFriendRequest(alex, mina);
   await alex.relaunchApp();

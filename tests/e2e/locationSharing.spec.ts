@@ -2,6 +2,7 @@ import {expect, test} from './support/fixtures';
 import {
   getSharingSwitch,
   readStoredFix,
+  openAlexAndMina,
   sendFriendRequest,
   turnSharingOn,
 } from './support/friendsScreen';
@@ -31,10 +32,7 @@ async function listArrivalTitles(phone: Phone) {
 test('friends by code see each other on the map within 30 s', async ({
   openPhone,
 }) => {
-  const [alex, mina] = await Promise.all([
-    openPhone(),
-    openPhone({displayName: 'Mina'}),
-  ]);
+  const [alex, mina] = await openAlexAndMina(openPhone);
   await mina.moveToStage('Foundry');
   await sendFriendRequest(alex, mina);
 
@@ -50,10 +48,7 @@ test('friends by code see each other on the map within 30 s', async ({
 test('turning sharing off removes the avatar and the stored fix', async ({
   openPhone,
 }) => {
-  const [alex, mina] = await Promise.all([
-    openPhone(),
-    openPhone({displayName: 'Mina'}),
-  ]);
+  const [alex, mina] = await openAlexAndMina(openPhone);
   await makeFriends(alex, mina);
   await turnSharingOn(alex);
   await mina.openTab('Map');
@@ -89,10 +84,7 @@ test('after leaving the festival, the server refuses a late fix', async ({
 test('a friend who enters the own stage twice causes one notification', async ({
   openPhone,
 }) => {
-  const [alex, mina] = await Promise.all([
-    openPhone(),
-    openPhone({displayName: 'Mina'}),
-  ]);
+  const [alex, mina] = await openAlexAndMina(openPhone);
   await makeFriends(alex, mina);
   await Promise.all([turnSharingOn(alex), turnSharingOn(mina)]);
   await moveToStageAndUpload(alex, 'Foundry');

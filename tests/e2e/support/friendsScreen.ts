@@ -3,6 +3,10 @@ import {expect} from '@playwright/test';
 import {readDocument} from './emulatorDocuments';
 import type {Phone} from './phone';
 
+export function openAlexAndMina(openPhone): Promise<Phone[]> {
+  return Promise.all([openPhone(), openPhone({displayName: 'Mina'})]);
+}
+
 export function getSharingSwitch({page}: Phone) {
   return page.getByRole('switch', {name: 'Share my location'});
 }
