@@ -12,6 +12,10 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid in uids;
     }
 
+    function isReaderOrOwner(data) {
+      return isCallerIn(data.readerUids) || isCaller(data.uid);
+    }
+
     function getCallerUser() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
@@ -57,15 +61,18 @@ service cloud.firestore {
         : data.readerUids == resource.data.readerUids;
     }
 
-    match /{collectionId}/{documentId} {
-      allow read: if collectionId in [
-        'festivals', 'festivalSnapshots', 'stages', 'artists', 'sets',
-        'pathNodes', 'pathEdges', 'facilities', 'areas'
-      ];
-    }
+    match /festivals/{id} { allow read; }
+    match /festivalSnapshots/{id} { allow read; }
+    match /stages/{id} { allow read; }
+    match /artists/{id} { allow read; }
+    match /sets/{id} { allow read; }
+    match /pathNodes/{id} { allow read; }
+    match /pathEdges/{id} { allow read; }
+    match /facilities/{id} { allow read; }
+    match /areas/{id} { allow read; }
 
     match /users/{uid} {
-      // A regular expression counts code points, as zod does; size() counts UTF-16 code units.
+      // A regular expression counts length in code points, as the app's schemas do.
       function isValidProfile(data) {
         return data.diff(resource.data).affectedKeys()
             .hasOnly(['displayName', 'sharing', 'festivalId', 'pushEndpoint', 'revision'])
@@ -174,7 +181,7 @@ service cloud.firestore {
           && isPastTime(data.at);
       }
 
-      allow read: if isCaller(resource.data.uid) || isCallerIn(resource.data.readerUids);
+      allow read: if isReaderOrOwner(resource.data);
       allow create, update: if isCaller(request.resource.data.uid)
         && isValidReply(request.resource.data)
         && hasCurrentRevision(request.resource.data)
@@ -205,9 +212,16 @@ service cloud.firestore {
         && hasCurrentReaders(request.resource.data);
     }
 
-    match /{collectionId}/{documentId} {
-      allow read: if collectionId in ['stats', 'badges', 'proximityKeys']
-        && (isCaller(resource.data.uid) || isCallerIn(resource.data.readerUids));
+    match /stats/{statsId} {
+      allow read: if isReaderOrOwner(resource.data);
+    }
+
+    match /badges/{badgeId} {
+      allow read: if isReaderOrOwner(resource.data);
+    }
+
+    match /proximityKeys/{uid} {
+      allow read: if isReaderOrOwner(resource.data);
     }
   }
 }

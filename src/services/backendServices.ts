@@ -49,7 +49,7 @@ export interface AccountService {
   deleteAccount(): Promise<void>;
 }
 
-export interface ConnectionService {
+interface ConnectionService {
   /** Restarts the streams behind the `watch` methods, which do not detect a network change. */
   restartStreams(): Promise<void>;
 }
@@ -78,7 +78,6 @@ export interface FriendsService {
 
 export interface FixesService {
   uploadFix(owner: DocumentOwner, fix: LocationFix): Promise<void>;
-  deleteFix(uid: string): Promise<void>;
   listFriendFixes(uid: string): Promise<LocationFix[]>;
   watchFriendFixes(uid: string, observer: Observer<LocationFix[]>): Unsubscribe;
 }

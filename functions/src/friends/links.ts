@@ -9,7 +9,13 @@ import {
   type FriendLink,
   friendLinkSchema,
 } from '../../../domain/friends/schemas';
-import type {ServerContext, TransactionContext} from '../context';
+import {requireCaller} from '../account/users';
+import {
+  type CallContext,
+  runTransaction,
+  type ServerContext,
+  type TransactionContext,
+} from '../context';
 import {readDocument} from '../documents';
 
 export function getLinkRef(
@@ -26,6 +32,23 @@ export function readLink(
 ): Promise<FriendLink | null> {
   const linkRef = getLinkRef(context, getFriendLinkId(firstUid, secondUid));
   return readDocument(context, linkRef, friendLinkSchema);
+}
+
+/** Runs a transaction that starts by reading the caller and their link with `peerUid`. */
+export function runLinkTransaction<Result>(
+  call: CallContext,
+  peerUid: string,
+  updateLink: (
+    context: TransactionContext,
+    link: FriendLink | null,
+    user: User,
+  ) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(call, async context => {
+    const user = await requireCaller(context, call.uid);
+    const link = await readLink(context, user.uid, peerUid);
+    return updateLink(context, link, user);
+  });
 }
 
 export function writeLink(context: TransactionContext, link: FriendLink): void {

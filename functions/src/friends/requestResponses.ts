@@ -5,11 +5,11 @@ import type {
   FriendLink,
 } from '../../../domain/friends/schemas';
 import {DAY_MS} from '../../../domain/time/units';
-import {readActiveUser, requireCaller} from '../account/users';
+import {readActiveUser} from '../account/users';
 import {sendPushMessage} from '../alerts/pushMessages';
-import {type CallContext, runTransaction} from '../context';
+import type {CallContext} from '../context';
 import {createFriendship, deleteFriendship} from './friendships';
-import {getLinkRef, readLink, writeLink} from './links';
+import {getLinkRef, runLinkTransaction, writeLink} from './links';
 
 const ACCEPTED_MESSAGE_LIFETIME_MS = DAY_MS;
 
@@ -26,9 +26,7 @@ export function acceptFriendRequest(
   call: CallContext,
   {peerUid}: PeerRequest,
 ): Promise<AcceptRequestResult> {
-  return runTransaction(call, async context => {
-    const user = await requireCaller(context, call.uid);
-    const link = await readLink(context, user.uid, peerUid);
+  return runLinkTransaction(call, peerUid, async (context, link, user) => {
     if (link?.status === 'accepted') {
       return {outcome: 'accepted'};
     }
@@ -56,9 +54,7 @@ export function declineFriendRequest(
   call: CallContext,
   {peerUid}: PeerRequest,
 ): Promise<void> {
-  return runTransaction(call, async context => {
-    const user = await requireCaller(context, call.uid);
-    const link = await readLink(context, user.uid, peerUid);
+  return runLinkTransaction(call, peerUid, async (context, link) => {
     if (link && isPendingRequestFrom(link, peerUid)) {
       writeLink(context, {...link, status: 'declined'});
     }
@@ -70,9 +66,7 @@ export function removeFriendLink(
   call: CallContext,
   {peerUid}: PeerRequest,
 ): Promise<void> {
-  return runTransaction(call, async context => {
-    const user = await requireCaller(context, call.uid);
-    const link = await readLink(context, user.uid, peerUid);
+  return runLinkTransaction(call, peerUid, async (context, link, user) => {
     if (link?.status === 'accepted') {
       await deleteFriendship(context, link, user, peerUid);
     } else if (link && isPendingRequestFrom(link, user.uid)) {

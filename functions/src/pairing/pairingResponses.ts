@@ -4,7 +4,7 @@ import {
   type FriendLink,
   friendLinkSchema,
 } from '../../../domain/friends/schemas';
-import {readActiveUser, requireCaller} from '../account/users';
+import {readActiveUser} from '../account/users';
 import {
   type CallContext,
   runTransaction,
@@ -16,7 +16,7 @@ import {createFriendship} from '../friends/friendships';
 import {
   getLinkRef,
   getOpenPairing,
-  readLink,
+  runLinkTransaction,
   writeLink,
 } from '../friends/links';
 
@@ -33,9 +33,7 @@ export function confirmPairing(
   call: CallContext,
   {peerUid}: PeerRequest,
 ): Promise<PairingConfirmationResult> {
-  return runTransaction(call, async context => {
-    const user = await requireCaller(context, call.uid);
-    const link = await readLink(context, user.uid, peerUid);
+  return runLinkTransaction(call, peerUid, async (context, link, user) => {
     if (link?.status === 'accepted') {
       return {outcome: 'accepted'};
     }
@@ -64,9 +62,7 @@ export function cancelPairing(
   call: CallContext,
   {peerUid}: PeerRequest,
 ): Promise<void> {
-  return runTransaction(call, async context => {
-    const user = await requireCaller(context, call.uid);
-    const link = await readLink(context, user.uid, peerUid);
+  return runLinkTransaction(call, peerUid, async (context, link) => {
     if (link?.pairing) {
       closePairing(context, link);
     }

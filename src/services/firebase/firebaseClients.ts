@@ -2,14 +2,18 @@ import {
   type FirebaseApp,
   type FirebaseOptions,
   initializeApp,
-  setLogLevel,
 } from 'firebase/app';
 import type {Auth} from 'firebase/auth';
 import {
   type Firestore as StreamingFirestore,
   getFirestore as getStreamingFirestore,
+  setLogLevel as setStreamingLogLevel,
 } from 'firebase/firestore';
-import {type Firestore, getFirestore} from 'firebase/firestore/lite';
+import {
+  type Firestore,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore/lite';
 import {type Functions, getFunctions} from 'firebase/functions';
 
 export interface FirebaseClients {
@@ -36,8 +40,9 @@ export function createFirebaseClients({
   catalogOptions,
   createAuth,
 }: FirebaseClientsOptions): FirebaseClients {
-  // The SDK logs the body of a failed write, coordinates included. Failures surface as ServiceError.
+  // Firestore logs the body of a failed write, coordinates included. Failures surface as ServiceError.
   setLogLevel('silent');
+  setStreamingLogLevel('silent');
   const app = initializeApp(firebaseOptions, appName);
   const catalogApp = initializeApp(catalogOptions, `${appName}-catalog`);
   return {

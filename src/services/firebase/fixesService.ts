@@ -1,6 +1,5 @@
 import {
   collection,
-  deleteDoc,
   doc,
   getDocs,
   query,
@@ -27,7 +26,6 @@ export function createFixesService({
           readerUids: owner.friendUids,
         }),
       ),
-    deleteFix: uid => runRequest('deleteFix', () => deleteDoc(doc(fixes, uid))),
     listFriendFixes: uid =>
       runRequest('listFriendFixes', async () =>
         parseDocuments(

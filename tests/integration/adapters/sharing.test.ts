@@ -62,7 +62,6 @@ describe('a fix', () => {
 
   it.each([
     ['sharing is turned off', () => uploadProfile(alex, {sharing: false})],
-    ['it is deleted', () => alex.fixes.deleteFix(alex.uid)],
     ['the friend is removed', () => alex.friends.removeLink(mina.uid)],
     ['the account is deleted', () => alex.account.deleteAccount()],
   ])("leaves a friend's listener when %s", async (_action, revokeFix) => {
