@@ -1,5 +1,5 @@
 import type {LineupEntry} from '../festival/lineupEntry';
-import {type FestivalCalendar, toWallClockMs} from '../time/festivalCalendar';
+import {type FestivalZone, toWallClockMs} from '../time/festivalCalendar';
 import {containsTime, MINUTE_MS, type TimeInterval} from '../time/units';
 
 /** Time to get into or out of a crowd. */
@@ -13,10 +13,7 @@ export interface MeetingOption {
   detail?: string;
 }
 
-function listSetOptions(
-  {set, artist}: LineupEntry,
-  nowMs: number,
-): MeetingOption[] {
+function listSetOptions({set, artist}: LineupEntry): MeetingOption[] {
   if (set.status === 'cancelled') {
     return [];
   }
@@ -32,34 +29,43 @@ function listSetOptions(
       meetAt: set.end + marginMs,
       detail: `${SET_MARGIN_MINUTES} min after ${artist.name}`,
     },
-  ].filter(({meetAt}) => meetAt > nowMs);
+  ];
 }
 
-/** The presets within `period`, which runs from now until the pin expires. */
+/**
+ * The presets within `period`, which runs from now until the pin expires. `selected` is always
+ * listed and keeps its time, so that the pin gets the time that the user saw.
+ */
 export function listMeetingOptions(
   period: TimeInterval,
   entry: LineupEntry | null,
+  selected: MeetingOption | null,
 ): MeetingOption[] {
-  return [
+  const options = [
     {label: 'Now', meetAt: period.start},
     {label: 'In 15 min', meetAt: period.start + 15 * MINUTE_MS},
     {label: 'In 30 min', meetAt: period.start + 30 * MINUTE_MS},
-    ...(entry ? listSetOptions(entry, period.start) : []),
-  ].filter(({meetAt}) => containsTime(period, meetAt));
+    ...(entry ? listSetOptions(entry) : []),
+  ]
+    .filter(({meetAt}) => containsTime(period, meetAt))
+    .map(option => (option.label === selected?.label ? selected : option));
+  return selected && !options.includes(selected)
+    ? [...options, selected]
+    : options;
 }
 
 /** The five-minute marks on either side of `meetAt`; null for one outside `period`. */
 export function getAdjacentMeetingTimes(
-  festival: FestivalCalendar,
+  festival: FestivalZone,
   period: TimeInterval,
   meetAt: number,
-): {earlier: number | null; later: number | null} {
+): {earlier: MeetingOption | null; later: MeetingOption | null} {
+  const createOption = (timeMs: number): MeetingOption | null =>
+    containsTime(period, timeMs) ? {label: null, meetAt: timeMs} : null;
   const fromMs = Math.max(meetAt, period.start);
   const remainderMs = toWallClockMs(festival, fromMs) % STEP_MS;
-  const earlier = fromMs - (remainderMs || STEP_MS);
-  const later = fromMs - remainderMs + STEP_MS;
   return {
-    earlier: containsTime(period, earlier) ? earlier : null,
-    later: containsTime(period, later) ? later : null,
+    earlier: createOption(fromMs - (remainderMs || STEP_MS)),
+    later: createOption(fromMs - remainderMs + STEP_MS),
   };
 }

@@ -29,15 +29,24 @@ import {selectPinDraft} from './slice';
 
 const MAX_DISTANCE_TO_GROUNDS_M = 200;
 
-/** The own position while it is on the map, otherwise the map's centre. */
-export function selectDefaultPinPoint(state: RootState): LatLng | null {
+/** Null when the user is too far from the grounds to appear on their map. */
+export function selectPositionOnMap(state: RootState): LatLng | null {
   const position = selectOwnPosition(state);
   const bounds = selectFestival(state)?.bounds;
-  const isOffMap =
-    !position ||
-    (bounds &&
-      getDistanceToBoundsM(position, bounds) > MAX_DISTANCE_TO_GROUNDS_M);
-  return isOffMap ? selectMapCentre(state) : position;
+  return position &&
+    bounds &&
+    getDistanceToBoundsM(position, bounds) <= MAX_DISTANCE_TO_GROUNDS_M
+    ? position
+    : null;
+}
+
+export function selectDefaultPinPoint(state: RootState): LatLng | null {
+  return selectPositionOnMap(state) ?? selectMapCentre(state);
+}
+
+/** A user has one pin across all festivals. */
+export function selectIsReplacingPin({pins}: RootState): boolean {
+  return pins.draft?.mode === 'new' && pins.ownPin !== null;
 }
 
 /** The set on now at the draft's stage, else at the user's stage, else nearest to the draft. */
@@ -84,6 +93,10 @@ export const selectDraftPeriod = createSelector(
 );
 
 export const selectMeetingOptions = createSelector(
-  [selectDraftPeriod, selectDraftEntry],
+  [
+    selectDraftPeriod,
+    selectDraftEntry,
+    (state: RootState) => selectPinDraft(state)?.meeting ?? null,
+  ],
   listMeetingOptions,
 );

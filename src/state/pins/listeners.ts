@@ -1,16 +1,36 @@
+import {selectFestivalId} from '../festival/selectors';
 import type {ListenerContext} from '../listenerContext';
-import {startServerSubscription} from '../sync/serverSubscription';
-import {friendPinsReceived} from './slice';
+import {navigationRequested} from '../navigation/slice';
+import {startPinCleanup} from './cleanup';
+import {startPinLinks} from './links';
+import {startPinNotifications} from './notifications';
+import {startLeaveReminders} from './reminders';
+import {startReplyUpdates} from './replies';
+import {pinDraftClosed} from './slice';
+import {startPinSync} from './sync';
+import {discardPinDraft} from './thunks';
 
 export function startPinsListeners(context: ListenerContext): void {
-  const {services, dispatch} = context;
-  startServerSubscription(context, {
-    subscribe: services.pins.watchFriendPins,
-    onData: pins =>
-      dispatch(
-        friendPinsReceived(
-          pins.filter(pin => pin.expiresAt > services.clock.getNowMs()),
-        ),
-      ),
+  const {dispatch, watchState, startListening} = context;
+
+  watchState(selectFestivalId, () => {
+    dispatch(pinDraftClosed());
   });
+  // A draft would hide the sheet that a notification or a link opens.
+  startListening({
+    actionCreator: navigationRequested,
+    effect: ({payload: target}) => {
+      if (target.screen === 'Map' && target.selection) {
+        dispatch(discardPinDraft());
+      }
+    },
+  });
+
+  // Before the sync, so that a pin that expired while the app was closed is not uploaded.
+  startPinCleanup(context);
+  startPinSync(context);
+  startPinNotifications(context);
+  startReplyUpdates(context);
+  startLeaveReminders(context);
+  startPinLinks(context);
 }

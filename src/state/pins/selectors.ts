@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import type {LatLng} from '../../../domain/geo/coordinates';
 import type {MeetPin} from '../../../domain/pins/schemas';
+import type {MapTarget} from '../../services/navigationTarget';
 import {selectDisplayName, selectUid} from '../account/selectors';
 import {selectFestivalId} from '../festival/selectors';
 import {selectFriendsByUid} from '../friends/selectors';
@@ -11,6 +12,10 @@ export interface ActivePin {
   pin: MeetPin;
   ownerName: string;
   isOwn: boolean;
+}
+
+export function getPinTarget({pin, isOwn}: ActivePin): MapTarget {
+  return isOwn ? {kind: 'ownPin'} : {kind: 'pin', ownerUid: pin.ownerUid};
 }
 
 /** Null at another festival. `ownerUid` is empty until the first sign-in. */
@@ -51,6 +56,16 @@ export const selectFriendActivePins = createSelector(
         return owner ? {pin, ownerName: owner.displayName, isOwn: false} : [];
       }),
 );
+
+export function selectFriendPin(
+  state: RootState,
+  ownerUid: string,
+): ActivePin | null {
+  return (
+    selectFriendActivePins(state).find(({pin}) => pin.ownerUid === ownerUid) ??
+    null
+  );
+}
 
 export const selectActivePins = createSelector(
   [selectOwnActivePin, selectFriendActivePins],

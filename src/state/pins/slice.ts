@@ -1,35 +1,50 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {z} from 'zod';
 
 import type {LatLng} from '../../../domain/geo/coordinates';
+import {
+  type PlannedMeeting,
+  updateLeaveReminder,
+} from '../../../domain/pins/leaveReminder';
 import type {PinDraft} from '../../../domain/pins/pinDraft';
-import {type MeetPin, meetPinSchema} from '../../../domain/pins/schemas';
+import type {MeetPin, PinReply} from '../../../domain/pins/schemas';
 import {
   advanceRevision,
   INITIAL_REVISIONS,
   markRevisionSynced,
-  revisionsSchema,
 } from '../sync/revision';
+import type {OwnPin, OwnReply, PinAlert, StoredPins} from './storedPins';
 
-/** Without the uid, since a pin can be dropped before the first sign-in. */
-const ownPinSchema = meetPinSchema.omit({ownerUid: true});
-export type OwnPin = z.infer<typeof ownPinSchema>;
+export {storedPinsSchema} from './storedPins';
 
-export const storedPinsSchema = revisionsSchema.extend({
-  ownPin: ownPinSchema.nullable(),
-  friendPins: z.array(meetPinSchema),
-});
-
-interface PinsState extends z.infer<typeof storedPinsSchema> {
+interface PinsState extends StoredPins {
   draft: PinDraft | null;
+  /** An upload has taken so long that the connection counts as lost. */
+  isUploadDelayed: boolean;
 }
 
 const initialState: PinsState = {
   ...INITIAL_REVISIONS,
   ownPin: null,
+  serverCopyExpiresAt: null,
+  ownReplies: [],
   friendPins: [],
+  friendReplies: [],
+  alerts: [],
+  leaveReminders: [],
   draft: null,
+  isUploadDelayed: false,
 };
+
+function findOwnReply(
+  state: PinsState,
+  ownerUid: string,
+): OwnReply | undefined {
+  return state.ownReplies.find(({reply}) => reply.pinOwnerUid === ownerUid);
+}
+
+function findAlert(state: PinsState, ownerUid: string): PinAlert | undefined {
+  return state.alerts.find(({senderUid}) => senderUid === ownerUid);
+}
 
 const pinsSlice = createSlice({
   name: 'pins',
@@ -39,9 +54,13 @@ const pinsSlice = createSlice({
       state.draft = action.payload;
     },
     pinDraftMoved: (state, action: PayloadAction<LatLng>) => {
-      if (state.draft) {
-        state.draft.point = action.payload;
-      }
+      state.draft &&= {...state.draft, point: action.payload};
+    },
+    pinDraftEdited: (
+      state,
+      action: PayloadAction<Partial<Pick<PinDraft, 'note' | 'meeting'>>>,
+    ) => {
+      state.draft &&= {...state.draft, ...action.payload};
     },
     pinDraftClosed: state => {
       state.draft = null;
@@ -53,23 +72,123 @@ const pinsSlice = createSlice({
       state.ownPin = payload.pin;
       advanceRevision(state, payload.nowMs);
     },
-    ownPinSynced: (state, action: PayloadAction<number>) => {
-      markRevisionSynced(state, action.payload);
+    ownPinSynced: (
+      state,
+      {payload}: PayloadAction<{pin: OwnPin | null; revision: number}>,
+    ) => {
+      state.serverCopyExpiresAt = payload.pin?.expiresAt ?? null;
+      markRevisionSynced(state, payload.revision);
+    },
+    ownReplyChanged: (
+      state,
+      {payload}: PayloadAction<Pick<OwnReply, 'reply' | 'expiresAt'>>,
+    ) => {
+      const previous = findOwnReply(state, payload.reply.pinOwnerUid);
+      const ownReply = {...INITIAL_REVISIONS, ...previous, ...payload};
+      advanceRevision(ownReply, payload.reply.at);
+      state.ownReplies = [
+        ...state.ownReplies.filter(other => other !== previous),
+        ownReply,
+      ];
+    },
+    ownReplySynced: (state, {payload}: PayloadAction<OwnReply>) => {
+      const ownReply = findOwnReply(state, payload.reply.pinOwnerUid);
+      if (ownReply) {
+        markRevisionSynced(ownReply, payload.revision);
+      }
+    },
+    uploadDelayChanged: (state, action: PayloadAction<boolean>) => {
+      state.isUploadDelayed = action.payload;
     },
     friendPinsReceived: (state, action: PayloadAction<MeetPin[]>) => {
       state.friendPins = action.payload;
     },
+    friendRepliesReceived: (state, action: PayloadAction<PinReply[]>) => {
+      state.friendReplies = action.payload;
+    },
+    alertReceived: (
+      state,
+      {payload}: PayloadAction<Omit<PinAlert, 'isPending' | 'notifiedPoint'>>,
+    ) => {
+      const previous = findAlert(state, payload.senderUid);
+      if (previous && previous.createdAt > payload.createdAt) {
+        return;
+      }
+      const notifiedPoint =
+        previous?.pinId === payload.pinId ? previous.notifiedPoint : null;
+      state.alerts = [
+        ...state.alerts.filter(other => other !== previous),
+        {...payload, isPending: true, notifiedPoint},
+      ];
+    },
+    alertShown: (state, {payload: pin}: PayloadAction<MeetPin>) => {
+      const alert = findAlert(state, pin.ownerUid);
+      if (alert) {
+        alert.isPending = false;
+        alert.notifiedPoint = {lat: pin.lat, lng: pin.lng};
+      }
+    },
+    plannedMeetingsChanged: (
+      state,
+      {payload}: PayloadAction<{meetings: PlannedMeeting[]; nowMs: number}>,
+    ) => {
+      state.leaveReminders = payload.meetings.map(meeting =>
+        updateLeaveReminder(
+          state.leaveReminders.find(({pinId}) => pinId === meeting.pinId),
+          meeting,
+          payload.nowMs,
+        ),
+      );
+    },
+    expiryReached: (state, {payload: nowMs}: PayloadAction<number>) => {
+      const isActive = ({expiresAt}: {expiresAt: number}): boolean =>
+        expiresAt > nowMs;
+      state.friendPins = state.friendPins.filter(isActive);
+      state.ownReplies = state.ownReplies.filter(isActive);
+      state.alerts = state.alerts.filter(isActive);
+      if (state.ownPin && !isActive(state.ownPin)) {
+        state.ownPin = null;
+        state.draft &&= {...state.draft, mode: 'new'};
+      }
+    },
+    friendsRemoved: (state, {payload: uids}: PayloadAction<string[]>) => {
+      const isKept = (uid: string): boolean => !uids.includes(uid);
+      state.friendPins = state.friendPins.filter(pin => isKept(pin.ownerUid));
+      state.friendReplies = state.friendReplies.filter(({uid}) => isKept(uid));
+      state.ownReplies = state.ownReplies.filter(({reply}) =>
+        isKept(reply.pinOwnerUid),
+      );
+      state.alerts = state.alerts.filter(({senderUid}) => isKept(senderUid));
+    },
   },
-  selectors: {selectPinDraft: state => state.draft},
+  selectors: {
+    selectPinDraft: state => state.draft,
+    selectPinAlert: findAlert,
+    selectOwnReply: (state, pin: MeetPin): OwnReply | null => {
+      const ownReply = findOwnReply(state, pin.ownerUid);
+      return ownReply?.reply.pinId === pin.id ? ownReply : null;
+    },
+  },
 });
 
 export const pinsReducer = pinsSlice.reducer;
 export const {
   pinDraftOpened,
   pinDraftMoved,
+  pinDraftEdited,
   pinDraftClosed,
   ownPinChanged,
   ownPinSynced,
+  ownReplyChanged,
+  ownReplySynced,
+  uploadDelayChanged,
   friendPinsReceived,
+  friendRepliesReceived,
+  alertReceived,
+  alertShown,
+  plannedMeetingsChanged,
+  expiryReached,
+  friendsRemoved,
 } = pinsSlice.actions;
-export const {selectPinDraft} = pinsSlice.selectors;
+export const {selectPinDraft, selectPinAlert, selectOwnReply} =
+  pinsSlice.selectors;

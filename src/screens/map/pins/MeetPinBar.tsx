@@ -2,24 +2,30 @@ import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {MeetPinCard} from '../../../components/pins/MeetPinCard';
+import {PinSummary} from '../../../components/pins/PinSummary';
 import {useAppSelector} from '../../../hooks/store';
+import {selectIsRemovalDelayed} from '../../../state/pins/deliverySelectors';
 import {selectActivePins} from '../../../state/pins/selectors';
 import {spacing} from '../../../theme/metrics';
+import {useTheme} from '../../../theme/useTheme';
 import {MeetHereButton} from './MeetHereButton';
 
 /** The visible part of the next card, which shows that the row scrolls. */
 const NEXT_CARD_WIDTH = 28;
 
 export function MeetPinBar(): ReactElement {
+  const {colors} = useTheme();
+  const isRemovalDelayed = useAppSelector(selectIsRemovalDelayed);
   const activePins = useAppSelector(selectActivePins);
   const [rowWidth, setRowWidth] = useState(0);
+  const cardCount = activePins.length + (isRemovalDelayed ? 1 : 0);
   const cardWidth = Math.max(
     0,
-    activePins.length > 1 ? rowWidth - NEXT_CARD_WIDTH : rowWidth,
+    cardCount > 1 ? rowWidth - NEXT_CARD_WIDTH : rowWidth,
   );
   return (
     <View style={styles.bar}>
-      {activePins.length > 0 && (
+      {cardCount > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -28,6 +34,16 @@ export function MeetPinBar(): ReactElement {
           onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
           style={styles.row}
           contentContainerStyle={styles.cards}>
+          {isRemovalDelayed && (
+            <View style={{width: cardWidth}}>
+              <PinSummary
+                icon="flag-off-outline"
+                title="Removing your pin"
+                subtitle="Friends can still see it"
+                subtitleColor={colors.warning}
+              />
+            </View>
+          )}
           {activePins.map(activePin => (
             <View key={activePin.pin.ownerUid} style={{width: cardWidth}}>
               <MeetPinCard activePin={activePin} />

@@ -1,31 +1,32 @@
 import type {ReactElement} from 'react';
 
-import {describePoint} from '../../../../domain/map/describePoint';
-import {Button} from '../../../components/Button';
-import {SheetHeader} from '../../../components/sheet/SheetHeader';
-import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {useFestivalPack} from '../../../hooks/useFestivalPack';
-import {pinDraftClosed, selectPinDraft} from '../../../state/pins/slice';
-import {submitPinDraft} from '../../../state/pins/thunks';
-import {MapSheet} from '../components/MapSheet';
+import {useAppSelector} from '../../../hooks/store';
+import {selectMapSelection} from '../../../state/map/slice';
+import {selectPinDraft} from '../../../state/pins/slice';
+import {FriendPinSheet} from './FriendPinSheet';
+import {MovePinSheet} from './MovePinSheet';
+import {OwnPinSheet} from './OwnPinSheet';
+import {PinComposerSheet} from './PinComposerSheet';
+import {SharedPointSheet} from './SharedPointSheet';
 
 export function MeetPinSheets(): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const pack = useFestivalPack();
   const draft = useAppSelector(selectPinDraft);
-  return (
-    draft && (
-      <MapSheet
-        label="Drop Meet Here pin"
-        onClose={() => dispatch(pinDraftClosed())}
-        footer={
-          <Button label="Drop pin" onPress={() => dispatch(submitPinDraft())} />
-        }>
-        <SheetHeader
-          title="Drop Meet Here pin"
-          subtitle={describePoint(pack, draft.point)}
-        />
-      </MapSheet>
-    )
-  );
+  const selection = useAppSelector(selectMapSelection);
+  if (draft) {
+    return draft.mode === 'move' ? (
+      <MovePinSheet point={draft.point} />
+    ) : (
+      <PinComposerSheet draft={draft} />
+    );
+  }
+  switch (selection?.kind) {
+    case 'ownPin':
+      return <OwnPinSheet />;
+    case 'pin':
+      return <FriendPinSheet ownerUid={selection.ownerUid} />;
+    case 'sharedPoint':
+      return <SharedPointSheet target={selection} />;
+    default:
+      return null;
+  }
 }

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Icon, type IconName} from '../../../components/Icon';
+import {spacing} from '../../../theme/metrics';
+
+interface IconCaptionProps {
+  icon: IconName;
+  text: string;
+  color?: string;
+}
+
+export function IconCaption({
+  icon,
+  text,
+  color,
+}: IconCaptionProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={18} color={color} />
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color={color}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.sm},
+  text: {flex: 1},
+});

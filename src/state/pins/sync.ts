@@ -1,0 +1,87 @@
+import {SECOND_MS} from '../../../domain/time/units';
+import type {DocumentOwner} from '../../services/backendServices';
+import type {ListenerContext} from '../listenerContext';
+import {startServerSubscription} from '../sync/serverSubscription';
+import {startUploader} from '../sync/uploader';
+import type {AppThunk} from '../types';
+import {
+  PIN_UPLOADER_NAME,
+  REPLY_UPLOADER_NAME,
+  selectPendingPinKey,
+  selectPendingReplies,
+  selectPendingRepliesKey,
+} from './deliverySelectors';
+import {
+  friendPinsReceived,
+  friendRepliesReceived,
+  ownPinSynced,
+  ownReplySynced,
+  uploadDelayChanged,
+} from './slice';
+
+const DELAYED_UPLOAD_MS = 4 * SECOND_MS;
+
+function uploadPin(owner: DocumentOwner): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {pins}) => {
+    const {ownPin: pin, revision} = getState().pins;
+    await pins.uploadPin(owner, pin && {...pin, ownerUid: owner.uid}, revision);
+    dispatch(ownPinSynced({pin, revision}));
+  };
+}
+
+/** In parallel, so that one refused reply does not block the others. */
+function uploadReplies(owner: DocumentOwner): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {pins}) => {
+    await Promise.all(
+      selectPendingReplies(getState()).map(async ownReply => {
+        const {reply, revision} = ownReply;
+        await pins.uploadReply(owner, {...reply, uid: owner.uid}, revision);
+        dispatch(ownReplySynced(ownReply));
+      }),
+    );
+  };
+}
+
+export function startPinSync(context: ListenerContext): void {
+  const {services, dispatch, runWhile} = context;
+
+  startUploader(context, {
+    name: PIN_UPLOADER_NAME,
+    selectPendingKey: selectPendingPinKey,
+    uploadValue: uploadPin,
+    refusalMessage: 'Couldn’t update your pin for your friends.',
+  });
+  startUploader(context, {
+    name: REPLY_UPLOADER_NAME,
+    selectPendingKey: selectPendingRepliesKey,
+    uploadValue: uploadReplies,
+    refusalMessage: 'Couldn’t send your reply to a pin.',
+  });
+
+  // With one bar of signal, the system reports a connection while requests hang.
+  runWhile(
+    state =>
+      selectPendingPinKey(state) !== null ||
+      selectPendingRepliesKey(state) !== null,
+    () => {
+      dispatch(uploadDelayChanged(false));
+      const timer = setTimeout(
+        () => dispatch(uploadDelayChanged(true)),
+        DELAYED_UPLOAD_MS,
+      );
+      return () => clearTimeout(timer);
+    },
+  );
+
+  startServerSubscription(context, {
+    subscribe: services.pins.watchFriendPins,
+    onData: pins => {
+      const nowMs = services.clock.getNowMs();
+      dispatch(friendPinsReceived(pins.filter(pin => pin.expiresAt > nowMs)));
+    },
+  });
+  startServerSubscription(context, {
+    subscribe: services.pins.watchFriendReplies,
+    onData: replies => dispatch(friendRepliesReceived(replies)),
+  });
+}
