@@ -26,7 +26,6 @@ export function startPinsListeners(context: ListenerContext): void {
     },
   });
 
-  // Before the sync, so that a pin that expired while the app was closed is not uploaded.
   startPinCleanup(context);
   startPinSync(context);
   startPinNotifications(context);

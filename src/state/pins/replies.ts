@@ -20,9 +20,16 @@ import {selectFriendActivePins, selectFriendPin} from './selectors';
 import {ownReplyChanged, selectOwnReply, selectPinDraft} from './slice';
 import type {OwnReply} from './storedPins';
 
-export function replyToPin(pin: MeetPin, status: ReplyStatus): AppThunk {
+function sendReply(
+  pin: MeetPin,
+  status: ReplyStatus,
+  canSendWalk: boolean,
+): AppThunk {
   return (dispatch, getState, {clock}) => {
-    const walk = status === 'enRoute' ? selectWalkTo(getState(), pin) : null;
+    const walk =
+      status === 'enRoute' && canSendWalk
+        ? selectWalkTo(getState(), pin)
+        : null;
     const reply = {
       pinOwnerUid: pin.ownerUid,
       pinId: pin.id,
@@ -33,6 +40,14 @@ export function replyToPin(pin: MeetPin, status: ReplyStatus): AppThunk {
     };
     dispatch(ownReplyChanged({reply, expiresAt: pin.expiresAt}));
   };
+}
+
+/**
+ * Sends the user's answer. With sharing off, nothing else sends a walking time, since a series of
+ * them reveals a position.
+ */
+export function replyToPin(pin: MeetPin, status: ReplyStatus): AppThunk {
+  return sendReply(pin, status, true);
 }
 
 /** Keeps `pinHash`, since the user has not looked at the pin. */
@@ -59,7 +74,8 @@ function markPinSeen(pin: MeetPin): AppThunk {
   return (dispatch, getState) => {
     const reply = selectOwnReply(getState(), pin)?.reply;
     if (selectIsPinUnseen(getState(), pin)) {
-      dispatch(replyToPin(pin, reply?.status ?? 'seen'));
+      const canSendWalk = selectIsSharingActive(getState());
+      dispatch(sendReply(pin, reply?.status ?? 'seen', canSendWalk));
     }
   };
 }
@@ -111,7 +127,6 @@ export function startReplyUpdates(context: ListenerContext): void {
     }
   });
 
-  // A series of walking times reveals movement, so it is sent only while sharing is on.
   startListening({
     predicate: (action, state) =>
       positionReceived.match(action) && selectIsSharingActive(state),

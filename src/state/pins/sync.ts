@@ -22,8 +22,10 @@ import {
 const DELAYED_UPLOAD_MS = 4 * SECOND_MS;
 
 function uploadPin(owner: DocumentOwner): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {pins}) => {
-    const {ownPin: pin, revision} = getState().pins;
+  return async (dispatch, getState, {clock, pins}) => {
+    const {ownPin, revision} = getState().pins;
+    // The connection can return in the background, where the expiry timer does not run.
+    const pin = ownPin && ownPin.expiresAt > clock.getNowMs() ? ownPin : null;
     await pins.uploadPin(owner, pin && {...pin, ownerUid: owner.uid}, revision);
     dispatch(ownPinSynced({pin, revision}));
   };
