@@ -13,18 +13,29 @@ describe('enableSharingForFirstRequest', () => {
   it('turns sharing on', async () => {
     const {store} = await launchAppOnGrounds();
 
-    store.dispatch(enableSharingForFirstRequest());
+    await store.dispatch(enableSharingForFirstRequest());
 
     expect(selectIsSharingEnabled(store.getState())).toBe(true);
   });
 
   it('offers an Undo that turns sharing off', async () => {
     const {store} = await launchAppOnGrounds();
-    store.dispatch(enableSharingForFirstRequest());
+    await store.dispatch(enableSharingForFirstRequest());
 
     store.dispatch(selectToast(store.getState()).button.action);
 
     expect(selectIsSharingEnabled(store.getState())).toBe(false);
+  });
+
+  it('does not claim to share when the permission is denied', async () => {
+    const app = await launchAppOnGrounds();
+    await setPermissionStatus(app, 'location', 'blocked');
+
+    await app.store.dispatch(enableSharingForFirstRequest());
+
+    expect(selectToast(app.store.getState())?.message).toBe(
+      'Sharing starts once you allow location',
+    );
   });
 
   it('leaves sharing off when the user turned it off in an earlier launch', async () => {
@@ -32,7 +43,7 @@ describe('enableSharingForFirstRequest', () => {
     app.store.dispatch(sharingDisabled());
     const {store} = await relaunchApp(app);
 
-    store.dispatch(enableSharingForFirstRequest());
+    await store.dispatch(enableSharingForFirstRequest());
 
     expect(selectIsSharingEnabled(store.getState())).toBe(false);
   });

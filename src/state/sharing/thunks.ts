@@ -1,6 +1,7 @@
 import {selectUser} from '../account/selectors';
 import {selectIsForeground, selectPermissionStatus} from '../device/slice';
 import {requestPermission} from '../device/thunks';
+import {selectHasLocationPermission} from '../location/selectors';
 import {showToast} from '../toast/slice';
 import type {AppThunk} from '../types';
 import {selectWillRequestEnableSharing} from './selectors';
@@ -21,18 +22,24 @@ export function enableSharing(): AppThunk<Promise<void>> {
 }
 
 /** `SharingHint` announces this beside the button that leads to it. */
-export function enableSharingForFirstRequest(): AppThunk {
-  return (dispatch, getState) => {
+export function enableSharingForFirstRequest(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     if (!selectWillRequestEnableSharing(getState())) {
       return;
     }
-    dispatch(enableSharing());
+    // The toast would time out behind the permission prompt.
+    await dispatch(enableSharing());
+    const button = {label: 'Undo', action: sharingDisabled()};
     dispatch(
-      showToast({
-        message: 'Location sharing is on',
-        tone: 'success',
-        button: {label: 'Undo', action: sharingDisabled()},
-      }),
+      showToast(
+        selectHasLocationPermission(getState())
+          ? {message: 'Location sharing is on', tone: 'success', button}
+          : {
+              message: 'Sharing starts once you allow location',
+              tone: 'warning',
+              button,
+            },
+      ),
     );
   };
 }

@@ -28,7 +28,6 @@ export function RequestList(): ReactElement | null {
   return (
     <>
       <SectionLabel label="Requests" />
-      {incomingRequests.length > 0 && <SharingHint actionText="Accepting" />}
       <RowGroup>
         {incomingRequests.map(request => (
           <IncomingRequestRow key={request.peer.uid} request={request} />
@@ -46,6 +45,7 @@ export function RequestList(): ReactElement | null {
           <OutgoingRequestRow key={request.peer.uid} request={request} />
         ))}
       </RowGroup>
+      {incomingRequests.length > 0 && <SharingHint actionText="Accepting" />}
     </>
   );
 }
