@@ -2,8 +2,8 @@
   position: fixed;
   inset: 0;
   display: none;
-  color: #fff;
-  mix-blend-mode: difference;
+  /* Legible on both themes. */
+  color: #868e9e;
   pointer-events: none;
 }
 
