@@ -1,22 +1,11 @@
-import {groupByKey} from '../collections';
 import type {LineupEntry} from '../festival/lineupEntry';
 import {getWalkBetweenStages} from '../geo/walking';
 import {MINUTE_MS, type TimeInterval} from '../time/units';
-import {
-  type ClashResolution,
-  getPreferredSetId,
-  getYieldingSetId,
-} from './clashResolution';
 import {hasOverlap, padInterval} from './intervals';
+import type {PlanClash, PlanEntry, Visit} from './planModel';
 
 /** A shorter remainder of a set is dropped from the plan. */
 const MIN_REMAINDER_MS = 10 * MINUTE_MS;
-
-export interface ResolvedClash {
-  first: LineupEntry;
-  second: LineupEntry;
-  resolution: ClashResolution;
-}
 
 /** Zero when either stage has no location. */
 export function getWalkMs(from: LineupEntry, to: LineupEntry): number {
@@ -27,65 +16,87 @@ function subtractInterval(
   intervals: TimeInterval[],
   removed: TimeInterval,
 ): TimeInterval[] {
-  return intervals.flatMap(interval => {
+  const remainders: TimeInterval[] = [];
+  for (const interval of intervals) {
     if (!hasOverlap(interval, removed)) {
-      return [interval];
+      remainders.push(interval);
+      continue;
     }
-    return [
-      {start: interval.start, end: removed.start},
-      {start: removed.end, end: interval.end},
-    ].filter(({start, end}) => end - start >= MIN_REMAINDER_MS);
-  });
+    if (removed.start - interval.start >= MIN_REMAINDER_MS) {
+      remainders.push({start: interval.start, end: removed.start});
+    }
+    if (interval.end - removed.end >= MIN_REMAINDER_MS) {
+      remainders.push({start: removed.end, end: interval.end});
+    }
+  }
+  return remainders;
 }
 
 /** Centres the walk on the overlap, so that both sets lose the same time. */
-function getSplitArrivalTime({first, second}: ResolvedClash): number {
-  const overlapMs = Math.min(first.set.end, second.set.end) - second.set.start;
-  const lostMinutes = (overlapMs + getWalkMs(first, second)) / MINUTE_MS;
+function getSplitArrivalTime({
+  first,
+  second,
+  overlapMinutes,
+}: PlanClash): number {
+  const lostMinutes = overlapMinutes + getWalkMs(first, second) / MINUTE_MS;
   return second.set.start + Math.floor(lostMinutes / 2) * MINUTE_MS;
 }
 
 /**
- * Returns a function that gives the parts of a set which the user attends: its slot, minus the
- * time at each preferred set and the walks there and back. An undecided clash removes nothing.
- * `clashes` must be free of contradictions, or the recursion does not end.
+ * The slot of `entry`, minus the visits of each set that the user prefers to it and the walks
+ * there and back. A split prefers the second set from the arrival there. An undecided clash removes nothing.
  */
-export function createAttendanceLookup(
-  clashes: readonly ResolvedClash[],
-): (entry: LineupEntry) => TimeInterval[] {
-  const clashesByYieldingId = groupByKey(clashes, ({resolution}) =>
-    getYieldingSetId(resolution),
-  );
-  const splitsByPreferredId = groupByKey(
-    clashes.filter(({resolution}) => resolution.choice === 'split'),
-    ({resolution}) => getPreferredSetId(resolution),
-  );
-  const intervalsBySetId = new Map<string, TimeInterval[]>();
+function listAttendedIntervals(
+  entry: PlanEntry,
+  getVisits: (preferred: PlanEntry) => Visit[],
+): TimeInterval[] {
+  let intervals: TimeInterval[] = [entry.set];
+  for (const clash of entry.clashes) {
+    if (!clash.resolution || intervals.length === 0) {
+      continue;
+    }
+    const {choice} = clash.resolution;
+    const preferred = choice === 'first' ? clash.first : clash.second;
+    if (preferred !== entry) {
+      for (const visit of getVisits(preferred)) {
+        intervals = subtractInterval(
+          intervals,
+          padInterval(visit, getWalkMs(entry, preferred)),
+        );
+      }
+    } else if (choice === 'split') {
+      intervals = subtractInterval(intervals, {
+        start: entry.set.start,
+        end: getSplitArrivalTime(clash),
+      });
+    }
+  }
+  return intervals;
+}
 
-  function listUnavailableIntervals(entry: LineupEntry): TimeInterval[] {
-    const {id, start} = entry.set;
-    const intervals = (splitsByPreferredId.get(id) ?? []).map(split => ({
-      start,
-      end: getSplitArrivalTime(split),
-    }));
-    for (const {first, second} of clashesByYieldingId.get(id) ?? []) {
-      const preferred = first.set.id === id ? second : first;
-      const walkMs = getWalkMs(entry, preferred);
-      for (const interval of getAttendedIntervals(preferred)) {
-        intervals.push(padInterval(interval, walkMs));
+/** Sets the `visits` of every entry, preferred sets first, and returns all visits in time order. */
+export function addVisits(entries: readonly PlanEntry[]): Visit[] {
+  const completedEntries = new Set<PlanEntry>();
+
+  function getVisits(entry: PlanEntry): Visit[] {
+    if (!completedEntries.has(entry) && entry.set.status !== 'cancelled') {
+      completedEntries.add(entry);
+      for (const {start, end} of listAttendedIntervals(entry, getVisits)) {
+        entry.visits.push({
+          entry,
+          start,
+          end,
+          arrivalTime: start,
+          transfer: null,
+        });
       }
     }
-    return intervals;
+    return entry.visits;
   }
 
-  function getAttendedIntervals(entry: LineupEntry): TimeInterval[] {
-    const {id, start, end} = entry.set;
-    const intervals =
-      intervalsBySetId.get(id) ??
-      listUnavailableIntervals(entry).reduce(subtractInterval, [{start, end}]);
-    intervalsBySetId.set(id, intervals);
-    return intervals;
+  const visits: Visit[] = [];
+  for (const entry of entries) {
+    visits.push(...getVisits(entry));
   }
-
-  return getAttendedIntervals;
+  return visits.sort((left, right) => left.start - right.start);
 }

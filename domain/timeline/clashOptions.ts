@@ -4,8 +4,9 @@ import {
   clashResolutionSchema,
 } from './clashResolution';
 import {removeContradictions} from './contradictions';
-import {buildPlan, type Plan, type PlanClash} from './plan';
-import {countAttendedMinutes, isReachable, type Visit} from './visits';
+import {buildPlan} from './plan';
+import type {Plan, PlanClash, Visit} from './planModel';
+import {countAttendedMinutes, isReachable} from './visits';
 
 /** The outcome of one choice, taken from the plan that saving it would produce. */
 export interface ClashOption {
@@ -35,12 +36,14 @@ function createOption(
     clashResolutionSchema.parse({first: first.set, second: second.set, choice}),
     ...listOtherResolutions(plan, clash),
   ]);
-  const {visitsBySetId} = buildPlan(plan.entries, resolutions);
+  const visits = buildPlan(plan.entries, resolutions).visits.filter(
+    isReachable,
+  );
   return {
     choice,
     resolutions,
-    firstVisits: visitsBySetId.get(first.set.id)?.filter(isReachable) ?? [],
-    secondVisits: visitsBySetId.get(second.set.id)?.filter(isReachable) ?? [],
+    firstVisits: visits.filter(({entry}) => entry.set === first.set),
+    secondVisits: visits.filter(({entry}) => entry.set === second.set),
     overriddenClashes: plan.clashes.filter(
       other =>
         other.id !== clash.id &&

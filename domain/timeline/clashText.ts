@@ -1,5 +1,6 @@
 import {formatCount} from '../text/textFormat';
-import {getOtherEntry, type Plan, type PlanClash} from './plan';
+import {getOtherEntry} from './plan';
+import type {PlanClash} from './planModel';
 
 /** "Clashes with Velvet Harbour by 30 min", for the largest overlap. Null without a clash. */
 export function describeNewClashes(
@@ -35,16 +36,14 @@ export function describeClashStatus(clash: PlanClash): string | null {
 }
 
 /** A fact about the rest of the plan that bears on the decision, if there is one. */
-export function describeClashContext(
-  plan: Plan,
-  clash: PlanClash,
-): string | null {
+export function describeClashContext(clash: PlanClash): string | null {
   if (clash.isReopened) {
     return 'A set has moved since you last decided.';
   }
-  const hasRelatedClash = [clash.first, clash.second]
-    .flatMap(({set}) => plan.clashesBySetId.get(set.id) ?? [])
-    .some(other => other.id !== clash.id && other.isUndecided);
+  const hasRelatedClash = [
+    ...clash.first.clashes,
+    ...clash.second.clashes,
+  ].some(other => other.id !== clash.id && other.isUndecided);
   return hasRelatedClash
     ? 'Other undecided clashes may still cut these minutes.'
     : null;

@@ -1,12 +1,17 @@
 import {groupByKey} from '../collections';
-import {
-  type ClashResolution,
-  getPreferredSetId,
-  getYieldingSetId,
-} from './clashResolution';
+import type {ClashResolution} from './clashResolution';
 
 /** Resolutions by the id of their preferred set. */
 type PriorityGraph = Map<string, ClashResolution[]>;
+
+/** In a split, `second` is preferred from the moment that the user arrives there. */
+function getPreferredSetId({first, second, choice}: ClashResolution): string {
+  return choice === 'first' ? first.id : second.id;
+}
+
+function getYieldingSetId({first, second, choice}: ClashResolution): string {
+  return choice === 'first' ? second.id : first.id;
+}
 
 /** A shortest chain of resolutions that ranks `fromId` above `toId`, by breadth-first search. */
 function findPath(

@@ -25,3 +25,17 @@ export function getEnclosingInterval(
     end: Math.max(...intervals.map(({end}) => end)),
   };
 }
+
+export function hasAnyOverlap(
+  leftIntervals: readonly TimeInterval[],
+  rightIntervals: readonly TimeInterval[],
+): boolean {
+  for (const left of leftIntervals) {
+    for (const right of rightIntervals) {
+      if (hasOverlap(left, right)) {
+        return true;
+      }
+    }
+  }
+  return false;
+}

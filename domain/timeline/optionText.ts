@@ -3,8 +3,8 @@ import type {FestivalZone} from '../time/festivalCalendar';
 import {formatClockTime} from '../time/timeFormat';
 import {type ClashOption, getSwitchTime} from './clashOptions';
 import {getDurationMinutes, getEnclosingInterval} from './intervals';
-import type {PlanClash} from './plan';
-import {countAttendedMinutes, type PlanEntry, type Visit} from './visits';
+import type {PlanClash, PlanEntry, Visit} from './planModel';
+import {countAttendedMinutes} from './visits';
 
 interface Attendance {
   entry: PlanEntry;

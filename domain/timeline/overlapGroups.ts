@@ -1,4 +1,4 @@
-import type {PlanEntry} from './visits';
+import type {PlanEntry} from './planModel';
 
 const MIN_GROUP_SIZE = 3;
 

@@ -9,8 +9,9 @@ import {
   formatTimeRange,
   formatWeekday,
 } from '../time/timeFormat';
-import {getOtherEntry, type Plan} from './plan';
-import {getDepartureTime, isReachable, MIN_GAP_MS, type Visit} from './visits';
+import {getOtherEntry} from './plan';
+import type {Plan, Visit} from './planModel';
+import {getDepartureTime, isReachable, MIN_GAP_MS} from './visits';
 
 /** "Sun 16:00" */
 export function formatDayAndTime(
@@ -113,8 +114,8 @@ export function formatDayPlan(
   date: string,
 ): string {
   const lines = listDayVisits(plan, date).map(
-    ({entry: {set, artist, stage}, arrivalTime, end}) => {
-      const clashingNames = (plan.clashesBySetId.get(set.id) ?? [])
+    ({entry: {set, artist, stage, clashes}, arrivalTime, end}) => {
+      const clashingNames = clashes
         .filter(clash => clash.isUndecided)
         .map(clash => getOtherEntry(clash, set.id).artist.name);
       return joinDetails([

@@ -3,8 +3,8 @@ import {joinDetails} from '../text/textFormat';
 import type {FestivalZone} from '../time/festivalCalendar';
 import {formatClockTime} from '../time/timeFormat';
 import {MINUTE_MS} from '../time/units';
-import type {Plan} from './plan';
-import {getDepartureTime, type Visit} from './visits';
+import type {Plan, Visit} from './planModel';
+import {getDepartureTime} from './visits';
 
 interface Reminder {
   setId: string;
@@ -46,8 +46,8 @@ export function listReminders(
   plan: Plan,
   leadMinutes: number,
 ): Reminder[] {
-  return [...plan.visitsBySetId.values()]
-    .flatMap(visits => visits.slice(0, 1))
+  return plan.entries
+    .flatMap(({visits}) => visits.slice(0, 1))
     .map(visit => createReminder(festival, visit, leadMinutes))
     .sort((left, right) => left.triggerAt - right.triggerAt);
 }

@@ -1,8 +1,9 @@
 import type {LineupEntry} from '../festival/lineupEntry';
 import {getWalkMs} from './attendance';
 import {hasOverlap, padInterval} from './intervals';
-import {buildPlan, type Plan} from './plan';
-import {isReachable, type Visit} from './visits';
+import {buildPlan, includesSet} from './plan';
+import type {Plan, Visit} from './planModel';
+import {isReachable} from './visits';
 
 /**
  * The earliest of `candidates` that can take the place of `current`: it has not started, and it
@@ -32,7 +33,7 @@ export function findReplacement(
       ),
   );
   return (
-    freeCandidates.find(({set}) => plan.visitsBySetId.has(set.id)) ??
+    freeCandidates.find(({set}) => includesSet(plan, set.id)) ??
     freeCandidates[0] ??
     null
   );

@@ -1,9 +1,8 @@
 import type {Gap} from './gapSuggestions';
-import type {PlanClash} from './plan';
-import type {PlanEntry, Visit} from './visits';
+import type {PlanClash, PlanEntry, Visit} from './planModel';
 
 type RowContent =
-  | {kind: 'set'; entry: PlanEntry; visits: Visit[]; hasUndecidedClash: boolean}
+  | {kind: 'set'; entry: PlanEntry}
   /** A visit that begins after the user has been at a set further down the timeline. */
   | {kind: 'laterVisit'; visit: Visit; isReturn: boolean}
   /** `isOriginNamed` is true when the set in the row above is not where the walk starts. */

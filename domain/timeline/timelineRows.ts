@@ -2,10 +2,9 @@ import type {MeetPin} from '../pins/schemas';
 import {containsTime} from '../time/units';
 import type {FestivalDay} from '../time/festivalCalendar';
 import {findOverlapGroups} from './overlapGroups';
-import {getOtherEntry, type Plan, type PlanClash} from './plan';
+import type {Plan, PlanClash, PlanEntry} from './planModel';
 import type {RowBlock, TimelineRow} from './timelineRow';
 import {buildVisitRows} from './visitRows';
-import type {PlanEntry} from './visits';
 
 function createClashRow(
   clash: PlanClash,
@@ -34,34 +33,30 @@ function createGroupRow(firstSetId: string, entries: PlanEntry[]): TimelineRow {
  * between them. Any other bar follows the later set, or each set when their dates differ.
  */
 function listSetRows(
-  plan: Plan,
   entry: PlanEntry,
   previousEntry: PlanEntry | undefined,
   transferRows: TimelineRow[],
 ): TimelineRow[] {
-  const {id, end} = entry.set;
-  const clashes = plan.clashesBySetId.get(id) ?? [];
-  const setRow: TimelineRow = {
+  const {set, date, clashes} = entry;
+  const rows = transferRows.concat({
     kind: 'set',
-    key: id,
-    end,
+    key: set.id,
+    end: set.end,
     entry,
-    visits: plan.visitsBySetId.get(id) ?? [],
-    hasUndecidedClash: clashes.some(clash => clash.isUndecided),
-  };
-
-  const onlyClash = clashes.length === 1 ? clashes[0] : undefined;
-  const isIsolatedPair =
-    onlyClash !== undefined &&
-    onlyClash.first === previousEntry &&
-    plan.clashesBySetId.get(previousEntry.set.id)?.length === 1;
-  if (isIsolatedPair) {
-    return [createClashRow(onlyClash, null), ...transferRows, setRow];
+  });
+  for (const clash of clashes) {
+    const {first, second} = clash;
+    const isIsolatedPair =
+      first.clashes.length === 1 && second.clashes.length === 1;
+    if (isIsolatedPair && first === previousEntry) {
+      rows.unshift(createClashRow(clash, null));
+    } else if (second === entry) {
+      rows.push(createClashRow(clash, first));
+    } else if (second.date !== date) {
+      rows.push(createClashRow(clash, second));
+    }
   }
-  const clashRows = clashes
-    .filter(({second}) => second === entry || second.date !== entry.date)
-    .map(clash => createClashRow(clash, getOtherEntry(clash, id)));
-  return transferRows.concat(setRow, clashRows);
+  return rows;
 }
 
 function listPinBlocks(pins: readonly MeetPin[], day: FestivalDay): RowBlock[] {
@@ -79,17 +74,23 @@ function listPinBlocks(pins: readonly MeetPin[], day: FestivalDay): RowBlock[] {
   });
 }
 
-function nameHiddenOrigins(rows: TimelineRow[]): void {
+/** Puts the rows in time order, which decides whether a walk starts at the set above it. */
+function joinBlocks(blocks: RowBlock[]): TimelineRow[] {
+  const rows: TimelineRow[] = [];
   let entryAbove: PlanEntry | undefined;
-  for (const row of rows) {
-    if (row.kind === 'set') {
-      entryAbove = row.entry;
-    } else if (row.kind === 'laterVisit') {
-      entryAbove = row.visit.entry;
-    } else if (row.kind === 'transfer') {
-      row.isOriginNamed = row.visit.transfer?.origin.entry !== entryAbove;
+  for (const block of blocks.sort((left, right) => left.time - right.time)) {
+    for (const row of block.rows) {
+      if (row.kind === 'set') {
+        entryAbove = row.entry;
+      } else if (row.kind === 'laterVisit') {
+        entryAbove = row.visit.entry;
+      } else if (row.kind === 'transfer') {
+        row.isOriginNamed = row.visit.transfer?.origin.entry !== entryAbove;
+      }
+      rows.push(row);
     }
   }
+  return rows;
 }
 
 export function buildTimelineRows(
@@ -98,26 +99,21 @@ export function buildTimelineRows(
   pins: readonly MeetPin[],
 ): TimelineRow[] {
   const entries = plan.entries.filter(entry => entry.date === day.date);
-  const {transferRowsBySetId, blocks} = buildVisitRows(plan, day.date);
+  const {transferRowsByEntry, blocks} = buildVisitRows(plan, day.date);
   const groupsByFirstEntry = new Map(
     findOverlapGroups(entries).map(group => [group[0], group]),
   );
 
   const setBlocks = entries.map((entry, index): RowBlock => {
     const {id, start} = entry.set;
-    const transferRows = transferRowsBySetId.get(id) ?? [];
-    const rows = listSetRows(plan, entry, entries[index - 1], transferRows);
+    const transferRows = transferRowsByEntry.get(entry) ?? [];
+    const rows = listSetRows(entry, entries[index - 1], transferRows);
     const group = groupsByFirstEntry.get(entry);
-    return {
-      time: start,
-      rows: group ? [createGroupRow(id, group), ...rows] : rows,
-    };
+    if (group) {
+      rows.unshift(createGroupRow(id, group));
+    }
+    return {time: start, rows};
   });
 
-  const rows = blocks
-    .concat(listPinBlocks(pins, day), setBlocks)
-    .sort((left, right) => left.time - right.time)
-    .flatMap(block => block.rows);
-  nameHiddenOrigins(rows);
-  return rows;
+  return joinBlocks(blocks.concat(listPinBlocks(pins, day), setBlocks));
 }

@@ -5,8 +5,8 @@ import {
   getFestivalDate,
 } from '../time/festivalCalendar';
 import {formatClockTime} from '../time/timeFormat';
-import type {Plan} from './plan';
-import {getDepartureTime, isReachable, type Visit} from './visits';
+import type {Plan, Visit} from './planModel';
+import {getDepartureTime, isReachable} from './visits';
 
 /** The next visit of the current programme day, or one that follows on across the day boundary. */
 export function findNextVisit(
@@ -24,30 +24,36 @@ export function findNextVisit(
   return isDue ? nextVisit : null;
 }
 
-/** The planned walk while the previous visit lasts; after it the user can be anywhere. */
-export function chooseDepartureWalk(
-  {transfer}: Visit,
-  walkFromPosition: Walk | null,
-  nowMs: number,
-): Walk | null {
-  const plannedWalk = transfer?.walk ?? null;
-  return transfer && nowMs < transfer.origin.end
-    ? (plannedWalk ?? walkFromPosition)
-    : (walkFromPosition ?? plannedWalk);
+interface Departure {
+  /** "Leave by 19:54", or the start time and stage when there is no walk. */
+  headline: string;
+  walkText: string | null;
 }
 
-/** "Leave by 19:54 · 6 min walk", or the start time when there is no walk. */
+/** Uses the planned walk while the previous visit lasts. After it, the user can be anywhere. */
 export function describeDeparture(
   festival: FestivalZone,
   visit: Visit,
-  walk: Walk | null,
+  walkFromPosition: Walk | null,
   nowMs: number,
-): string {
+): Departure {
+  const {entry, start, transfer} = visit;
+  const plannedWalk = transfer?.walk;
+  const walk =
+    transfer && nowMs < transfer.origin.end
+      ? (plannedWalk ?? walkFromPosition)
+      : (walkFromPosition ?? plannedWalk);
   if (!walk || walk.minutes === 0) {
-    return `${formatClockTime(festival, visit.start)} at ${visit.entry.stage.name}`;
+    const headline = `${formatClockTime(festival, start)} at ${entry.stage.name}`;
+    return {headline, walkText: null};
   }
   const departureTime = getDepartureTime(visit, walk);
-  return departureTime <= nowMs
-    ? `Leave now · ${formatWalk(walk)}`
-    : `Leave by ${formatClockTime(festival, departureTime)} · ${formatWalk(walk)}`;
+  return {
+    headline:
+      departureTime <= nowMs
+        ? 'Leave now'
+        : `Leave by ${formatClockTime(festival, departureTime)}`,
+    walkText:
+      walk === plannedWalk ? formatWalk(walk) : `${formatWalk(walk)} from here`,
+  };
 }

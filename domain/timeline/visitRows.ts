@@ -1,10 +1,10 @@
-import type {Plan} from './plan';
+import type {Plan, PlanEntry, Visit} from './planModel';
 import type {RowBlock, TimelineRow} from './timelineRow';
-import {isReachable, MIN_GAP_MS, type Visit} from './visits';
+import {isReachable, MIN_GAP_MS} from './visits';
 
 interface VisitRows {
   /** Walks that lead straight to a set's own row. */
-  transferRowsBySetId: Map<string, TimelineRow[]>;
+  transferRowsByEntry: Map<PlanEntry, TimelineRow[]>;
   /** Gaps, and later visits with their walks. */
   blocks: RowBlock[];
 }
@@ -37,7 +37,7 @@ function createGapBlock(origin: Visit, visit: Visit): RowBlock {
 }
 
 export function buildVisitRows(plan: Plan, date: string): VisitRows {
-  const transferRowsBySetId = new Map<string, TimelineRow[]>();
+  const transferRowsByEntry = new Map<PlanEntry, TimelineRow[]>();
   const blocks: RowBlock[] = [];
   let lastRowTime = -Infinity;
   let lastEndTime = -Infinity;
@@ -53,19 +53,19 @@ export function buildVisitRows(plan: Plan, date: string): VisitRows {
 
     const rows =
       isTransferKnown && transfer.walk ? [createTransferRow(visit)] : [];
-    const isReturn = plan.visitsBySetId.get(entry.set.id)?.[0] !== visit;
+    const isReturn = entry.visits[0] !== visit;
     if (isReturn || entry.set.start < lastRowTime) {
       const key = `visit/${getVisitKey(visit)}`;
       rows.push({kind: 'laterVisit', key, end, visit, isReturn});
       blocks.push({time: start, rows});
       lastRowTime = start;
     } else {
-      transferRowsBySetId.set(entry.set.id, rows);
+      transferRowsByEntry.set(entry, rows);
       lastRowTime = entry.set.start;
     }
     if (isReachable(visit)) {
       lastEndTime = Math.max(lastEndTime, end);
     }
   }
-  return {transferRowsBySetId, blocks};
+  return {transferRowsByEntry, blocks};
 }

@@ -3,11 +3,8 @@ import type {LineupSet} from '../../domain/festival/schemas';
 import {formatTimeRange} from '../../domain/time/timeFormat';
 import {listClashOptions} from '../../domain/timeline/clashOptions';
 import type {ClashChoice} from '../../domain/timeline/clashResolution';
-import {
-  buildPlan,
-  createPlanEntry,
-  type Plan,
-} from '../../domain/timeline/plan';
+import {buildPlan, listDatedEntries} from '../../domain/timeline/plan';
+import type {Plan} from '../../domain/timeline/planModel';
 import {isReachable} from '../../domain/timeline/visits';
 import {
   buildArtist,
@@ -83,7 +80,7 @@ export function buildPackOfSets(
 export function buildPlanEntries(sets: LineupSet[]) {
   const pack = buildPackOfSets(sets);
   const index = createLineupIndex(pack);
-  return pack.sets.map(set => createPlanEntry(pack.festival, index, set));
+  return listDatedEntries(pack.festival, index, pack.sets);
 }
 
 /** Stars `sets`, then saves each choice in order. A clash id is like 'A/B'. */

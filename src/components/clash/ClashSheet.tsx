@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {joinDetails} from '../../../domain/text/textFormat';
 import {listOtherResolutions} from '../../../domain/timeline/clashOptions';
 import {describeClashContext} from '../../../domain/timeline/clashText';
-import type {PlanClash} from '../../../domain/timeline/plan';
+import type {PlanClash} from '../../../domain/timeline/planModel';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {selectPlan} from '../../state/favourites/selectors';
 import {saveClashResolutions} from '../../state/favourites/thunks';
@@ -81,7 +81,7 @@ export function ClashSheet({
         ])}
         overlineColor={colors.danger}
         title="Who do you want to see?"
-        subtitle={describeClashContext(plan, clash)}
+        subtitle={describeClashContext(clash)}
       />
       <OverlapChart
         entries={[clash.first, clash.second]}

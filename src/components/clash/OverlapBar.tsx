@@ -37,27 +37,27 @@ export function OverlapBar({
 }: OverlapBarProps): ReactElement {
   const {getCategoricalColor, getTintStyle} = useTheme();
   const color = getCategoricalColor(stageRank);
-  const tintStyle = getTintStyle(color);
+  const {backgroundColor, borderColor} = getTintStyle(color);
   return (
     <View style={styles.row}>
       <View
         style={[
           styles.bar,
-          styles.outline,
+          filledIntervals.length === 0 && styles.skipped,
           getIntervalStyle(range, set),
-          {borderColor: tintStyle.borderColor},
-        ]}
-      />
-      {filledIntervals.map(interval => (
-        <View
-          key={interval.start}
-          style={[
-            styles.bar,
-            getIntervalStyle(range, interval),
-            {backgroundColor: tintStyle.backgroundColor, borderColor: color},
-          ]}
-        />
-      ))}
+          {borderColor},
+        ]}>
+        {filledIntervals.map(interval => (
+          <View
+            key={interval.start}
+            style={[
+              styles.fill,
+              getIntervalStyle(set, interval),
+              {backgroundColor, borderColor: color},
+            ]}
+          />
+        ))}
+      </View>
       <AppText
         variant="label"
         color={color}
@@ -70,14 +70,16 @@ export function OverlapBar({
 }
 
 const styles = StyleSheet.create({
-  row: {justifyContent: 'center', minHeight: 30},
+  row: {justifyContent: 'center', minHeight: 32},
   bar: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     borderRadius: radius.tag,
     borderWidth: 1,
+    overflow: 'hidden',
   },
-  outline: {borderStyle: 'dashed'},
-  label: {fontSize: 13, paddingHorizontal: spacing.sm},
+  skipped: {borderStyle: 'dashed'},
+  fill: {position: 'absolute', top: 0, bottom: 0, borderBottomWidth: 3},
+  label: {fontSize: 13, paddingHorizontal: spacing.sm, paddingBottom: 2},
 });

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {TimeInterval} from '../../../domain/time/units';
 import {getEnclosingInterval} from '../../../domain/timeline/intervals';
-import type {PlanEntry, Visit} from '../../../domain/timeline/visits';
+import type {PlanEntry, Visit} from '../../../domain/timeline/planModel';
 import {spacing} from '../../theme/metrics';
 import {applyOpacity} from '../../theme/theme';
 import {useTheme} from '../../theme/useTheme';
@@ -28,9 +28,9 @@ export function OverlapChart({
   const {colors} = useTheme();
   const range = getEnclosingInterval(entries.map(({set}) => set));
   return (
-    <View aria-hidden style={styles.column}>
+    <View aria-hidden style={styles.chart}>
       {overlap && <OverlapAxis range={range} overlap={overlap} />}
-      <View style={styles.column}>
+      <View style={styles.bars}>
         {overlap && (
           <View
             style={[
@@ -38,7 +38,7 @@ export function OverlapChart({
               getIntervalStyle(range, overlap),
               {
                 backgroundColor: applyOpacity(colors.danger, 0.07),
-                borderColor: applyOpacity(colors.danger, 0.5),
+                borderColor: colors.danger,
               },
             ]}
           />
@@ -63,12 +63,12 @@ export function OverlapChart({
 }
 
 const styles = StyleSheet.create({
-  column: {gap: 6},
+  chart: {gap: 10},
+  bars: {gap: 6},
   overlap: {
     position: 'absolute',
-    top: -spacing.xs,
+    top: -spacing.sm,
     bottom: -spacing.xs,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
+    borderTopWidth: 2,
   },
 });

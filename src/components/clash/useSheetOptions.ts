@@ -8,10 +8,10 @@ import {
 } from '../../../domain/timeline/clashOptions';
 import {describeOverriddenClashes} from '../../../domain/timeline/clashText';
 import {describeClashOption} from '../../../domain/timeline/optionText';
-import type {Plan, PlanClash} from '../../../domain/timeline/plan';
+import {includesSet} from '../../../domain/timeline/plan';
+import type {Plan, PlanClash, Visit} from '../../../domain/timeline/planModel';
 import {formatDayAndTime} from '../../../domain/timeline/planText';
 import {listVisitsWithout} from '../../../domain/timeline/swaps';
-import type {Visit} from '../../../domain/timeline/visits';
 import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
 import {selectPlan} from '../../state/favourites/selectors';
@@ -59,7 +59,7 @@ function createSwapOption(
   return {
     key: current.set.id,
     title: `See ${artist.name} on ${formatDayAndTime(festival, set.start)}`,
-    detail: plan.visitsBySetId.has(set.id)
+    detail: includesSet(plan, set.id)
       ? `${stage.name} · already in your plan, so this set loses its star`
       : `${stage.name} · you’re free then, and the star moves`,
     warning: null,

@@ -15,7 +15,7 @@ interface FriendAvatarRowProps {
 
 export function FriendAvatarRow({
   friends,
-  avatarSize = 18,
+  avatarSize = 22,
 }: FriendAvatarRowProps): ReactElement | null {
   if (friends.length === 0) {
     return null;

@@ -1,15 +1,21 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {needsResolution, type PlanClash} from '../../../domain/timeline/plan';
+import {needsResolution} from '../../../domain/timeline/plan';
+import type {PlanClash} from '../../../domain/timeline/planModel';
 import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
 import {selectPlan} from './selectors';
 
 const NO_CLASHES: PlanClash[] = [];
 
+const selectClashesBySetId = createSelector(
+  [selectPlan],
+  plan => new Map(plan.entries.map(({set, clashes}) => [set.id, clashes])),
+);
+
 export function selectSetClashes(state: RootState, setId: string): PlanClash[] {
-  return selectPlan(state).clashesBySetId.get(setId) ?? NO_CLASHES;
+  return selectClashesBySetId(state).get(setId) ?? NO_CLASHES;
 }
 
 /** The largest overlap of a starred set with another, decided or not. */

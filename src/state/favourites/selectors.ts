@@ -1,8 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {compareSets} from '../../../domain/festival/recordOrder';
-import {buildPlan, createPlanEntry} from '../../../domain/timeline/plan';
-import type {PlanEntry} from '../../../domain/timeline/visits';
+import {buildPlan, listDatedEntries} from '../../../domain/timeline/plan';
+import type {DatedEntry} from '../../../domain/timeline/planModel';
 import {
   selectFestival,
   selectFestivalId,
@@ -31,12 +30,13 @@ export function selectIsFavourite(state: RootState, setId: string): boolean {
 
 const selectFavouriteEntries = createSelector(
   [selectFestival, selectLineupIndex, selectSetsById, selectFavouriteSetIds],
-  (festival, index, setsById, setIds): PlanEntry[] =>
+  (festival, index, setsById, setIds): DatedEntry[] =>
     festival
-      ? [...setIds]
-          .flatMap(setId => setsById.get(setId) ?? [])
-          .sort(compareSets)
-          .map(set => createPlanEntry(festival, index, set))
+      ? listDatedEntries(
+          festival,
+          index,
+          [...setIds].flatMap(setId => setsById.get(setId) ?? []),
+        )
       : [],
 );
 

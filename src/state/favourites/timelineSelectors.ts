@@ -9,10 +9,10 @@ import {
   findGapSuggestions,
   type Gap,
 } from '../../../domain/timeline/gapSuggestions';
+import type {Visit} from '../../../domain/timeline/planModel';
 import {findReplacement} from '../../../domain/timeline/swaps';
 import {buildTimelineRows} from '../../../domain/timeline/timelineRows';
 import {findNextVisit} from '../../../domain/timeline/upNext';
-import type {Visit} from '../../../domain/timeline/visits';
 import {selectNowMinuteMs} from '../device/slice';
 import {
   selectFestival,

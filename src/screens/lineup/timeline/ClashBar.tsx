@@ -2,11 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {describeClashStatus} from '../../../../domain/timeline/clashText';
-import {
-  needsResolution,
-  type PlanClash,
-} from '../../../../domain/timeline/plan';
-import type {PlanEntry} from '../../../../domain/timeline/visits';
+import {needsResolution} from '../../../../domain/timeline/plan';
+import type {PlanClash, PlanEntry} from '../../../../domain/timeline/planModel';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';

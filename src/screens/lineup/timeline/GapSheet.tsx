@@ -33,7 +33,7 @@ export function GapSheet({gap, onClose}: GapSheetProps): ReactElement {
         overline={`Free ${formatTimeRange(festival, gap)}`}
         overlineColor={colors.accent}
         title="What’s on"
-        subtitle={`Allowing for the walks from ${gap.origin.stage.name} and on to ${gap.destination.stage.name}`}
+        subtitle="With time to walk there, and on to your next set."
       />
       <SuggestionList label="Fits your gap" entries={wholeSets} />
       <SuggestionList label="Catch part of" entries={partialSets} />

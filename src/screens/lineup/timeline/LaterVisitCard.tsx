@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {joinDetails} from '../../../../domain/text/textFormat';
 import {formatClockTime} from '../../../../domain/time/timeFormat';
-import type {Visit} from '../../../../domain/timeline/visits';
+import type {Visit} from '../../../../domain/timeline/planModel';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {useSetActions} from '../../../components/sets/useSetActions';

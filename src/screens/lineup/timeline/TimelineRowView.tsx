@@ -24,11 +24,7 @@ export function TimelineRowView({
     case 'set':
       return (
         <TimeColumnRow start={row.entry.set.start} end={row.entry.set.end}>
-          <TimelineSetCard
-            entry={row.entry}
-            visits={row.visits}
-            hasUndecidedClash={row.hasUndecidedClash}
-          />
+          <TimelineSetCard entry={row.entry} />
         </TimeColumnRow>
       );
     case 'laterVisit':

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {isOverOrCancelled} from '../../../../domain/lineup/setPhase';
 import {formatNameList, joinDetails} from '../../../../domain/text/textFormat';
 import {formatTimeRange} from '../../../../domain/time/timeFormat';
+import type {PlanEntry} from '../../../../domain/timeline/planModel';
 import {formatDayAndTime} from '../../../../domain/timeline/planText';
-import type {PlanEntry, Visit} from '../../../../domain/timeline/visits';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {FriendAvatarRow} from '../../../components/friendPlans/FriendAvatarRow';
@@ -25,16 +25,10 @@ import {usePlanTags} from './usePlanTags';
 
 interface TimelineSetCardProps {
   entry: PlanEntry;
-  visits: readonly Visit[];
-  hasUndecidedClash: boolean;
 }
 
-export function TimelineSetCard({
-  entry,
-  visits,
-  hasUndecidedClash,
-}: TimelineSetCardProps): ReactElement {
-  const {set, artist, stage, stageRank} = entry;
+export function TimelineSetCard({entry}: TimelineSetCardProps): ReactElement {
+  const {set, artist, stage, stageRank, clashes, visits} = entry;
   const {colors, getCategoricalColor} = useTheme();
   const {festival} = useFestivalPack();
   const {openDetails, openLink} = useSetActions(set.id);
@@ -42,6 +36,7 @@ export function TimelineSetCard({
   const tags = usePlanTags(set, visits);
   const friends = useAppSelector(state => selectFriendsGoing(state, set.id));
   const isSkipped = visits.length === 0;
+  const hasUndecidedClash = clashes.some(clash => clash.isUndecided);
   const replacement = useAppSelector(state =>
     hasUndecidedClash || isSkipped ? selectReplacement(state, entry) : null,
   );

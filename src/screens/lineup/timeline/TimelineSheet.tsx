@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect} from 'react';
 
 import type {Gap} from '../../../../domain/timeline/gapSuggestions';
-import type {PlanClash} from '../../../../domain/timeline/plan';
+import type {PlanClash} from '../../../../domain/timeline/planModel';
 import {ClashSheet} from '../../../components/clash/ClashSheet';
 import {useAppSelector} from '../../../hooks/store';
 import {selectPlan} from '../../../state/favourites/selectors';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import type {Visit} from '../../../../domain/timeline/planModel';
 import {describeTransfer} from '../../../../domain/timeline/planText';
-import type {Visit} from '../../../../domain/timeline/visits';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';

@@ -1,11 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {
-  chooseDepartureWalk,
-  describeDeparture,
-} from '../../../../domain/timeline/upNext';
-import type {Visit} from '../../../../domain/timeline/visits';
+import type {Visit} from '../../../../domain/timeline/planModel';
+import {describeDeparture} from '../../../../domain/timeline/upNext';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
@@ -28,12 +25,17 @@ export function UpNextCard({visit}: UpNextCardProps): ReactElement {
   const {festival} = useFestivalPack();
   const {openDetails} = useSetActions(set.id);
   const nowMs = useAppSelector(selectNowMinuteMs);
-  const walk = chooseDepartureWalk(visit, useWalkTo(stage.centroid), nowMs);
+  const {headline, walkText} = describeDeparture(
+    festival,
+    visit,
+    useWalkTo(stage.centroid),
+    nowMs,
+  );
   return (
     <Touchable onPress={openDetails}>
       <Card tintColor={colors.accent} style={styles.card}>
         <Icon
-          name={walk?.minutes ? 'walk' : 'clock-outline'}
+          name={walkText ? 'walk' : 'clock-outline'}
           size={26}
           color={colors.accent}
         />
@@ -41,9 +43,14 @@ export function UpNextCard({visit}: UpNextCardProps): ReactElement {
           <AppText variant="overline" color={colors.accent} numberOfLines={1}>
             Up next · {artist.name}
           </AppText>
-          <AppText variant="rowTitle">
-            {describeDeparture(festival, visit, walk, nowMs)}
-          </AppText>
+          <View style={styles.departure}>
+            <AppText variant="rowTitle">{headline}</AppText>
+            {walkText !== null && (
+              <AppText variant="caption" color={colors.text}>
+                {walkText}
+              </AppText>
+            )}
+          </View>
         </View>
         <Icon name="chevron-right" color={colors.accent} />
       </Card>
@@ -57,6 +64,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: 10,
+  },
+  departure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
   },
   text: {flex: 1, gap: 2},
 });

@@ -2,8 +2,9 @@ import type {ComponentProps} from 'react';
 
 import type {LineupSet} from '../../../../domain/festival/schemas';
 import {describeSetPhase} from '../../../../domain/lineup/setText';
+import type {Visit} from '../../../../domain/timeline/planModel';
 import {describePartialVisit} from '../../../../domain/timeline/planText';
-import {isReachable, type Visit} from '../../../../domain/timeline/visits';
+import {isReachable} from '../../../../domain/timeline/visits';
 import {useSetPhase} from '../../../components/sets/useSetPhase';
 import {useSetTags} from '../../../components/sets/useSetTags';
 import type {Tag} from '../../../components/Tag';
