@@ -1,5 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+// On Android, a bottom sheet takes the drag from React Native's own ScrollView.
+import {ScrollView} from 'react-native-gesture-handler';
 
 import {spacing} from '../theme/metrics';
 
