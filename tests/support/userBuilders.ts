@@ -1,6 +1,8 @@
 import type {User} from '../../domain/account/schemas';
 import {type Friend, getFriendLinkId} from '../../domain/friends/friendLinks';
 import type {FriendLink} from '../../domain/friends/schemas';
+import type {Stats} from '../../domain/stats/schemas';
+import {EMPTY_TOTALS} from '../../domain/stats/totals';
 import {parseTime} from './festivalBuilders';
 
 export const OWN_UID = 'alex-uid';
@@ -36,6 +38,16 @@ export function buildFriendLink(
     createdAt: parseTime('12:00'),
     pairing: null,
     source: 'code',
+    ...overrides,
+  };
+}
+
+export function buildStats(overrides: Partial<Stats> = {}): Stats {
+  return {
+    ...EMPTY_TOTALS,
+    uid: OWN_UID,
+    festivalId: 'harrowfield',
+    updatedAt: parseTime('19:00'),
     ...overrides,
   };
 }
