@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+
+import {rankCompetitors} from '../../../../domain/stats/leaderboard';
+import type {BadgeKind} from '../../../../domain/stats/schemas';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {
+  SegmentedControl,
+  type SegmentOption,
+} from '../../../components/SegmentedControl';
+import {useAppSelector} from '../../../hooks/store';
+import {selectCompetitors} from '../../../state/stats/selectors';
+import {useTheme} from '../../../theme/useTheme';
+import {LeaderboardRow} from './LeaderboardRow';
+
+const METRIC_OPTIONS: SegmentOption<BadgeKind>[] = [
+  {value: 'explorer', label: 'Stages'},
+  {value: 'marathon', label: 'Distance'},
+  {value: 'mainstage_devotee', label: 'Main stage'},
+];
+
+export function Leaderboard(): ReactElement {
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const competitors = useAppSelector(selectCompetitors);
+  const [kind, setKind] = useState<BadgeKind>('marathon');
+  return (
+    <>
+      <SegmentedControl
+        label="Rank by"
+        options={METRIC_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
+      <RowGroup>
+        {rankCompetitors(competitors, kind).map(entry => (
+          <LeaderboardRow key={entry.uid ?? 'own'} entry={entry} kind={kind} />
+        ))}
+        {competitors.length === 1 && (
+          <ListRow
+            icon="account-plus-outline"
+            color={colors.accent}
+            title="Add friends to compete"
+            subtitle="It’s easy to win on your own"
+            onPress={() => navigation.navigate('Tabs', {screen: 'Friends'})}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
