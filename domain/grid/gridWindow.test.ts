@@ -1,8 +1,17 @@
-import {buildBusyDayPack} from '../../tests/support/lineupBuilders';
+import {parseTime} from '../../tests/support/festivalBuilders';
+import {
+  buildBusyDayPack,
+  buildLineupEntries,
+} from '../../tests/support/lineupBuilders';
 import {createLineupIndex, getLineupEntry} from '../festival/lineupEntry';
 import {formatClockTime} from '../time/timeFormat';
 import {createGridLayout} from './gridLayout';
-import {getGridWindow, listWindowCells, listWindowColumns} from './gridWindow';
+import {
+  getGridWindow,
+  getOpeningY,
+  listWindowCells,
+  listWindowColumns,
+} from './gridWindow';
 
 const pack = buildBusyDayPack();
 const index = createLineupIndex(pack);
@@ -44,4 +53,27 @@ it.each([
   expect(
     listWindowColumns(layout, gridWindow).map(({stage}) => stage.name),
   ).toContain(stageName);
+});
+
+describe('getOpeningY', () => {
+  it.each([
+    ['09:00', 0],
+    ['15:00', 288],
+    ['03:00', 1584],
+  ])('opens the current day at %s at y = %d', (clockTime, expectedY) => {
+    expect(getOpeningY(layout, parseTime(clockTime))).toBe(expectedY);
+  });
+
+  it('opens another day where the biggest stages start', () => {
+    const entries = buildLineupEntries([
+      {name: 'A', stage: 'Meridian', time: '13:00-14:00'},
+      {name: 'B', stage: 'Foundry', time: '12:30-14:00'},
+      {name: 'C', stage: 'Orchard', time: '13:00-14:00'},
+      {name: 'Yoga', stage: 'Foxhole', time: '09:00-10:00'},
+    ]);
+
+    expect(getOpeningY(createGridLayout(pack.festival, entries, 1), null)).toBe(
+      432,
+    );
+  });
 });

@@ -1,4 +1,13 @@
-import type {GridCell, GridColumn, GridLayout, Rectangle} from './gridLayout';
+import {
+  getTimeY,
+  type GridCell,
+  type GridColumn,
+  type GridLayout,
+  type Rectangle,
+} from './gridLayout';
+
+/** About as many columns as a phone shows. */
+const LEADING_COLUMN_COUNT = 3;
 
 /** The part of the grid that is mounted. It changes in steps, so that most scroll frames leave it equal. */
 export interface GridWindow {
@@ -6,6 +15,25 @@ export interface GridWindow {
   lastColumnIndex: number;
   top: number;
   bottom: number;
+}
+
+/** An hour before `nowMs`. Without a current time, the hour in which the biggest stages open. */
+export function getOpeningY(
+  {axis, columns, height}: GridLayout,
+  nowMs: number | null,
+): number {
+  if (nowMs !== null) {
+    return Math.max(
+      0,
+      Math.min(getTimeY(axis, nowMs), height) - axis.hourHeight,
+    );
+  }
+  const firstCellY = Math.min(
+    ...columns
+      .slice(0, LEADING_COLUMN_COUNT)
+      .map(({cells}) => cells[0]?.y ?? 0),
+  );
+  return firstCellY - (firstCellY % axis.hourHeight);
 }
 
 function findColumnIndex(columns: readonly GridColumn[], x: number): number {

@@ -2,7 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {LineupEntry} from '../../../domain/festival/lineupEntry';
-import {isOverOrCancelled} from '../../../domain/lineup/setPhase';
+import {useAppSelector} from '../../hooks/store';
+import {selectFestivalPhase} from '../../state/festival/selectors';
 import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
@@ -11,6 +12,7 @@ import {StarButton} from '../StarButton';
 import {Tag} from '../Tag';
 import {Tile} from '../Tile';
 import {Touchable} from '../Touchable';
+import {DetailPair} from './DetailPair';
 import {SetProgress} from './SetProgress';
 import {useSetActions} from './useSetActions';
 import {useSetPhase} from './useSetPhase';
@@ -19,7 +21,6 @@ import {useSetTags} from './useSetTags';
 interface SetCardProps {
   entry: LineupEntry;
   title: ReactNode;
-  /** Shown on one line, or else broken between the two, so that a time range stays whole. */
   details: [string, string];
   /** `title` and `details` for screen readers; the phase and the tags are appended. */
   accessibilityLabel: string;
@@ -35,7 +36,10 @@ export function SetCard({
   const {openDetails, openLink} = useSetActions(set.id);
   const phase = useSetPhase(set);
   const tags = useSetTags(set);
-  const isMuted = isOverOrCancelled(phase);
+  const isLive = useAppSelector(state => selectFestivalPhase(state) === 'live');
+  // After the festival every set is finished, and muting all of them would tell nothing apart.
+  const isMuted = phase === 'finished' && isLive;
+  const isCancelled = phase === 'cancelled';
   const labelParts = [
     accessibilityLabel,
     phase === 'playing' && 'On now',
@@ -43,7 +47,7 @@ export function SetCard({
     ...tags.map(tag => tag.label),
   ];
   return (
-    <Card style={phase === 'finished' && styles.finished}>
+    <Card style={isMuted && styles.muted}>
       <View style={styles.row}>
         <Touchable
           aria-label={labelParts.filter(Boolean).join(', ')}
@@ -57,15 +61,12 @@ export function SetCard({
           <View style={styles.text}>
             <AppText
               variant="rowTitle"
-              color={isMuted ? colors.textMuted : colors.text}
-              isStruckThrough={phase === 'cancelled'}
+              color={isMuted || isCancelled ? colors.textMuted : colors.text}
+              isStruckThrough={isCancelled}
               numberOfLines={2}>
               {title}
             </AppText>
-            <View style={styles.details}>
-              <AppText variant="caption">{`${details[0]} ·`}</AppText>
-              <AppText variant="caption">{details[1]}</AppText>
-            </View>
+            <DetailPair first={details[0]} second={details[1]} />
             {tags.length > 0 && (
               <View style={styles.tags}>
                 {tags.map(({kind, ...tag}) => (
@@ -87,7 +88,7 @@ export function SetCard({
 }
 
 const styles = StyleSheet.create({
-  finished: {backgroundColor: 'transparent'},
+  muted: {backgroundColor: 'transparent'},
   row: {flexDirection: 'row', alignItems: 'center', paddingRight: 6},
   pressable: {
     flex: 1,
@@ -98,7 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1, gap: 1},
-  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs},
   progress: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
 });

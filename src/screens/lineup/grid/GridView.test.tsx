@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
+import {Dimensions} from 'react-native';
 
 import {parseTime} from '../../../../tests/support/festivalBuilders';
 import {
@@ -146,6 +147,8 @@ describe('on a day of 1,200 sets', () => {
   }
 
   beforeEach(async () => {
+    // The default text size has the most cells on screen; Jest's is twice as large.
+    Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
     await renderWithProviders(
       <Profiler id="grid" onRender={onRender}>
         <GridView date={SATURDAY} />

@@ -10,6 +10,7 @@ import {
 } from '../../../../domain/grid/gridLayout';
 import {
   getGridWindow,
+  getOpeningY,
   listWindowCells,
   listWindowColumns,
 } from '../../../../domain/grid/gridWindow';
@@ -27,6 +28,9 @@ import {SetCell} from './SetCell';
 import {StageHeaderRow} from './StageHeaderRow';
 import {TimeSlots} from './TimeSlots';
 import {useGridScroll} from './useGridScroll';
+
+/** The part of the screen that the cells fill, until it is measured. */
+const ESTIMATED_HEIGHT_FRACTION = 0.6;
 
 interface ScheduleGridProps {
   layout: GridLayout;
@@ -50,30 +54,32 @@ export function ScheduleGrid({
   const {axis, width, height} = layout;
   const axisWidth = TIME_AXIS_WIDTH * scale;
   const frame = useSafeAreaFrame();
+  const initialHeight = frame.height * ESTIMATED_HEIGHT_FRACTION;
   const verticalScrollRef = useRef<Animated.ScrollView>(null);
   const hasOpenedRef = useRef(false);
 
   const nowY = Math.min(Math.max(getTimeY(axis, nowMs ?? 0), 0), height);
-  const nowScrollY = Math.max(0, nowY - axis.hourHeight);
+  const openingY = getOpeningY(layout, nowMs);
   const {viewport, updateViewport, scrollX, scrollY, ...scrollHandlers} =
     useGridScroll(layout, {
       x: 0,
-      y: nowScrollY,
+      // The scroll view stops at the end of the content, and sends no event when it cannot move.
+      y: Math.max(0, Math.min(openingY, height - initialHeight)),
       width: frame.width - axisWidth,
-      height: frame.height,
+      height: initialHeight,
     });
   const gridWindow = getGridWindow(layout, viewport);
   const nowPosition = getNowPosition(nowY, viewport);
 
   function scrollToNow(): void {
-    verticalScrollRef.current?.scrollTo({y: nowScrollY});
+    verticalScrollRef.current?.scrollTo({y: openingY});
   }
   useScrollToNow(nowPosition === 'visible', scrollToNow);
 
   function openAtNow(): void {
     if (!hasOpenedRef.current) {
       hasOpenedRef.current = true;
-      verticalScrollRef.current?.scrollTo({y: nowScrollY, animated: false});
+      verticalScrollRef.current?.scrollTo({y: openingY, animated: false});
     }
   }
 

@@ -7,16 +7,18 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {selectIsFavourite} from '../../../state/favourites/selectors';
 import {toggleFavourite} from '../../../state/favourites/thunks';
 import {navigationRequested} from '../../../state/navigation/slice';
-import {useTheme} from '../../../theme/useTheme';
+import {darkTheme} from '../../../theme/theme';
+import {ThemeContext, useTheme} from '../../../theme/useTheme';
 
 interface SetFooterProps {
   entry: LineupEntry;
 }
 
 export function SetFooter({entry: {set, stage}}: SetFooterProps): ReactElement {
-  const {colors} = useTheme();
+  const theme = useTheme();
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(state => selectIsFavourite(state, set.id));
+  const buttonTheme = isFavourite ? darkTheme : theme;
 
   function showOnMap(): void {
     dispatch(
@@ -36,13 +38,15 @@ export function SetFooter({entry: {set, stage}}: SetFooterProps): ReactElement {
         isDisabled={stage.centroid === null}
         onPress={showOnMap}
       />
-      <Button
-        label={isFavourite ? 'Starred' : 'Star set'}
-        icon={isFavourite ? 'star' : 'star-outline'}
-        // In the light theme `favourite` is too pale behind white text; `warning` is its darker shade.
-        color={isFavourite ? colors.warning : colors.accent}
-        onPress={() => dispatch(toggleFavourite(set.id))}
-      />
+      {/* Starred is ink on gold in both themes: white on the light theme's gold lacks contrast. */}
+      <ThemeContext value={buttonTheme}>
+        <Button
+          label={isFavourite ? 'Starred' : 'Star set'}
+          icon={isFavourite ? 'star' : 'star-outline'}
+          color={buttonTheme.colors[isFavourite ? 'favourite' : 'accent']}
+          onPress={() => dispatch(toggleFavourite(set.id))}
+        />
+      </ThemeContext>
     </ButtonRow>
   );
 }
