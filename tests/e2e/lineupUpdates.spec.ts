@@ -22,7 +22,9 @@ test('acceptance 10: Check updates shows the new time of a starred set and notif
   await page.getByText('Lineup version 4').waitFor();
   await phone.openTab('Lineup');
 
-  await expect(page.getByText(/The Glade · .*21:50–22:30/)).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /^Kid Orchid, .*21:50–22:30/}),
+  ).toBeVisible();
   await expect.poll(phone.getShownNotifications).toMatchObject([
     {
       title: 'Kid Orchid moved',
