@@ -2,6 +2,7 @@ import type {AreaKind, FestivalPack} from '../festival/schemas';
 import type {LatLng} from '../geo/coordinates';
 import type {PathGraph, PlanarPoint} from '../routing/pathGraph';
 import {type Box, getBoundingBox} from './box';
+import {listCampsiteDiscs} from './campsiteDiscs';
 import {createFacilityIndex, type FacilityIndex} from './facilityIndex';
 import {listPathLines} from './pathLines';
 import {createProjection, type Projection} from './projection';
@@ -77,13 +78,13 @@ export function createMapScene(
         }
       : [],
   );
-  const areas = AREA_DRAWING_ORDER.flatMap(kind =>
-    pack.areas.filter(area => area.kind === kind),
-  ).map(({id, kind, name, polygon}) => ({
-    ...createShape(projection, id, polygon),
-    kind,
-    name,
-  }));
+  const areas = pack.areas
+    .map(({id, kind, name, polygon}) => ({
+      ...createShape(projection, id, polygon),
+      kind,
+      name,
+    }))
+    .concat(listCampsiteDiscs(pack, projection));
   return {
     projection,
     groundsBox,
@@ -91,7 +92,9 @@ export function createMapScene(
       stages.length >= 2
         ? getBoundingBox(stages.map(stage => stage.centre))
         : groundsBox,
-    areas,
+    areas: AREA_DRAWING_ORDER.flatMap(kind =>
+      areas.filter(area => area.kind === kind),
+    ),
     stages,
     paths: listPathLines(pathGraph).map((line, index) =>
       createShape(projection, `path-${index}`, line),

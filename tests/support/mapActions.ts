@@ -1,5 +1,6 @@
 import {positionReceived} from '../../src/state/location/slice';
 import {routeFocused} from '../../src/state/navigation/slice';
+import {buildLocationFix} from './sharingApp';
 import {advanceTime} from './testApp';
 
 export function moveUser({store}, point) {
@@ -10,13 +11,7 @@ export function moveUser({store}, point) {
 export async function showFriendFixes({store, services}, fixes) {
   store.dispatch(routeFocused('Map'));
   services.fixes.watchFriendFixes.emitValue(
-    fixes.map(fix => ({
-      festivalId: 'harrowfield',
-      stageId: null,
-      accuracyM: 5,
-      at: Date.now(),
-      ...fix,
-    })),
+    fixes.map(fix => buildLocationFix({stageId: null, ...fix})),
   );
   await advanceTime();
 }

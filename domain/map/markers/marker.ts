@@ -16,8 +16,8 @@ export interface StageMarker extends MarkerBase<'stage'> {
   isSelected: boolean;
   /** False when the label is wider than the stage, and needs a background of its own. */
   isInsideOutline: boolean;
-  /** The artist who is playing, when there is room for a second line. */
-  artistName: string | null;
+  /** Names the artist who is playing, when there is room for a second line. */
+  nowText: string | null;
 }
 
 export interface FacilityMarker extends MarkerBase<'facility'> {

@@ -71,7 +71,7 @@ export function getMarkerExtent(marker: MapMarker): MarkerExtent {
       const textWidth = estimateTextWidth(marker.label ?? '', STAGE_FONT_SIZE);
       return addLabel(
         centreExtent(textWidth + 2 * LABEL_PADDING, LABEL_HEIGHT),
-        marker.kind === 'stage' ? marker.artistName : null,
+        marker.kind === 'stage' ? marker.nowText : null,
       );
     }
     case 'friends': {

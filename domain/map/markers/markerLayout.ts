@@ -54,7 +54,11 @@ function placeStages(
     const artistName = artistNamesByStageId.get(stage.id) ?? null;
     const isSelected = stage.id === selectedStageId;
     placeMarker(
-      listStageCandidates(stage, camera.scale, artistName, isSelected),
+      listStageCandidates(stage, stages, {
+        scale: camera.scale,
+        artistName,
+        isSelected,
+      }),
       STAGE_SPACING,
     );
   }

@@ -39,7 +39,7 @@ export function StageLabel({marker}: StageLabelProps): ReactElement {
           {marker.label}
         </AppText>
       </View>
-      <MarkerLabel text={marker.artistName} color={colors.success} />
+      <MarkerLabel text={marker.nowText} color={colors.success} />
     </>
   );
 }

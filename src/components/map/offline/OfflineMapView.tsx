@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
@@ -22,13 +22,19 @@ export function OfflineMapView(props: MapViewProps): ReactElement {
   const animatedCamera = useAnimatedCamera(props.camera, props.onCameraChange);
   const gesture = useMapGesture(animatedCamera, props);
   const {x, y, scale} = animatedCamera;
-  const sceneStyle = useAnimatedStyle(() => ({
-    transform: [
-      {scale: scale.get()},
-      {translateX: -x.get()},
-      {translateY: -y.get()},
-    ],
-  }));
+  const pixelRatio = PixelRatio.get();
+  const sceneStyle = useAnimatedStyle(() => {
+    // Whole pixels keep the tiles sharp.
+    const toOffset = (metres: number): number =>
+      Math.round(-metres * scale.get() * pixelRatio) / pixelRatio;
+    return {
+      transform: [
+        {translateX: toOffset(x.get())},
+        {translateY: toOffset(y.get())},
+        {scale: scale.get()},
+      ],
+    };
+  });
 
   return (
     <GestureDetector gesture={gesture}>
