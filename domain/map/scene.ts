@@ -2,7 +2,6 @@ import type {AreaKind, FestivalPack} from '../festival/schemas';
 import type {LatLng} from '../geo/coordinates';
 import type {PathGraph, PlanarPoint} from '../routing/pathGraph';
 import {type Box, getBoundingBox} from './box';
-import {listCampsiteDiscs} from './campsiteDiscs';
 import {createFacilityIndex, type FacilityIndex} from './facilityIndex';
 import {listPathLines} from './pathLines';
 import {createProjection, type Projection} from './projection';
@@ -78,13 +77,11 @@ export function createMapScene(
         }
       : [],
   );
-  const areas = pack.areas
-    .map(({id, kind, name, polygon}) => ({
-      ...createShape(projection, id, polygon),
-      kind,
-      name,
-    }))
-    .concat(listCampsiteDiscs(pack, projection));
+  const areas = pack.areas.map(({id, kind, name, polygon}) => ({
+    ...createShape(projection, id, polygon),
+    kind,
+    name,
+  }));
   return {
     projection,
     groundsBox,

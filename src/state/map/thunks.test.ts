@@ -18,7 +18,15 @@ describe('pressMap', () => {
   it('selects the stage under the point', async () => {
     const {store} = await launchAppAtFestival();
 
-    store.dispatch(pressMap(buildPoint(340, 20), null));
+    store.dispatch(pressMap(buildPoint(340, 20), null, 20));
+
+    expect(selectMapSelection(store.getState())).toEqual(FOUNDRY);
+  });
+
+  it('selects a stage that is smaller than the touch', async () => {
+    const {store} = await launchAppAtFestival();
+
+    store.dispatch(pressMap(buildPoint(360, 80), null, 100));
 
     expect(selectMapSelection(store.getState())).toEqual(FOUNDRY);
   });
@@ -27,7 +35,7 @@ describe('pressMap', () => {
     const {store} = await launchAppAtFestival();
     store.dispatch(selectionChanged(FOUNDRY));
 
-    store.dispatch(pressMap(buildPoint(200, 200), null));
+    store.dispatch(pressMap(buildPoint(200, 200), null, 20));
 
     expect(selectMapSelection(store.getState())).toBeNull();
   });
@@ -51,7 +59,7 @@ describe('pressMap', () => {
     async (marker, expected) => {
       const {store} = await launchAppAtFestival();
 
-      store.dispatch(pressMap(buildPoint(0, 0), {...marker, x: 0, y: 0}));
+      store.dispatch(pressMap(buildPoint(0, 0), {...marker, x: 0, y: 0}, 20));
 
       expect(selectMapSelection(store.getState())).toEqual(expected);
     },
@@ -61,7 +69,7 @@ describe('pressMap', () => {
     const {store} = await launchAppAtFestival();
     store.dispatch(startPinDraft({point: buildPoint(0, 0)}));
 
-    store.dispatch(pressMap(buildPoint(340, 20), null));
+    store.dispatch(pressMap(buildPoint(340, 20), null, 20));
 
     expect(selectPinDraftPoint(store.getState())).toEqual(buildPoint(340, 20));
     expect(selectMapSelection(store.getState())).toBeNull();

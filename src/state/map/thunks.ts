@@ -1,6 +1,9 @@
 import type {FacilityKind} from '../../../domain/festival/schemas';
 import type {LatLng} from '../../../domain/geo/coordinates';
-import {findStageAt} from '../../../domain/location/stageLookup';
+import {
+  findNearestStage,
+  findStageAt,
+} from '../../../domain/location/stageLookup';
 import type {MapMarker} from '../../../domain/map/markers/marker';
 import {findFacilityByShortestWalk} from '../../../domain/map/nearestFacility';
 import {selectPack} from '../festival/selectors';
@@ -78,10 +81,17 @@ export function activateMarker(marker: MapMarker): AppThunk {
   };
 }
 
-/** `marker` is the one under `point`, if any. */
-export function pressMap(point: LatLng, marker: MapMarker | null): AppThunk {
+/** `marker` is the one under `point`, if any. A stage within `touchRadiusM` also counts as pressed. */
+export function pressMap(
+  point: LatLng,
+  marker: MapMarker | null,
+  touchRadiusM: number,
+): AppThunk {
   return (dispatch, getState) => {
-    const stage = findStageAt(point, selectPack(getState())?.stages ?? []);
+    const stages = selectPack(getState())?.stages ?? [];
+    const stage =
+      findStageAt(point, stages) ??
+      findNearestStage(point, stages, touchRadiusM);
     if (selectPinDraftPoint(getState())) {
       dispatch(moveDraft(point));
     } else if (marker) {

@@ -2,6 +2,7 @@ import {memo, type ReactElement, useCallback} from 'react';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
 import {findMarkerAt} from '../../../../domain/map/markers/markerGeometry';
+import type {PlanarPoint} from '../../../../domain/routing/pathGraph';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import type {MapViewProps} from '../../../services/mapView';
 import {
@@ -14,6 +15,7 @@ import {
   longPressMap,
   pressMap,
 } from '../../../state/map/thunks';
+import {MIN_TARGET_SIZE} from '../../../theme/metrics';
 import {useMapMarkers} from '../useMapMarkers';
 import {useMapView} from '../useMapView';
 
@@ -38,6 +40,13 @@ export const MapCanvas = memo(function MapCanvasContent(
     (marker: MapMarker) => dispatch(activateMarker(marker)),
     [dispatch],
   );
+
+  function pressPoint(point: PlanarPoint): void {
+    const marker = findMarkerAt(markers, point, camera.scale);
+    const touchRadiusM = MIN_TARGET_SIZE / 2 / camera.scale;
+    dispatch(pressMap(unprojectPoint(point), marker, touchRadiusM));
+  }
+
   return (
     <MapView
       {...props}
@@ -45,14 +54,7 @@ export const MapCanvas = memo(function MapCanvasContent(
       route={route}
       accuracyCircle={accuracyCircle}
       selectedStageId={selectedStageId}
-      onPress={point =>
-        dispatch(
-          pressMap(
-            unprojectPoint(point),
-            findMarkerAt(markers, point, camera.scale),
-          ),
-        )
-      }
+      onPress={pressPoint}
       onLongPress={point => dispatch(longPressMap(unprojectPoint(point)))}
       onMarkerActivate={onMarkerActivate}
       onError={onError}
