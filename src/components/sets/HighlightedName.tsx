@@ -17,11 +17,15 @@ export function HighlightedName({
   const {colors} = useTheme();
   return (
     <>
-      {splitNameByMatch(name, query).map(({text, isMatch}, index) => (
-        <Text key={index} style={isMatch && {color: colors.accent}}>
-          {text}
-        </Text>
-      ))}
+      {splitNameByMatch(name, query).map(({text, isMatch}, index) =>
+        isMatch ? (
+          <Text key={index} style={{color: colors.accent}}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
     </>
   );
 }

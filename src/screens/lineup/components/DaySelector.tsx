@@ -22,6 +22,7 @@ export function DaySelector({date}: DaySelectorProps): ReactElement {
   const days = useAppSelector(selectLineupDays);
   const clashDates = useAppSelector(selectDatesWithUndecidedClashes);
   const scrollViewRef = useRef<ScrollView>(null);
+  const previousDateRef = useRef(date);
   const frame = useSafeAreaFrame();
   const [contentWidth, setContentWidth] = useState(0);
 
@@ -29,8 +30,12 @@ export function DaySelector({date}: DaySelectorProps): ReactElement {
   const selectedCentreX = (contentWidth * (selectedIndex + 0.5)) / days.length;
   useEffect(() => {
     const x = Math.max(0, selectedCentreX - frame.width / 2);
-    scrollViewRef.current?.scrollTo({x});
-  }, [selectedCentreX, frame.width]);
+    scrollViewRef.current?.scrollTo({
+      x,
+      animated: date !== previousDateRef.current,
+    });
+    previousDateRef.current = date;
+  }, [date, selectedCentreX, frame.width]);
 
   const options = days.map(day => {
     const label = formatDate(day.date, 'EEE d');

@@ -1,4 +1,4 @@
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, useDeferredValue, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
@@ -69,6 +69,9 @@ export function ScheduleGrid({
       height: initialHeight,
     });
   const gridWindow = getGridWindow(layout, viewport);
+  // The axes appear at once, and the first cells follow in a render that a touch can interrupt.
+  const areCellsMounted = useDeferredValue(true, false);
+  const cells = areCellsMounted ? listWindowCells(layout, gridWindow) : [];
   const nowPosition = getNowPosition(nowY, viewport);
 
   function scrollToNow(): void {
@@ -87,6 +90,7 @@ export function ScheduleGrid({
     <View style={styles.grid}>
       <StageHeaderRow
         columns={listWindowColumns(layout, gridWindow)}
+        contentWidth={width}
         scale={scale}
         scrollX={scrollX}
         scrollY={scrollY}
@@ -112,7 +116,7 @@ export function ScheduleGrid({
             showsHorizontalScrollIndicator={false}
             style={{marginLeft: axisWidth}}>
             <View style={{width: width + spacing.md, height}}>
-              {listWindowCells(layout, gridWindow).map(cell => (
+              {cells.map(cell => (
                 <SetCell
                   key={cell.entry.set.id}
                   cell={cell}

@@ -11,12 +11,14 @@ const HEADER_HEIGHT = 46;
 
 interface StageHeaderRowProps extends ScrollOffsets {
   columns: readonly GridColumn[];
+  contentWidth: number;
   scale: number;
 }
 
 /** Stays above the grid and follows its horizontal offset. */
 export function StageHeaderRow({
   columns,
+  contentWidth,
   scale,
   scrollX,
   scrollY,
@@ -32,7 +34,8 @@ export function StageHeaderRow({
         styles.row,
         {height: HEADER_HEIGHT * scale, marginLeft: TIME_AXIS_WIDTH * scale},
       ]}>
-      <Animated.View style={[styles.headers, offsetStyle]}>
+      <Animated.View
+        style={[styles.headers, {width: contentWidth}, offsetStyle]}>
         {columns.map(column => (
           <StageHeader
             key={column.stage.id}

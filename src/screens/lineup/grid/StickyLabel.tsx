@@ -1,9 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
 
 import type {Rectangle} from '../../../../domain/grid/gridLayout';
 import {GRID_TOP_PADDING} from './gridMetrics';
@@ -24,15 +20,10 @@ export function StickyLabel({
   scrollY,
   children,
 }: StickyLabelProps): ReactElement {
-  // Derived values, so that the style updates only on the frames in which the label moves.
-  const translateX = useDerivedValue(() =>
-    clamp(scrollX.get() - range.x, 0, range.width),
-  );
-  const translateY = useDerivedValue(() =>
-    clamp(scrollY.get() - GRID_TOP_PADDING - range.y, 0, range.height),
-  );
+  // Reanimated skips an update of unchanged numbers, but would apply a `transform` on every frame.
   const stickyStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: translateX.get()}, {translateY: translateY.get()}],
+    left: clamp(scrollX.get() - range.x, 0, range.width),
+    top: clamp(scrollY.get() - GRID_TOP_PADDING - range.y, 0, range.height),
   }));
   return (
     <Animated.View style={[{width}, stickyStyle]}>{children}</Animated.View>

@@ -15,6 +15,9 @@ import {useTheme} from '../../../theme/useTheme';
 import {BACK_TO_NOW_CLEARANCE} from '../components/BackToNowButton';
 import {HiddenSetsNotice} from './HiddenSetsNotice';
 
+/** About two rows beyond each edge; every mounted row renders again on a keystroke. */
+const DRAW_DISTANCE = 180;
+
 interface SetListProps extends Pick<
   FlashListProps<ListRow>,
   | 'initialScrollIndex'
@@ -65,6 +68,7 @@ export function SetList({
     <FlashList
       {...listProps}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
