@@ -2,7 +2,7 @@ import {SECOND_MS} from '../time/units';
 import type {Reading} from './readings';
 
 /** The filtered signal of two stationary phones seldom drifts this far. */
-const MIN_CHANGE_DB = 4;
+const MIN_CHANGE_DB = 5;
 const TREND_TIMEOUT_MS = 4 * SECOND_MS;
 
 export type SignalTrend = 'rising' | 'falling' | 'steady';

@@ -1,17 +1,25 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {spacing} from '../../theme/metrics';
+import {typography} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
 import {type StatusText, useAnnouncement} from './useAnnouncement';
 
+/** Fits the longest fixed title on one line. */
+const FONT_SIZE_PER_WIDTH = 0.074;
+
 export function AnnouncedStatus({title, message}: StatusText): ReactElement {
   const {colors} = useTheme();
+  const {width} = useWindowDimensions();
+  const fontSize = Math.min(
+    typography.title.fontSize,
+    width * FONT_SIZE_PER_WIDTH,
+  );
   useAnnouncement({title, message});
   return (
     <View style={styles.status}>
-      <AppText role="heading" variant="title" isCentered style={styles.title}>
+      <AppText role="heading" variant="title" isCentered style={{fontSize}}>
         {title}
       </AppText>
       <AppText color={colors.textMuted} isCentered>
@@ -23,6 +31,5 @@ export function AnnouncedStatus({title, message}: StatusText): ReactElement {
 
 const styles = StyleSheet.create({
   // Fits a message of two lines, so that the illustration stays still when the text changes.
-  status: {minHeight: 82, gap: spacing.xs},
-  title: {fontSize: 29, lineHeight: 35},
+  status: {minHeight: 80},
 });

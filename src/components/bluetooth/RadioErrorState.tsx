@@ -29,7 +29,7 @@ export function RadioErrorState({
     },
     off: {
       title: 'Bluetooth is off',
-      message: 'Turn it on in your phone’s settings, and the search starts.',
+      message: 'Turn it on to start searching.',
     },
     unsupported: {
       title: 'No Bluetooth on this phone',

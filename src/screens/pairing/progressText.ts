@@ -6,7 +6,8 @@ function describeSearch(signal: PairingSignal | null): StatusText {
   if (!signal) {
     return {
       title: 'Searching…',
-      message: 'Open Tap phones on both phones, then hold them back to back.',
+      message:
+        'Ask your friend to open Tap phones too, then hold your phones together.',
     };
   }
   if (signal.holdProgress === 0) {

@@ -16,6 +16,16 @@ export function startPairing(): AppThunk {
   };
 }
 
+function revertConfirmation(peer: Friend): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(pairingStepChanged({kind: 'confirming', peer}));
+    // The step advances at once if the link shows that only the response was lost.
+    if (selectPairingStep(getState()).kind === 'confirming') {
+      dispatch(showErrorToast('Couldn’t confirm. Try again with more signal.'));
+    }
+  };
+}
+
 export function confirmPairing(peer: Friend): AppThunk<Promise<void>> {
   return async (dispatch, getState, {pairing}) => {
     // A refusal deletes the link, which the live query can report first as a cancellation.
@@ -33,8 +43,7 @@ export function confirmPairing(peer: Friend): AppThunk<Promise<void>> {
       return;
     }
     if (!result) {
-      dispatch(pairingStepChanged({kind: 'confirming', peer}));
-      dispatch(showErrorToast('Couldn’t confirm. Try again with more signal.'));
+      dispatch(revertConfirmation(peer));
     } else if (result.outcome === 'accepted') {
       dispatch(pairingStepChanged({kind: 'paired', peer}));
     } else if (result.outcome !== 'pending') {

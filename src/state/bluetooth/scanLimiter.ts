@@ -13,7 +13,9 @@ export function createScanLimiter(): (
 
   function getDelayMs(): number {
     const oldestStartMs = startTimes[MAX_START_COUNT - 1] ?? -Infinity;
-    return Math.max(0, oldestStartMs + START_WINDOW_MS - Date.now());
+    // The difference is negative after the phone's clock was set back.
+    const elapsedMs = Math.max(0, Date.now() - oldestStartMs);
+    return Math.max(0, START_WINDOW_MS - elapsedMs);
   }
 
   return startScan => {
