@@ -19,7 +19,7 @@ test('pins without friends', async ({openPhone}) => {
 
   await dropPin(
     phone,
-    'عند الشجرة الكبيرة <b>behind the second ice-cream van</b> 🎪',
+    '<b>Behind the second ice-cream van</b> 🎪 عند الشجرة الكبيرة',
   );
   await captureScreen(phone, 'pins-own-no-friends');
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
@@ -7,9 +7,7 @@ import {AppText} from '../AppText';
 import {Card} from '../Card';
 import type {IconName} from '../Icon';
 import {Tile} from '../Tile';
-
-/** Below this window width, in units of the text size, the tile leaves too little room for the title. */
-const MIN_WIDTH_FOR_TILE = 360;
+import {useIsNarrow} from './useIsNarrow';
 
 interface PinSummaryProps {
   icon: IconName;
@@ -27,12 +25,10 @@ export function PinSummary({
   isUnseen,
 }: PinSummaryProps): ReactElement {
   const {colors} = useTheme();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Card style={[styles.card, isUnseen && {borderColor: colors.meetPin}]}>
-      {width / fontScale >= MIN_WIDTH_FOR_TILE && (
-        <Tile icon={icon} color={colors.meetPin} size={40} />
-      )}
+      {!isNarrow && <Tile icon={icon} color={colors.meetPin} size={40} />}
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}

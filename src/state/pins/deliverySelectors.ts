@@ -71,16 +71,27 @@ export function selectReplyUploadStatus(
     : 'sent';
 }
 
+function isDelayed(status: UploadStatus): boolean {
+  return status === 'waiting' || status === 'refused';
+}
+
+/** The user has answered a friend's pin, but the friend cannot see the answer. */
+export function selectIsAnswerDelayed(state: RootState, pin: MeetPin): boolean {
+  return (
+    selectOwnReply(state, pin)?.reply.status !== 'seen' &&
+    isDelayed(selectReplyUploadStatus(state, pin))
+  );
+}
+
 function selectHasServerCopy(state: RootState): boolean {
   return (state.pins.serverCopyExpiresAt ?? 0) > selectNowMs(state);
 }
 
 /** The user has removed their pin, but friends still see it. */
 export function selectIsRemovalDelayed(state: RootState): boolean {
-  const status = selectPinUploadStatus(state);
   return (
     state.pins.ownPin === null &&
-    (status === 'waiting' || status === 'refused') &&
+    isDelayed(selectPinUploadStatus(state)) &&
     selectHasServerCopy(state) &&
     selectHasFriends(state)
   );

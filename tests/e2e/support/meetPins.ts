@@ -1,3 +1,4 @@
+import {expect} from './fixtures';
 import {pressButton} from './mapScreen';
 import type {Phone} from './phone';
 
@@ -12,6 +13,10 @@ export function closeSheet({page}: Phone) {
 /** From the Map, opens the composer at the own position, with a meeting in 30 minutes. */
 export async function composePin(phone: Phone, note: string) {
   await pressButton(phone, 'Meet Here');
+  // Filling a field that is still below the viewport would scroll the sheet's layer.
+  await expect(
+    phone.page.getByRole('checkbox', {name: 'In 30 min'}),
+  ).toBeInViewport({ratio: 1});
   await phone.page.getByRole('textbox', {name: 'Note'}).fill(note);
   await phone.page.getByRole('checkbox', {name: 'In 30 min'}).click();
 }

@@ -10,8 +10,8 @@ import {joinDetails} from '../../../../domain/text/textFormat';
 import {formatClockTime} from '../../../../domain/time/timeFormat';
 import {AppText} from '../../../components/AppText';
 import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
 import {IconButton} from '../../../components/IconButton';
+import {useIsNarrow} from '../../../components/pins/useIsNarrow';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
@@ -21,6 +21,7 @@ import {
 } from '../../../state/pins/draftSelectors';
 import {spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
+import {SheetChipRow} from './SheetChipRow';
 
 interface MeetingTimePickerProps {
   meeting: MeetingOption | null;
@@ -33,6 +34,7 @@ export function MeetingTimePicker({
 }: MeetingTimePickerProps): ReactElement {
   const {colors} = useTheme();
   const {festival} = useFestivalPack();
+  const isNarrow = useIsNarrow();
   const period = useAppSelector(selectDraftPeriod);
   const options = useAppSelector(selectMeetingOptions);
   const {earlier, later} = getAdjacentMeetingTimes(
@@ -69,7 +71,7 @@ export function MeetingTimePicker({
           onPress={() => onChange(later)}
         />
       </View>
-      <ChipRow overflow="wrap">
+      <SheetChipRow overflow={isNarrow ? 'scroll' : 'wrap'}>
         {options.map(option => {
           const time = formatClockTime(festival, option.meetAt);
           const isSelected = option === meeting;
@@ -88,7 +90,7 @@ export function MeetingTimePicker({
             />
           );
         })}
-      </ChipRow>
+      </SheetChipRow>
     </>
   );
 }

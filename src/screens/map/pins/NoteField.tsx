@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {
   hasQuickNote,
@@ -8,10 +7,9 @@ import {
 } from '../../../../domain/pins/quickNotes';
 import {MAX_NOTE_LENGTH} from '../../../../domain/pins/schemas';
 import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
 import {TextField} from '../../../components/TextField';
-import {spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
+import {SheetChipRow} from './SheetChipRow';
 
 interface NoteFieldProps {
   note: string;
@@ -31,24 +29,18 @@ export function NoteField({note, onChange}: NoteFieldProps): ReactElement {
         returnKeyType="done"
         color={colors.meetPin}
       />
-      <View style={styles.quickNotes}>
-        <ChipRow overflow="scroll">
-          {listQuickNotes(note).map(quickNote => (
-            <Chip
-              key={quickNote}
-              role="checkbox"
-              label={quickNote}
-              color={colors.meetPin}
-              isSelected={hasQuickNote(note, quickNote)}
-              onPress={() => onChange(toggleQuickNote(note, quickNote))}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <SheetChipRow overflow="scroll">
+        {listQuickNotes(note).map(quickNote => (
+          <Chip
+            key={quickNote}
+            role="checkbox"
+            label={quickNote}
+            color={colors.meetPin}
+            isSelected={hasQuickNote(note, quickNote)}
+            onPress={() => onChange(toggleQuickNote(note, quickNote))}
+          />
+        ))}
+      </SheetChipRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  quickNotes: {marginHorizontal: -spacing.screen},
-});
