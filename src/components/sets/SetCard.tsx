@@ -21,6 +21,8 @@ import {useSetTags} from './useSetTags';
 interface SetCardProps {
   entry: LineupEntry;
   title: ReactNode;
+  /** Otherwise the title is cut after two lines. */
+  isTitleWhole?: boolean;
   details: [string, string];
   /** `title` and `details` for screen readers; the phase and the tags are appended. */
   accessibilityLabel: string;
@@ -29,6 +31,7 @@ interface SetCardProps {
 export function SetCard({
   entry: {set, artist, stageRank},
   title,
+  isTitleWhole,
   details,
   accessibilityLabel,
 }: SetCardProps): ReactElement {
@@ -63,7 +66,7 @@ export function SetCard({
               variant="rowTitle"
               color={isMuted || isCancelled ? colors.textMuted : colors.text}
               isStruckThrough={isCancelled}
-              numberOfLines={2}>
+              numberOfLines={isTitleWhole ? undefined : 2}>
               {title}
             </AppText>
             <DetailPair first={details[0]} second={details[1]} />

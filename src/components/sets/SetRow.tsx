@@ -39,6 +39,8 @@ export const SetRow = memo(function SetRowContent({
           artist.name
         )
       }
+      // The match can be at the end of a long name.
+      isTitleWhole={query !== undefined}
       details={[stage.name, timeText]}
       accessibilityLabel={`${artist.name}, ${stage.name}, ${timeText}`}
     />
