@@ -18,21 +18,22 @@ export async function copyDisplayNameToLinks(
     return;
   }
 
+  // Outside the transaction, so that it blocks no new link; a new link gets the new name anyway.
+  const {docs} = await server.firestore
+    .collection('friendLinks')
+    .where('users', 'array-contains', after.uid)
+    .get();
   await runTransaction(server, async context => {
-    const {firestore, transaction} = context;
+    const {transaction} = context;
     // The event can be out of date, so the name comes from the stored document.
     const user = await readActiveUser(context, after.uid);
-    if (!user) {
+    if (!user || docs.length === 0) {
       return;
     }
-    const links = await transaction.get(
-      firestore
-        .collection('friendLinks')
-        .where('users', 'array-contains', user.uid),
-    );
+    const links = await transaction.getAll(...docs.map(({ref}) => ref));
     const nameField = new FieldPath('displayNames', user.uid);
-    for (const link of links.docs) {
-      transaction.update(link.ref, nameField, user.displayName);
+    for (const {ref} of links.filter(link => link.exists)) {
+      transaction.update(ref, nameField, user.displayName);
     }
   });
 }
