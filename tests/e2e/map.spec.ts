@@ -1,5 +1,11 @@
 import {expect, test} from './support/fixtures';
-import {getMap, getMarker, openMap, pressButton} from './support/mapScreen';
+import {
+  getMap,
+  getMarker,
+  openMap,
+  pressButton,
+  pressMarker,
+} from './support/mapScreen';
 
 const OPEN_GROUND = {x: 200, y: 560};
 
@@ -10,7 +16,7 @@ test('with location denied, stages render and directions ask for the permission'
   await phone.setPermission('location', 'blocked');
   await phone.openTab('Map');
 
-  await getMarker(phone, /^Meridian/).click();
+  await pressMarker(phone, /^Meridian/);
   await pressButton(phone, 'Walk here');
 
   await expect(
@@ -32,7 +38,7 @@ test.describe('at 18:48 on Saturday', () => {
     await phone.setConnection('offline');
     await openMap(phone);
 
-    await getMarker(phone, /^Meridian/).click();
+    await pressMarker(phone, /^Meridian/);
 
     const sheet = phone.page.getByRole('dialog', {name: 'Meridian'});
     await expect(
@@ -47,7 +53,7 @@ test.describe('at 18:48 on Saturday', () => {
 test('directions end on arrival', async ({openPhone}) => {
   const phone = await openPhone();
   await openMap(phone);
-  await getMarker(phone, /^Meridian/).click();
+  await pressMarker(phone, /^Meridian/);
   await pressButton(phone, 'Walk here');
   const directions = phone.page.getByRole('region', {name: 'Directions'});
   await expect(directions).toContainText(/\d+ m · \d+ min/);

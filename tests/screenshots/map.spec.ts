@@ -9,6 +9,7 @@ import {
   getMarker,
   openMap,
   pressButton,
+  pressMarker,
 } from '../e2e/support/mapScreen';
 import {seedEditableFestival} from '../e2e/support/testFestivals';
 
@@ -50,7 +51,7 @@ test('saved places', async ({openPhone}) => {
 
   await pressButton(phone, 'Save');
   await phone.moveToStage('Foundry');
-  await getMarker(phone, 'Saved place: My tent').click();
+  await pressMarker(phone, 'Saved place: My tent');
   await captureScreen(phone, 'map-saved-place');
 });
 
@@ -71,7 +72,7 @@ test('friends', async ({openPhone}) => {
   await phone.setConnection('offline');
   await captureScreen(phone, 'map-friends-offline');
 
-  await getMarker(phone, /Mina/).click();
+  await pressMarker(phone, /Mina/);
   await captureScreen(phone, 'map-friend-group');
 
   await pressButton(phone, /^Mina, At Foundry/);
@@ -87,7 +88,7 @@ test('no usable position', async ({openPhone}) => {
   await phone.setPermission('location', 'blocked');
   await captureScreen(phone, 'map-location-denied');
 
-  await getMarker(phone, /^Meridian/).click();
+  await pressMarker(phone, /^Meridian/);
   await pressButton(phone, 'Walk here');
   await captureScreen(phone, 'map-directions-denied');
 });

@@ -11,7 +11,7 @@ import type {MapMarker} from './marker';
 
 export const BADGE_SIZE = 26;
 export const AVATAR_SIZE = 36;
-export const AVATAR_STEP = 22;
+export const AVATAR_STEP = 27;
 export const MAX_AVATAR_COUNT = 3;
 export const OWN_DOT_SIZE = 22;
 export const PIN_WIDTH = 38;
@@ -22,6 +22,7 @@ export const LABEL_PADDING = 7;
 export const LABEL_FONT_SIZE = 11;
 export const STAGE_FONT_SIZE = 12;
 const MAX_TEXT_WIDTH = 150;
+const NARROW_CHARACTERS = ' .·:’Iijl';
 const MIN_TARGET_SIZE = 44;
 
 /** How far a marker reaches from its point, in points. */
@@ -35,7 +36,10 @@ function getCharacterWidthEm(character: string): number {
   if (character >= '\u2e80') {
     return 1.1;
   }
-  return character === character.toLowerCase() ? 0.54 : 0.68;
+  if (NARROW_CHARACTERS.includes(character)) {
+    return 0.3;
+  }
+  return character === character.toLowerCase() ? 0.58 : 0.68;
 }
 
 /** Estimated for the bold system font, because markers are placed before any text is measured. */

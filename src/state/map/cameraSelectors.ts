@@ -10,6 +10,14 @@ import {
 } from './selectionSelectors';
 import {type CameraFocus, selectCameraFocus, selectDirections} from './slice';
 
+/** When a sheet closes during directions, the camera returns to the route. */
+function selectEffectiveFocus(state: RootState): CameraFocus | null {
+  const focus = selectCameraFocus(state);
+  const isOnSelection =
+    focus?.kind === 'selection' || focus?.kind === 'pressedPoint';
+  return isOnSelection && !selectSelectedPoint(state) ? {kind: 'route'} : focus;
+}
+
 function selectFocusPoint(state: RootState, focus: CameraFocus): LatLng | null {
   switch (focus.kind) {
     case 'point':
@@ -25,7 +33,7 @@ function selectFocusPoint(state: RootState, focus: CameraFocus): LatLng | null {
 
 /** Null leaves the camera where it is. The result is a new object: compare it shallowly. */
 export function selectCameraGoal(state: RootState): CameraGoal | null {
-  const focus = selectCameraFocus(state);
+  const focus = selectEffectiveFocus(state);
   if (focus?.kind === 'grounds') {
     return {kind: 'grounds'};
   }

@@ -3,10 +3,16 @@ import {selectLineupIndex} from '../festival/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectOwnPosition} from '../location/selectors';
 import {navigationRequested} from '../navigation/slice';
+import {selectPinDraftPoint} from '../pins/selectors';
 import {showToast, type ToastContent} from '../toast/slice';
 import type {RootState} from '../types';
 import {selectDestination} from './selectionSelectors';
-import {type Directions, directionsEnded, selectDirections} from './slice';
+import {
+  cameraFocusChanged,
+  type Directions,
+  directionsEnded,
+  selectDirections,
+} from './slice';
 
 interface DirectionsEnd {
   directions: Directions;
@@ -60,7 +66,15 @@ export function startMapListeners({
   services,
   dispatch,
   watchState,
+  runWhile,
 }: ListenerContext): void {
+  runWhile(
+    state => selectPinDraftPoint(state) !== null,
+    () => {
+      dispatch(cameraFocusChanged({kind: 'selection'}));
+    },
+  );
+
   watchState(selectDirectionsEnd, end => {
     if (!end) {
       return;

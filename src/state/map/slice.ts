@@ -40,7 +40,7 @@ export interface Directions {
 /** What the camera keeps in view until the user moves the map. */
 export type CameraFocus =
   | {kind: 'grounds' | 'ownPosition' | 'route' | 'selection' | 'pressedPoint'}
-  | {kind: 'point'; point: LatLng; minScale?: number};
+  | {kind: 'point'; point: LatLng; minScale: number};
 
 interface MapState extends z.infer<typeof storedMapSchema> {
   /** The festival that the fields below refer to. */
@@ -62,7 +62,7 @@ const initialState: MapState = {
   festivalId: null,
   selection: null,
   directions: null,
-  cameraFocus: null,
+  cameraFocus: {kind: 'grounds'},
   centre: null,
   sheetHeight: 0,
 };
@@ -84,8 +84,6 @@ const mapSlice = createSlice({
       state.selection = action.payload;
       if (action.payload) {
         state.cameraFocus = {kind: 'selection'};
-      } else if (state.cameraFocus?.kind !== 'point') {
-        state.cameraFocus = state.directions ? {kind: 'route'} : null;
       }
     },
     /** Unlike `selectionChanged`, it keeps the zoom, and pans only if a sheet would cover the subject. */
@@ -100,9 +98,6 @@ const mapSlice = createSlice({
     },
     directionsEnded: state => {
       state.directions = null;
-    },
-    cameraFocusRequested: (state, action: PayloadAction<LatLng>) => {
-      state.cameraFocus = {kind: 'point', point: action.payload};
     },
     cameraFocusChanged: (state, action: PayloadAction<CameraFocus | null>) => {
       state.cameraFocus = action.payload;
@@ -142,7 +137,7 @@ const mapSlice = createSlice({
           state.festivalId = festival.id;
           state.selection = null;
           state.directions = null;
-          state.cameraFocus = null;
+          state.cameraFocus = initialState.cameraFocus;
           state.centre = null;
         }
       }),
@@ -162,7 +157,6 @@ export const {
   mapPressed,
   directionsStarted,
   directionsEnded,
-  cameraFocusRequested,
   cameraFocusChanged,
   centreChanged,
   sheetHeightChanged,

@@ -9,7 +9,12 @@ import {navigationRequested} from '../navigation/slice';
 import {selectPinDraftPoint} from '../pins/selectors';
 import {startPinDraft} from '../pins/thunks';
 import {selectCameraGoal} from './cameraSelectors';
-import {centreChanged, selectionChanged, selectMapSelection} from './slice';
+import {
+  centreChanged,
+  directionsStarted,
+  selectionChanged,
+  selectMapSelection,
+} from './slice';
 import {pressMap, recentreMap, showNearestFacility} from './thunks';
 
 const FOUNDRY = {kind: 'stage', stageId: 'foundry'};
@@ -136,6 +141,30 @@ describe('camera goal', () => {
       kind: 'focus',
       point: buildPoint(360, 0),
     });
+  });
+
+  it('is a new pin draft', async () => {
+    const {store} = await launchAppAtFestival();
+
+    store.dispatch(startPinDraft({point: buildPoint(50, 50)}));
+
+    expect(selectCameraGoal(store.getState())).toEqual({
+      kind: 'focus',
+      point: buildPoint(50, 50),
+    });
+  });
+
+  it('returns to the route when a sheet closes during directions', async () => {
+    const app = await launchAppAtFestival();
+    moveUser(app, buildPoint(0, 0));
+    app.store.dispatch(
+      directionsStarted({point: buildPoint(0, 500), label: 'My tent'}),
+    );
+    app.store.dispatch(selectionChanged(FOUNDRY));
+
+    app.store.dispatch(selectionChanged(null));
+
+    expect(selectCameraGoal(app.store.getState()).kind).toBe('route');
   });
 
   it('ignores a selected point that is far from the grounds', async () => {

@@ -17,3 +17,9 @@ export async function openMap(phone: Phone) {
 export function pressButton({page}: Phone, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true}).click();
 }
+
+/** Waits for the sheet, because the map holds a tap back until it cannot become a double tap. */
+export async function pressMarker(phone: Phone, name: string | RegExp) {
+  await getMarker(phone, name).click();
+  await phone.page.getByRole('dialog').waitFor();
+}

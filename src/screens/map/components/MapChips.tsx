@@ -6,6 +6,7 @@ import {ChipRow} from '../../../components/ChipRow';
 import {FACILITY_ICONS} from '../../../components/map/mapIcons';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {selectFacilitiesByKind} from '../../../state/map/sceneSelectors';
+import {selectHighlightedKind} from '../../../state/map/selectionSelectors';
 import {selectionChanged} from '../../../state/map/slice';
 import {showNearestFacility} from '../../../state/map/thunks';
 
@@ -18,6 +19,7 @@ const FACILITY_CHIPS: {kind: FacilityKind; label: string}[] = [
 export function MapChips(): ReactElement {
   const dispatch = useAppDispatch();
   const facilitiesByKind = useAppSelector(selectFacilitiesByKind);
+  const highlightedKind = useAppSelector(selectHighlightedKind);
   return (
     <ChipRow overflow="scroll">
       <Chip
@@ -31,6 +33,7 @@ export function MapChips(): ReactElement {
             key={kind}
             icon={FACILITY_ICONS[kind]}
             label={label}
+            isSelected={kind === highlightedKind}
             accessibilityLabel={`Nearest ${label.toLowerCase()}`}
             onPress={() => dispatch(showNearestFacility(kind))}
           />

@@ -69,11 +69,13 @@ export function FriendSheet({uid}: FriendSheetProps): ReactElement | null {
       {visibleFix && (
         <Card>
           <ListRow
-            icon="map-marker-outline"
-            title={describePoint(pack, visibleFix.fix)}
+            icon={walkSummary ? 'walk' : 'map-marker-outline'}
+            title={walkSummary ?? 'Last position'}
             subtitle={joinDetails([
-              walkSummary,
-              visibleFix.isStale && 'May have moved since',
+              describePoint(pack, visibleFix.fix),
+              visibleFix.isStale
+                ? 'may have moved since'
+                : `accurate to ${Math.ceil(visibleFix.fix.accuracyM)} m`,
             ])}
           />
         </Card>

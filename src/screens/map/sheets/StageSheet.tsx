@@ -67,7 +67,7 @@ export function StageSheet({stageId}: StageSheetProps): ReactElement | null {
             icon="map-marker-off-outline"
             color={colors.warning}
             title="Not on the map"
-            subtitle="No location has been published for this stage. A steward will know the way."
+            subtitle="This stage has no published location. Ask a steward."
           />
         </Card>
       )}
