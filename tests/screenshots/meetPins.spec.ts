@@ -59,7 +59,9 @@ test('pins between friends', async ({openPhone}) => {
 
   await pressButton(alex, /^Meet Mina/);
   await alex.page.getByRole('radio', {name: 'On my way'}).click();
-  await expect(getSheet(alex, 'Mina’s pin')).toContainText('Reply sent');
+  await expect(getSheet(alex, 'Mina’s pin')).toContainText(
+    'Your reply was sent',
+  );
   await captureScreen(alex, 'pins-friend');
   await captureScreen(mina, 'pins-own-seen');
 

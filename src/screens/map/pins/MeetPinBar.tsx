@@ -11,7 +11,9 @@ import {useTheme} from '../../../theme/useTheme';
 import {MeetHereButton} from './MeetHereButton';
 
 /** The visible part of the next card, which shows that the row scrolls. */
-const NEXT_CARD_WIDTH = 28;
+const NEXT_CARD_WIDTH = 12;
+/** The row extends under the button, past its rounded corners. */
+const ROW_OVERLAP = spacing.sm + radius.card;
 
 export function MeetPinBar(): ReactElement {
   const {colors} = useTheme();
@@ -31,7 +33,9 @@ export function MeetPinBar(): ReactElement {
           showsHorizontalScrollIndicator={false}
           snapToInterval={cardWidth + spacing.sm}
           decelerationRate="fast"
-          onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
+          onLayout={event =>
+            setRowWidth(event.nativeEvent.layout.width - ROW_OVERLAP)
+          }
           style={styles.row}
           contentContainerStyle={styles.cards}>
           {isRemovalDelayed && (
@@ -65,6 +69,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  row: {flex: 1},
-  cards: {gap: spacing.sm},
+  row: {flex: 1, marginRight: -ROW_OVERLAP},
+  cards: {gap: spacing.sm, paddingRight: ROW_OVERLAP},
 });

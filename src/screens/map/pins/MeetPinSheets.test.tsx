@@ -170,7 +170,7 @@ describe('a friend’s pin', () => {
     await pressControl('On my way', 'radio');
 
     expect(
-      screen.getByText('Reply sent · Reminder at 19:23'),
+      screen.getByText('Your reply was sent · Reminder at 19:23'),
     ).toBeOnTheScreen();
   });
 
@@ -178,7 +178,7 @@ describe('a friend’s pin', () => {
     await act(() => setPermissionStatus(app, 'notifications', 'blocked'));
     await pressControl('On my way', 'radio');
 
-    expect(screen.getByText('Reply sent')).toBeOnTheScreen();
+    expect(screen.getByText('Your reply was sent')).toBeOnTheScreen();
   });
 
   it('shows an unsent reply on its card', async () => {

@@ -29,8 +29,8 @@ const OPTIONS: SegmentOption<ReplyStatus>[] = [
 const UPLOAD_TEXTS: Record<UploadStatus, string> = {
   sending: 'Sending…',
   waiting: 'Waiting for signal',
-  refused: 'Not sent. Tap it to try again',
-  sent: 'Reply sent',
+  refused: 'Not sent. Tap your reply to try again',
+  sent: 'Your reply was sent',
 };
 
 interface ReplyControlProps {

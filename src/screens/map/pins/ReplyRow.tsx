@@ -37,45 +37,37 @@ export function ReplyRow({
   const {colors} = useTheme();
   const nowMs = useAppSelector(selectNowMs);
   const {icon, colorName} = TAG_STYLES[reply.status];
+  const walkMinutes = isCurrent ? reply.walkMinutes : null;
   return (
     <View accessible style={styles.row}>
       <Avatar uid={friend.uid} displayName={friend.displayName} size={34} />
       <View style={styles.text}>
-        <View style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
-            {friend.displayName}
-            {isCurrent && (
-              <AppText variant="caption">{` · ${formatTimeAgo(reply.at, nowMs)}`}</AppText>
-            )}
-          </AppText>
-          <Tag
-            icon={icon}
-            label={describeReply(
-              isCurrent ? reply : {...reply, walkMinutes: null},
-              nowMs,
-            )}
-            color={isCurrent ? colors[colorName] : colors.textMuted}
-          />
-        </View>
-        {!isCurrent && (
-          <AppText variant="caption" color={colors.warning}>
-            Hasn’t seen the latest change
-          </AppText>
-        )}
+        <AppText variant="rowTitle" numberOfLines={1}>
+          {friend.displayName}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isCurrent ? undefined : colors.warning}>
+          {isCurrent
+            ? formatTimeAgo(reply.at, nowMs)
+            : 'Hasn’t seen the latest change'}
+        </AppText>
       </View>
+      <Tag
+        icon={icon}
+        label={describeReply({...reply, walkMinutes}, nowMs)}
+        color={isCurrent ? colors[colorName] : colors.textMuted}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1},
-  titleRow: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.md,
   },
-  name: {flexShrink: 1},
+  text: {flex: 1, minWidth: 80},
 });
