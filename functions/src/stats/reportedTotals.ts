@@ -1,11 +1,10 @@
 import type {StatsTotals} from '../../../domain/stats/schemas';
+import {MAX_SPEED_M_PER_S} from '../../../domain/stats/totals';
 import {
   type FestivalCalendar,
   getFestivalInterval,
 } from '../../../domain/time/festivalCalendar';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time/units';
-
-const MAX_SPEED_M_PER_S = 3;
 
 /** Reduces `totals` to what is possible in the time that the festival has been running. */
 export function clampTotals(
@@ -25,19 +24,5 @@ export function clampTotals(
       totals.mainStageMinutes,
       Math.floor(elapsedMs / MINUTE_MS),
     ),
-  };
-}
-
-/** Merges by maximum and union, so that duplicated and reordered reports give the same result. */
-export function mergeTotals(
-  first: StatsTotals,
-  second: StatsTotals,
-): StatsTotals {
-  return {
-    stagesVisited: [
-      ...new Set([...first.stagesVisited, ...second.stagesVisited]),
-    ],
-    distanceM: Math.max(first.distanceM, second.distanceM),
-    mainStageMinutes: Math.max(first.mainStageMinutes, second.mainStageMinutes),
   };
 }

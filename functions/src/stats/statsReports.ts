@@ -11,6 +11,7 @@ import {
   statsSchema,
   type StatsTotals,
 } from '../../../domain/stats/schemas';
+import {EMPTY_TOTALS, mergeTotals} from '../../../domain/stats/totals';
 import {requireCaller} from '../account/users';
 import {
   type CallContext,
@@ -19,18 +20,12 @@ import {
   type TransactionContext,
 } from '../context';
 import {readDocument} from '../documents';
-import {clampTotals, mergeTotals} from './reportedTotals';
+import {clampTotals} from './reportedTotals';
 
 interface StatsReport {
   festivalId: string;
   totals: StatsTotals;
 }
-
-const EMPTY_TOTALS: StatsTotals = {
-  stagesVisited: [],
-  distanceM: 0,
-  mainStageMinutes: 0,
-};
 
 async function requireFestival(
   {firestore}: ServerContext,
