@@ -11,7 +11,7 @@ import {
 export const MAX_SCALE = 8;
 /** Close enough to tell a point from its neighbours. */
 const DETAIL_SCALE = 0.9;
-const MAX_FIT_SCALE = 1.8;
+const MAX_FIT_SCALE = 1.5;
 const MIN_SCALE_FACTOR = 0.75;
 /** Leaves room for a marker and its label at the edge of the framed area. */
 const FRAME_PADDING = 48;

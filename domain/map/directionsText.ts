@@ -42,7 +42,7 @@ export function describeDirections({
   return {
     title: formatWalkSummary(walk),
     detail: walk.isEstimate
-      ? `Head ${getCompassDirection(position, destination)}. No path is mapped.`
+      ? `Head ${getCompassDirection(position, destination)} · straight line`
       : null,
   };
 }

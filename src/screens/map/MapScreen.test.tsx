@@ -85,11 +85,7 @@ describe('directions', () => {
   it.each([
     ['without a fix', null, 'Waiting for location'],
     ['far from the grounds', buildPoint(360, 40_000), 'Too far to walk'],
-    [
-      'on grounds without paths',
-      buildPoint(0, 0),
-      'Head east. No path is mapped.',
-    ],
+    ['on grounds without paths', buildPoint(0, 0), 'Head east · straight line'],
   ])('explain themselves %s', async (_name, position, expectedText) => {
     const app = await renderMap();
     if (position) {

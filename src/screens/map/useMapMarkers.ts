@@ -1,43 +1,39 @@
-import type {Camera, Viewport} from '../../../domain/map/camera';
+import {useDeferredValue, useMemo} from 'react';
+
+import type {Size} from '../../../domain/map/box';
+import type {Camera} from '../../../domain/map/camera';
 import {buildFriendMarkers} from '../../../domain/map/markers/friendMarkers';
 import type {MapMarker} from '../../../domain/map/markers/marker';
 import {layOutMarkers} from '../../../domain/map/markers/markerLayout';
 import type {MapScene} from '../../../domain/map/scene';
 import {useAppSelector} from '../../hooks/store';
-import {selectNowMs} from '../../state/device/slice';
-import {selectPointMarkers} from '../../state/map/markerSelectors';
-import {
-  selectHighlightedKind,
-  selectSelectedFacility,
-  selectSelectedStageId,
-} from '../../state/map/selectionSelectors';
-import {selectArtistNamesByStageId} from '../../state/map/stageSelectors';
-import {selectVisibleFixes} from '../../state/sharing/selectors';
+import {selectMarkerSources} from '../../state/map/markerSelectors';
 
+/** Inputs are deferred, so that mounting markers delays neither the first frame, a sheet nor the camera. */
 export function useMapMarkers(
   scene: MapScene,
-  camera: Camera,
-  viewport: Viewport,
+  latestCamera: Camera,
+  {width, height}: Size,
 ): MapMarker[] {
-  const pointMarkers = useAppSelector(selectPointMarkers);
-  const visibleFixes = useAppSelector(selectVisibleFixes);
-  const nowMs = useAppSelector(selectNowMs);
-  return layOutMarkers({
-    scene,
-    camera,
-    size: viewport,
-    fixedMarkers: [
-      ...pointMarkers,
-      ...buildFriendMarkers(
-        scene.projection,
-        visibleFixes,
-        camera.scale,
-        nowMs,
-      ),
-    ],
-    artistNamesByStageId: useAppSelector(selectArtistNamesByStageId),
-    selectedStageId: useAppSelector(selectSelectedStageId),
-    selectedFacility: useAppSelector(selectSelectedFacility),
-    highlightedKind: useAppSelector(selectHighlightedKind),
-  });
+  const camera = useDeferredValue<Camera | null>(latestCamera, null);
+  const sources = useDeferredValue(useAppSelector(selectMarkerSources));
+  return useMemo(() => {
+    if (!camera) {
+      return [];
+    }
+    const {pointMarkers, visibleFixes, nowMs, ...layoutOptions} = sources;
+    const friendMarkers = buildFriendMarkers(
+      scene.projection,
+      visibleFixes,
+      camera.scale,
+      nowMs,
+    );
+    return layOutMarkers({
+      ...layoutOptions,
+      scene,
+      camera,
+      size: {width, height},
+      fixedMarkers: [...pointMarkers, ...friendMarkers],
+    });
+  }, [scene, camera, sources, width, height]);
 }

@@ -7,14 +7,25 @@ import {joinDetails} from '../../../domain/text/textFormat';
 import {formatClockTime} from '../../../domain/time/timeFormat';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import type {AccuracyCircle, RouteShape} from '../../services/mapView';
+import {selectNowMs} from '../device/slice';
 import {selectFestival} from '../festival/selectors';
 import {selectActivePins, selectPinDraftPoint} from '../pins/selectors';
-import {selectPositionNearGrounds} from '../sharing/selectors';
+import {
+  selectPositionNearGrounds,
+  selectVisibleFixes,
+} from '../sharing/selectors';
 import type {AppSelector, RootState} from '../types';
 import {selectMapScene} from './sceneSelectors';
-import {selectShownRoute, selectShownSelection} from './selectionSelectors';
+import {
+  selectHighlightedKind,
+  selectSelectedFacility,
+  selectSelectedStageId,
+  selectShownRoute,
+  selectShownSelection,
+} from './selectionSelectors';
 import {selectSavedLocations} from './selectors';
 import {selectDirections} from './slice';
+import {selectArtistNamesByStageId} from './stageSelectors';
 
 const selectPinMarkers = createSelector(
   [selectMapScene, selectFestival, selectActivePins],
@@ -90,7 +101,7 @@ function selectUnmarkedDestination(state: RootState): LatLng | null {
 }
 
 /** The markers that do not depend on the camera, topmost first. */
-export const selectPointMarkers = createSelector(
+const selectPointMarkers = createSelector(
   [
     createPointMarkerSelector('localPin', 'New pin', selectPinDraftPoint),
     createPointMarkerSelector('localPin', 'Shared pin', selectSharedPoint),
@@ -113,6 +124,35 @@ export const selectPointMarkers = createSelector(
     selectSavedLocationMarkers,
   ],
   (...markerLists) => markerLists.flat(),
+);
+
+export const selectMarkerSources = createSelector(
+  [
+    selectPointMarkers,
+    selectVisibleFixes,
+    selectNowMs,
+    selectArtistNamesByStageId,
+    selectSelectedStageId,
+    selectSelectedFacility,
+    selectHighlightedKind,
+  ],
+  (
+    pointMarkers,
+    visibleFixes,
+    nowMs,
+    artistNamesByStageId,
+    selectedStageId,
+    selectedFacility,
+    highlightedKind,
+  ) => ({
+    pointMarkers,
+    visibleFixes,
+    nowMs,
+    artistNamesByStageId,
+    selectedStageId,
+    selectedFacility,
+    highlightedKind,
+  }),
 );
 
 export const selectRouteShape = createSelector(

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import {getOverviewTile, listVisibleTiles} from '../../../../domain/map/tiles';
 import type {MapViewProps} from '../../../services/mapView';
@@ -18,10 +18,12 @@ export function TileLayer({
   route,
   selectedStageId,
 }: TileLayerProps): ReactElement {
+  // The old tiles scale with the camera until the new ones have rendered.
+  const drawnCamera = useDeferredValue(camera);
   const selectedStage = scene.stages.find(({id}) => id === selectedStageId);
   const tiles = [
     getOverviewTile(scene.groundsBox),
-    ...listVisibleTiles(camera, viewport),
+    ...listVisibleTiles(drawnCamera, viewport),
   ];
   return (
     <>

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import type {FacilityKind} from '../../../../domain/festival/schemas';
 import {Chip} from '../../../components/Chip';
@@ -9,6 +10,8 @@ import {selectFacilitiesByKind} from '../../../state/map/sceneSelectors';
 import {selectHighlightedKind} from '../../../state/map/selectionSelectors';
 import {selectionChanged} from '../../../state/map/slice';
 import {showNearestFacility} from '../../../state/map/thunks';
+import {radius} from '../../../theme/metrics';
+import {useTheme} from '../../../theme/useTheme';
 
 const FACILITY_CHIPS: {kind: FacilityKind; label: string}[] = [
   {kind: 'water', label: 'Water'},
@@ -17,6 +20,7 @@ const FACILITY_CHIPS: {kind: FacilityKind; label: string}[] = [
 ];
 
 export function MapChips(): ReactElement {
+  const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const facilitiesByKind = useAppSelector(selectFacilitiesByKind);
   const highlightedKind = useAppSelector(selectHighlightedKind);
@@ -29,14 +33,18 @@ export function MapChips(): ReactElement {
       />
       {FACILITY_CHIPS.filter(({kind}) => facilitiesByKind.has(kind)).map(
         ({kind, label}) => (
-          <Chip
+          // A selected chip is translucent, so it needs a backing over the map.
+          <View
             key={kind}
-            icon={FACILITY_ICONS[kind]}
-            label={label}
-            isSelected={kind === highlightedKind}
-            accessibilityLabel={`Nearest ${label.toLowerCase()}`}
-            onPress={() => dispatch(showNearestFacility(kind))}
-          />
+            style={[styles.backing, {backgroundColor: colors.surface}]}>
+            <Chip
+              icon={FACILITY_ICONS[kind]}
+              label={label}
+              isSelected={kind === highlightedKind}
+              accessibilityLabel={`Nearest ${label.toLowerCase()}`}
+              onPress={() => dispatch(showNearestFacility(kind))}
+            />
+          </View>
         ),
       )}
       <Chip
@@ -48,3 +56,7 @@ export function MapChips(): ReactElement {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  backing: {borderRadius: radius.pill},
+});
