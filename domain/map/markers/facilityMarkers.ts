@@ -11,6 +11,11 @@ export interface FacilityRule {
   minLabelScale: number;
 }
 
+interface FacilityStyle {
+  isHighlighted: boolean;
+  hasLabel: boolean;
+}
+
 /** In order of priority, for when markers would overlap. */
 export const FACILITY_RULES: FacilityRule[] = [
   {kind: 'medical', minScale: 0, minLabelScale: 1.5},
@@ -28,7 +33,7 @@ export const FACILITY_RULES: FacilityRule[] = [
 export function createFacilityMarker(
   {projection}: MapScene,
   facility: Facility,
-  isHighlighted: boolean,
+  {isHighlighted, hasLabel}: FacilityStyle,
 ): FacilityMarker {
   const {x, y} = projection.projectPoint(facility);
   const kindName = FACILITY_KIND_NAMES[facility.kind];
@@ -37,7 +42,7 @@ export function createFacilityMarker(
     key: `facility:${facility.id}`,
     x,
     y,
-    label: getFacilityName(facility),
+    label: hasLabel ? getFacilityName(facility) : null,
     description: facility.name ? `${kindName}: ${facility.name}` : kindName,
     facilityId: facility.id,
     facilityKind: facility.kind,
@@ -51,7 +56,7 @@ export function listFacilityMarkers(
   facilityKind: FacilityKind,
   box: Box,
   scale: number,
-  isHighlighted: boolean,
+  style: FacilityStyle,
 ): (FacilityMarker | FacilityClusterMarker)[] {
   const clusters = scene.facilityIndex.get(facilityKind);
   if (!clusters) {
@@ -66,7 +71,7 @@ export function listFacilityMarkers(
   );
   return features.map(({properties, geometry}) => {
     if (!('cluster' in properties)) {
-      return createFacilityMarker(scene, properties, isHighlighted);
+      return createFacilityMarker(scene, properties, style);
     }
     const [lng = 0, lat = 0] = geometry.coordinates;
     const {x, y} = projection.projectPoint({lat, lng});
@@ -78,7 +83,7 @@ export function listFacilityMarkers(
       label: null,
       description: `${FACILITY_KIND_NAMES[facilityKind]}, group of ${properties.point_count}`,
       facilityKind,
-      isHighlighted,
+      isHighlighted: style.isHighlighted,
       facilityCount: properties.point_count,
       expansionScale: projection.toScale(
         clusters.getClusterExpansionZoom(properties.cluster_id),

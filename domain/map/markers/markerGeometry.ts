@@ -42,12 +42,18 @@ function getCharacterWidthEm(character: string): number {
   return character === character.toLowerCase() ? 0.58 : 0.68;
 }
 
+// One layout measures the same name for each position that it tries.
+const widthsEmByText = new Map<string, number>();
+
 /** Estimated for the bold system font, because markers are placed before any text is measured. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  let widthEm = 0;
-  for (const character of text) {
-    widthEm += getCharacterWidthEm(character);
-  }
+  const widthEm =
+    widthsEmByText.get(text) ??
+    Array.from(text).reduce(
+      (sum, character) => sum + getCharacterWidthEm(character),
+      0,
+    );
+  widthsEmByText.set(text, widthEm);
   return Math.min(MAX_TEXT_WIDTH, Math.ceil(widthEm * fontSize));
 }
 

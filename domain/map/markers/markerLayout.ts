@@ -73,18 +73,13 @@ function placeFacilities(
   const isShown = ({kind, minScale}: FacilityRule): boolean =>
     highlightedKind ? kind === highlightedKind : scale >= minScale;
   for (const {kind, minLabelScale} of FACILITY_RULES.filter(isShown)) {
-    const isHighlighted = kind === highlightedKind;
-    const markers = listFacilityMarkers(
-      scene,
-      kind,
-      renderBox,
-      scale,
-      isHighlighted,
-    );
+    const markers = listFacilityMarkers(scene, kind, renderBox, scale, {
+      isHighlighted: kind === highlightedKind,
+      hasLabel: scale >= minLabelScale,
+    });
     for (const marker of markers) {
-      const iconMarker = {...marker, label: null};
       placeMarker(
-        scale >= minLabelScale ? [marker, iconMarker] : [iconMarker],
+        marker.label === null ? [marker] : [marker, {...marker, label: null}],
         FACILITY_SPACING,
       );
     }
@@ -97,7 +92,12 @@ export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
   const {scale} = camera;
   const markers = [...fixedMarkers];
   if (selectedFacility) {
-    markers.push(createFacilityMarker(scene, selectedFacility, true));
+    markers.push(
+      createFacilityMarker(scene, selectedFacility, {
+        isHighlighted: true,
+        hasLabel: true,
+      }),
+    );
   }
   const collisionIndex = createCollisionIndex(COLLISION_ROW_HEIGHT / scale);
   markers.forEach(marker => collisionIndex.addBox(getMarkerBox(marker, scale)));

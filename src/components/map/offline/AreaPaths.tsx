@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 
 import {listSymbolPoints} from '../../../../domain/map/areaSymbols';
@@ -51,12 +51,14 @@ function formatSymbols(
     .join('');
 }
 
-interface AreaPathsProps {
+interface AreaPathsProps extends TileArea {
   area: AreaShape;
-  tile: TileArea;
 }
 
-export function AreaPaths({area, tile}: AreaPathsProps): ReactElement {
+export const AreaPaths = memo(function AreaPathsContent({
+  area,
+  ...tile
+}: AreaPathsProps): ReactElement {
   const colors = getMapPalette(useTheme()).areas[area.kind];
   const {scale} = tile;
   return (
@@ -78,4 +80,4 @@ export function AreaPaths({area, tile}: AreaPathsProps): ReactElement {
       )}
     </>
   );
-}
+});

@@ -65,7 +65,7 @@ export const GroundsTile = memo(function GroundsTileContent({
           {scene.areas
             .filter(area => isInTile(area, tile))
             .map(area => (
-              <AreaPaths key={area.id} area={area} tile={tile} />
+              <AreaPaths key={area.id} area={area} {...tile} />
             ))}
           {paths.length > 0 && (
             <OutlinedLine

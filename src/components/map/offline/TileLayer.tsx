@@ -1,5 +1,6 @@
 import {type ReactElement, useDeferredValue} from 'react';
 
+import type {Camera} from '../../../../domain/map/camera';
 import {getOverviewTile, listVisibleTiles} from '../../../../domain/map/tiles';
 import type {MapViewProps} from '../../../services/mapView';
 import {GroundsTile} from './GroundsTile';
@@ -18,12 +19,12 @@ export function TileLayer({
   route,
   selectedStageId,
 }: TileLayerProps): ReactElement {
-  // The old tiles scale with the camera until the new ones have rendered.
-  const drawnCamera = useDeferredValue(camera);
+  // The old tiles, or at first the overview, scale with the camera until the new ones have rendered.
+  const drawnCamera = useDeferredValue<Camera | null>(camera, null);
   const selectedStage = scene.stages.find(({id}) => id === selectedStageId);
   const tiles = [
     getOverviewTile(scene.groundsBox),
-    ...listVisibleTiles(drawnCamera, viewport),
+    ...(drawnCamera ? listVisibleTiles(drawnCamera, viewport) : []),
   ];
   return (
     <>
