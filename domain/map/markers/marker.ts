@@ -43,12 +43,12 @@ export interface FriendsMarker extends MarkerBase<'friends'> {
   friends: (Friend & {isStale: boolean})[];
 }
 
-export interface PinMarker extends MarkerBase<'pin'> {
+interface PinMarker extends MarkerBase<'pin'> {
   ownerUid: string;
   isOwn: boolean;
 }
 
-export interface SavedLocationMarker extends MarkerBase<'savedLocation'> {
+interface SavedLocationMarker extends MarkerBase<'savedLocation'> {
   label: string;
 }
 
