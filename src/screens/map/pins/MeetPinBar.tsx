@@ -6,7 +6,7 @@ import {PinSummary} from '../../../components/pins/PinSummary';
 import {useAppSelector} from '../../../hooks/store';
 import {selectIsRemovalDelayed} from '../../../state/pins/deliverySelectors';
 import {selectActivePins} from '../../../state/pins/selectors';
-import {spacing} from '../../../theme/metrics';
+import {radius, spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {MeetHereButton} from './MeetHereButton';
 
