@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {spacing} from '../../theme/metrics';
 import {typography} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
@@ -8,6 +9,7 @@ import {type StatusText, useAnnouncement} from './useAnnouncement';
 
 /** Fits the longest fixed title on one line. */
 const FONT_SIZE_PER_WIDTH = 0.074;
+const LINE_HEIGHT_RATIO = 1.2;
 
 export function AnnouncedStatus({title, message}: StatusText): ReactElement {
   const {colors} = useTheme();
@@ -19,7 +21,11 @@ export function AnnouncedStatus({title, message}: StatusText): ReactElement {
   useAnnouncement({title, message});
   return (
     <View style={styles.status}>
-      <AppText role="heading" variant="title" isCentered style={{fontSize}}>
+      <AppText
+        role="heading"
+        variant="title"
+        isCentered
+        style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO}}>
         {title}
       </AppText>
       <AppText color={colors.textMuted} isCentered>
@@ -31,5 +37,5 @@ export function AnnouncedStatus({title, message}: StatusText): ReactElement {
 
 const styles = StyleSheet.create({
   // Fits a message of two lines, so that the illustration stays still when the text changes.
-  status: {minHeight: 80},
+  status: {minHeight: 86, gap: spacing.xs},
 });

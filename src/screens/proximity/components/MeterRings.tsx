@@ -20,15 +20,12 @@ interface MeterRingsProps {
 
 export function MeterRings({
   displayName,
-  animation: {level, color, signalOpacity},
+  animation: {color, signalOpacity},
 }: MeterRingsProps): ReactElement {
   const ringsStyle = useAnimatedStyle(() => ({
     opacity: interpolate(signalOpacity.get(), [0, 1], [0.4, 1]),
   }));
-  const centreStyle = useAnimatedStyle(() => ({
-    backgroundColor: color.get(),
-    transform: [{scale: interpolate(level.get(), [0, 1], [0.65, 1])}],
-  }));
+  const centreStyle = useAnimatedStyle(() => ({backgroundColor: color.get()}));
   return (
     <IllustrationFrame>
       <Animated.View style={[styles.rings, ringsStyle]}>
@@ -49,6 +46,6 @@ export function MeterRings({
 
 const styles = StyleSheet.create({
   rings: getCircleStyle(ILLUSTRATION_SIZE),
-  centre: getCircleStyle(136),
-  initial: {fontSize: 56, lineHeight: 72},
+  centre: getCircleStyle(120),
+  initial: {fontSize: 52, lineHeight: 68},
 });
