@@ -7,13 +7,10 @@ import {
   turnSharingOn,
 } from './support/friendsScreen';
 import {makeFriends} from './support/makeFriends';
+import {getMarker} from './support/mapScreen';
 import type {Phone} from './support/phone';
 
 const WITHIN_30_S = {timeout: 30_000};
-
-function getFriendMarker({page}: Phone, displayName: string) {
-  return page.getByRole('button', {name: new RegExp(`^${displayName}, `)});
-}
 
 async function moveToStageAndUpload(phone: Phone, stageName: string) {
   const {stages} = await phone.getFestivalPack();
@@ -35,13 +32,14 @@ test('friends by code see each other on the map within 30 s', async ({
   const [alex, mina] = await openAlexAndMina(openPhone);
   await mina.moveToStage('Foundry');
   await sendFriendRequest(alex, mina);
+  await mina.openTab('Friends');
 
   await mina.page.getByRole('button', {name: 'Accept Alex'}).click();
   await Promise.all([alex.openTab('Map'), mina.openTab('Map')]);
 
   await Promise.all([
-    expect(getFriendMarker(alex, 'Mina')).toBeVisible(WITHIN_30_S),
-    expect(getFriendMarker(mina, 'Alex')).toBeVisible(WITHIN_30_S),
+    expect(getMarker(alex, /^Mina, /)).toBeVisible(WITHIN_30_S),
+    expect(getMarker(mina, /^Alex, /)).toBeVisible(WITHIN_30_S),
   ]);
 });
 
@@ -52,11 +50,11 @@ test('turning sharing off removes the avatar and the stored fix', async ({
   await makeFriends(alex, mina);
   await turnSharingOn(alex);
   await mina.openTab('Map');
-  await expect(getFriendMarker(mina, 'Alex')).toBeVisible();
+  await expect(getMarker(mina, /^Alex, /)).toBeVisible();
 
   await getSharingSwitch(alex).click();
 
-  await expect(getFriendMarker(mina, 'Alex')).toBeHidden(WITHIN_30_S);
+  await expect(getMarker(mina, /^Alex, /)).toBeHidden(WITHIN_30_S);
   expect(await readStoredFix(alex)).toBeNull();
 });
 

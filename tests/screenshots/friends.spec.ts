@@ -8,6 +8,7 @@ import {
   getSharingSwitch,
   turnSharingOn,
 } from '../e2e/support/friendsScreen';
+import {pressButton} from '../e2e/support/mapScreen';
 import type {Phone} from '../e2e/support/phone';
 import {buildFriendLink} from '../support/userBuilders';
 
@@ -66,10 +67,6 @@ async function addThreeFriends(phone: Phone) {
   await addFriend(phone, 'Mina', {...foundry.centroid, stageId: foundry.id});
 }
 
-function clickButton({page}: Phone, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 test('Friends before the first sign-in', async ({launchPhone}) => {
   const phone = await launchPhone();
   await phone.page.route('**/createUser', () => {});
@@ -91,7 +88,7 @@ test('Friends with no friends', async ({openPhone}) => {
   await getSharingSwitch(phone).click();
   await captureScreen(phone, 'friends-errors');
 
-  await clickButton(phone, 'Get a new code');
+  await pressButton(phone, 'Get a new code');
   await captureScreen(phone, 'friends-new-code');
 });
 
@@ -108,15 +105,15 @@ test('Friends with requests', async ({openPhone}) => {
   await phone.page.getByRole('dialog').waitFor();
   await captureScreen(phone, 'friends-crossed-request');
 
-  await clickButton(phone, 'Decline');
+  await pressButton(phone, 'Decline');
   await captureScreen(phone, 'friends-decline');
 
-  await clickButton(phone, 'Cancel');
+  await pressButton(phone, 'Cancel');
   await enterFriendCode(phone, recipient.user.friendCode);
   await expect(phone.page.getByText('Sam', {exact: true})).toBeVisible();
   await captureScreen(phone, 'friends-requests');
 
-  await clickButton(phone, 'Cancel request to Sam');
+  await pressButton(phone, 'Cancel request to Sam');
   await captureScreen(phone, 'friends-sent-request');
 });
 
@@ -127,14 +124,14 @@ test('Friends with three friends', async ({openPhone}) => {
   await expect(phone.page.getByText('Theo')).toBeVisible();
   await captureScreen(phone, 'friends');
 
-  await clickButton(phone, 'More for Mina');
+  await pressButton(phone, 'More for Mina');
   await captureScreen(phone, 'friends-options');
 
   await phone.setConnection('offline');
-  await clickButton(phone, 'Remove friend');
+  await pressButton(phone, 'Remove friend');
   await captureScreen(phone, 'friends-remove');
 
-  await clickButton(phone, 'Remove');
+  await pressButton(phone, 'Remove');
   await getSharingSwitch(phone).click();
   await enterFriendCode(phone, 'WMWM 4XWD');
   await captureScreen(phone, 'friends-offline');
