@@ -4,42 +4,44 @@ import {MINUTE_MS, type TimeInterval} from '../time/units';
 import {hasOverlap, padInterval} from './intervals';
 import type {PlanClash, PlanEntry, Visit} from './planModel';
 
-/** A shorter remainder of a set is dropped from the plan. */
-const MIN_REMAINDER_MS = 10 * MINUTE_MS;
+const MIN_REMAINDER_MS = 15 * MINUTE_MS;
 
 /** Zero when either stage has no location. */
 export function getWalkMs(from: LineupEntry, to: LineupEntry): number {
   return (getWalkBetweenStages(from.stage, to.stage)?.minutes ?? 0) * MINUTE_MS;
 }
 
+/** Drops a remainder that is shorter than `MIN_REMAINDER_MS` or than the walk that it costs. */
 function subtractInterval(
   intervals: TimeInterval[],
   removed: TimeInterval,
+  walkMs: number,
 ): TimeInterval[] {
+  const minRemainderMs = Math.max(MIN_REMAINDER_MS, walkMs);
   const remainders: TimeInterval[] = [];
   for (const interval of intervals) {
     if (!hasOverlap(interval, removed)) {
       remainders.push(interval);
       continue;
     }
-    if (removed.start - interval.start >= MIN_REMAINDER_MS) {
+    if (removed.start - interval.start >= minRemainderMs) {
       remainders.push({start: interval.start, end: removed.start});
     }
-    if (interval.end - removed.end >= MIN_REMAINDER_MS) {
+    if (interval.end - removed.end >= minRemainderMs) {
       remainders.push({start: removed.end, end: interval.end});
     }
   }
   return remainders;
 }
 
-/** Centres the walk on the overlap, so that both sets lose the same time. */
-function getSplitArrivalTime({
-  first,
-  second,
-  overlapMinutes,
-}: PlanClash): number {
-  const lostMinutes = overlapMinutes + getWalkMs(first, second) / MINUTE_MS;
-  return second.set.start + Math.floor(lostMinutes / 2) * MINUTE_MS;
+/** The start of the second set that a split gives up. Both sets lose the same time. */
+function getSplitLoss(
+  {second, overlapMinutes}: PlanClash,
+  walkMs: number,
+): TimeInterval {
+  const {start} = second.set;
+  const lostMinutes = Math.floor((overlapMinutes + walkMs / MINUTE_MS) / 2);
+  return {start, end: start + lostMinutes * MINUTE_MS};
 }
 
 /**
@@ -59,16 +61,20 @@ function listAttendedIntervals(
     const preferred = choice === 'first' ? clash.first : clash.second;
     if (preferred !== entry) {
       for (const visit of getVisits(preferred)) {
+        const walkMs = getWalkMs(entry, preferred);
         intervals = subtractInterval(
           intervals,
-          padInterval(visit, getWalkMs(entry, preferred)),
+          padInterval(visit, walkMs),
+          walkMs,
         );
       }
     } else if (choice === 'split') {
-      intervals = subtractInterval(intervals, {
-        start: entry.set.start,
-        end: getSplitArrivalTime(clash),
-      });
+      const walkMs = getWalkMs(clash.first, entry);
+      intervals = subtractInterval(
+        intervals,
+        getSplitLoss(clash, walkMs),
+        walkMs,
+      );
     }
   }
   return intervals;

@@ -48,13 +48,13 @@ describe('clash options', () => {
 
   it('deducts the time given to another clash', () => {
     const plan = buildTestPlan(
-      [SET_A, SET_B, buildNamedSet('C', '21:20-22:00', 'foundry')],
+      [SET_A, SET_B, buildNamedSet('C', '21:25-22:00', 'foundry')],
       {'B/C': 'second'},
     );
 
     expect(listDetails(plan).slice(0, 2)).toEqual([
-      'All 60 min, then 12 of B',
-      '22 min of A, then 50 min',
+      'All 60 min, then 17 of B',
+      '22 min of A, then 55 min',
     ]);
   });
 
@@ -81,6 +81,25 @@ describe('clash options', () => {
       );
     },
   );
+
+  it.each([
+    ['clash', ['A/B second']],
+    ['set', ['A/B second', 'B/C first']],
+  ])('with the scope %s stores %j for the second set', (scope, expected) => {
+    const plan = buildTestPlan([
+      SET_A,
+      SET_B,
+      buildNamedSet('C', '21:00-22:00', 'glade'),
+    ]);
+
+    const {resolutions} = listClashOptions(plan, plan.clashes[0], scope)[1];
+
+    expect(
+      resolutions.map(
+        ({first, second, choice}) => `${first.id}/${second.id} ${choice}`,
+      ),
+    ).toEqual(expected);
+  });
 
   it('names the earlier choice that an option contradicts', () => {
     const sets = [SET_A, SET_B, buildNamedSet('C', '20:40-22:00', 'glade')];

@@ -1,6 +1,10 @@
-import {formatCount} from '../text/textFormat';
+import {formatCount, formatNameList} from '../text/textFormat';
+import {listRelatedClashes} from './clashOptions';
+import type {ClashChoice} from './clashResolution';
 import {getOtherEntry} from './plan';
 import type {PlanClash} from './planModel';
+
+const MAX_NAME_COUNT = 5;
 
 /** "Clashes with Velvet Harbour by 30 min", for the largest overlap. Null without a clash. */
 export function describeNewClashes(
@@ -35,18 +39,27 @@ export function describeClashStatus(clash: PlanClash): string | null {
   return clash.isReopened ? 'A set has moved' : null;
 }
 
-/** A fact about the rest of the plan that bears on the decision, if there is one. */
-export function describeClashContext(clash: PlanClash): string | null {
-  if (clash.isReopened) {
-    return 'A set has moved since you last decided.';
+/** Names the sets that `choice` can also be preferred to. Null when neither set has another undecided clash. */
+export function describeRelatedClashes(
+  clash: PlanClash,
+  choice: ClashChoice | null,
+): string | null {
+  const relatedCount =
+    listRelatedClashes(clash, 'first').length +
+    listRelatedClashes(clash, 'second').length;
+  if (relatedCount === 0) {
+    return null;
   }
-  const hasRelatedClash = [
-    ...clash.first.clashes,
-    ...clash.second.clashes,
-  ].some(other => other.id !== clash.id && other.isUndecided);
-  return hasRelatedClash
-    ? 'Other undecided clashes may still cut these minutes.'
-    : null;
+  if (choice === null || choice === 'split') {
+    return 'When you pick one act';
+  }
+  const {set, artist} = clash[choice];
+  const names = listRelatedClashes(clash, choice).map(
+    other => getOtherEntry(other, set.id).artist.name,
+  );
+  return names.length === 0
+    ? `${artist.name} has none`
+    : `Also over ${formatNameList(names, MAX_NAME_COUNT)}`;
 }
 
 export function describeOverriddenClashes(

@@ -132,3 +132,8 @@ export function needsResolution(clash: PlanClash, nowMs: number): boolean {
 export function includesSet(plan: Plan, setId: string): boolean {
   return plan.entries.some(({set}) => set.id === setId);
 }
+
+/** True when the user's choices leave no time for a set. */
+export function isSkipped({set, visits}: PlanEntry): boolean {
+  return visits.length === 0 && set.status !== 'cancelled';
+}

@@ -91,7 +91,9 @@ export function describeDayTotals(plan: Plan, date: string): string | null {
   if (visits.length === 0) {
     return null;
   }
-  const setCount = new Set(visits.map(visit => visit.entry)).size;
+  const setCount = plan.entries.filter(
+    entry => entry.date === date && entry.visits.length > 0,
+  ).length;
   const walkMinutes = visits.reduce(
     (total, {transfer}) => total + (transfer?.walk?.minutes ?? 0),
     0,

@@ -1,4 +1,5 @@
 import type {Gap} from './gapSuggestions';
+import {isSkipped} from './plan';
 import type {PlanClash, PlanEntry, Visit} from './planModel';
 
 type RowContent =
@@ -25,15 +26,40 @@ export interface RowBlock {
   rows: TimelineRow[];
 }
 
-/** Returns every row of a day that has no set left, so that a past day can still be read. */
+export function countSetRows(rows: readonly TimelineRow[]): number {
+  return rows.filter(row => row.kind === 'set').length;
+}
+
+/** Returns all of `rows` when no set would be left, so that a past day can still be read. */
+function filterRows(
+  rows: TimelineRow[],
+  isKept: (row: TimelineRow) => boolean,
+): TimelineRow[] {
+  const keptRows = rows.filter(isKept);
+  return countSetRows(keptRows) > 0 ? keptRows : rows;
+}
+
 export function removeFinishedRows(
   rows: TimelineRow[],
   nowMs: number,
 ): TimelineRow[] {
-  const remainingRows = rows.filter(row => row.end > nowMs);
-  return countSetRows(remainingRows) > 0 ? remainingRows : rows;
+  return filterRows(rows, row => row.end > nowMs);
 }
 
-export function countSetRows(rows: readonly TimelineRow[]): number {
-  return rows.filter(row => row.kind === 'set').length;
+function includesSkippedSet(row: TimelineRow): boolean {
+  switch (row.kind) {
+    case 'set':
+      return isSkipped(row.entry);
+    case 'clash':
+      return isSkipped(row.clash.first) || isSkipped(row.clash.second);
+    case 'overlapGroup':
+      return row.entries.some(isSkipped);
+    default:
+      return false;
+  }
+}
+
+/** Removes skipped sets, with the clash bars and overviews that include them. */
+export function removeSkippedRows(rows: TimelineRow[]): TimelineRow[] {
+  return filterRows(rows, row => !includesSkippedSet(row));
 }

@@ -79,4 +79,11 @@ test('three overlapping sets, with a friend’s plan and a swap', async ({
   await phone.page.getByText('45 min with Velvet Harbour').click();
   await phone.page.getByRole('radio', {name: /^See Odd Hours/}).click();
   await captureScreen(phone, 'timeline-swap');
+
+  await phone.page.getByRole('radio', {name: /^Velvet Harbour/}).click();
+  await phone.page.getByRole('button', {name: 'Save plan'}).click();
+  await captureScreen(phone, 'timeline-skipped');
+
+  await phone.page.getByRole('button', {name: /^Velvet Harbour, /}).click();
+  await captureScreen(phone, 'timeline-set-clashes');
 });

@@ -2,8 +2,10 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {joinDetails} from '../../../domain/text/textFormat';
-import {listOtherResolutions} from '../../../domain/timeline/clashOptions';
-import {describeClashContext} from '../../../domain/timeline/clashText';
+import {
+  type ChoiceScope,
+  listOtherResolutions,
+} from '../../../domain/timeline/clashOptions';
 import type {PlanClash} from '../../../domain/timeline/planModel';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {selectPlan} from '../../state/favourites/selectors';
@@ -14,6 +16,7 @@ import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {Sheet} from '../sheet/Sheet';
 import {SheetHeader} from '../sheet/SheetHeader';
+import {ChoiceScopeSwitch} from './ChoiceScopeSwitch';
 import {ClashOptionCard} from './ClashOptionCard';
 import {OverlapChart} from './OverlapChart';
 import {useSheetOptions} from './useSheetOptions';
@@ -33,11 +36,11 @@ export function ClashSheet({
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const plan = useAppSelector(selectPlan);
-  const options = useSheetOptions(clash);
-  const [keysByClashId, setKeysByClashId] = useState<Record<string, string>>(
-    {},
-  );
-  const selectedKey = keysByClashId[clash.id] ?? clash.resolution?.choice;
+  const [scope, setScope] = useState<ChoiceScope>('clash');
+  const options = useSheetOptions(clash, scope);
+  const [selection, setSelection] = useState<{clashId: string; key: string}>();
+  const selectedKey =
+    selection?.clashId === clash.id ? selection.key : clash.resolution?.choice;
   const selectedOption = options.find(option => option.key === selectedKey);
   const hasNextClash = remainingCount > 1;
 
@@ -81,7 +84,9 @@ export function ClashSheet({
         ])}
         overlineColor={colors.danger}
         title="Who do you want to see?"
-        subtitle={describeClashContext(clash)}
+        subtitle={
+          clash.isReopened ? 'A set has moved since you last decided.' : null
+        }
       />
       <OverlapChart
         entries={[clash.first, clash.second]}
@@ -94,10 +99,16 @@ export function ClashSheet({
             key={option.key}
             option={option}
             isSelected={option === selectedOption}
-            onPress={() => setKeysByClashId({[clash.id]: option.key})}
+            onPress={() => setSelection({clashId: clash.id, key: option.key})}
           />
         ))}
       </View>
+      <ChoiceScopeSwitch
+        clash={clash}
+        choice={selectedOption?.choice ?? null}
+        scope={scope}
+        onChange={setScope}
+      />
     </Sheet>
   );
 }

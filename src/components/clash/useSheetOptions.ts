@@ -3,9 +3,11 @@ import {useMemo} from 'react';
 import type {LineupEntry} from '../../../domain/festival/lineupEntry';
 import type {Festival} from '../../../domain/festival/schemas';
 import {
+  type ChoiceScope,
   type ClashOption,
   listClashOptions,
 } from '../../../domain/timeline/clashOptions';
+import type {ClashChoice} from '../../../domain/timeline/clashResolution';
 import {describeOverriddenClashes} from '../../../domain/timeline/clashText';
 import {describeClashOption} from '../../../domain/timeline/optionText';
 import {includesSet} from '../../../domain/timeline/plan';
@@ -25,6 +27,8 @@ import type {AppThunk} from '../../state/types';
 export interface SheetOption {
   /** The `ClashChoice`, or for a swap the id of the set that it replaces. */
   key: string;
+  /** Null for a swap. */
+  choice: ClashChoice | null;
   title: string;
   detail: string;
   warning: string | null;
@@ -41,6 +45,7 @@ function createChoiceOption(
 ): SheetOption {
   return {
     key: option.choice,
+    choice: option.choice,
     ...describeClashOption(festival, clash, option),
     warning: describeOverriddenClashes(option.overriddenClashes),
     setId: option.choice === 'split' ? null : clash[option.choice].set.id,
@@ -58,6 +63,7 @@ function createSwapOption(
   const {set, artist, stage} = replacement;
   return {
     key: current.set.id,
+    choice: null,
     title: `See ${artist.name} on ${formatDayAndTime(festival, set.start)}`,
     detail: includesSet(plan, set.id)
       ? `${stage.name} · already in your plan, so this set loses its star`
@@ -70,7 +76,10 @@ function createSwapOption(
 }
 
 /** First, second and split, then a swap for each artist who plays again at a free time. */
-export function useSheetOptions(clash: PlanClash): SheetOption[] {
+export function useSheetOptions(
+  clash: PlanClash,
+  scope: ChoiceScope,
+): SheetOption[] {
   const {festival} = useFestivalPack();
   const plan = useAppSelector(selectPlan);
   const firstReplacement = useAppSelector(state =>
@@ -81,7 +90,7 @@ export function useSheetOptions(clash: PlanClash): SheetOption[] {
   );
 
   return useMemo(() => {
-    const options = listClashOptions(plan, clash).map(option =>
+    const options = listClashOptions(plan, clash, scope).map(option =>
       createChoiceOption(festival, clash, option),
     );
     if (firstReplacement) {
@@ -95,5 +104,5 @@ export function useSheetOptions(clash: PlanClash): SheetOption[] {
       );
     }
     return options;
-  }, [festival, plan, clash, firstReplacement, secondReplacement]);
+  }, [festival, plan, clash, scope, firstReplacement, secondReplacement]);
 }

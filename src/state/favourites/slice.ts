@@ -19,9 +19,14 @@ export const storedFavouritesSchema = z.object({
 interface FavouritesState extends z.infer<typeof storedFavouritesSchema> {
   /** The user whose server lists have been merged since launch. Uploads wait for the merge. */
   restoredUid: string | null;
+  areSkippedSetsHidden: boolean;
 }
 
-const initialState: FavouritesState = {byFestivalId: {}, restoredUid: null};
+const initialState: FavouritesState = {
+  byFestivalId: {},
+  restoredUid: null,
+  areSkippedSetsHidden: false,
+};
 
 interface FavouritesChange {
   festivalId: string;
@@ -104,7 +109,11 @@ const favouritesSlice = createSlice({
       ensureList(state, payload.festivalId).clashResolutions =
         payload.resolutions;
     },
+    skippedSetsToggled: state => {
+      state.areSkippedSetsHidden = !state.areSkippedSetsHidden;
+    },
   },
+  selectors: {selectAreSkippedSetsHidden: state => state.areSkippedSetsHidden},
   extraReducers: builder => {
     // The setting is part of every uploaded list.
     builder.addCase(settingsChanged, (state, {payload}) => {
@@ -123,4 +132,6 @@ export const {
   favouritesUploaded,
   favouritesRestored,
   clashResolutionsChanged,
+  skippedSetsToggled,
 } = favouritesSlice.actions;
+export const {selectAreSkippedSetsHidden} = favouritesSlice.selectors;

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/timeline/gapSuggestions';
 import type {Visit} from '../../../domain/timeline/planModel';
 import {findReplacement} from '../../../domain/timeline/swaps';
+import {removeSkippedRows} from '../../../domain/timeline/timelineRow';
 import {buildTimelineRows} from '../../../domain/timeline/timelineRows';
 import {findNextVisit} from '../../../domain/timeline/upNext';
 import {selectNowMinuteMs} from '../device/slice';
@@ -23,9 +24,11 @@ import {
 } from '../festival/selectors';
 import {selectActivePins} from '../pins/selectors';
 import type {RootState} from '../types';
+import {selectUndecidedClashes} from './clashSelectors';
 import {selectPlan} from './selectors';
+import {selectAreSkippedSetsHidden} from './slice';
 
-export const selectTimelineRows = createSelector(
+const selectAllRows = createSelector(
   [
     selectFestival,
     selectPlan,
@@ -40,6 +43,17 @@ export const selectTimelineRows = createSelector(
           activePins.map(({pin}) => pin),
         )
       : [],
+);
+
+/** Skipped sets stay visible while the day has a clash to decide. */
+export const selectTimelineRows = createSelector(
+  [
+    selectAllRows,
+    (state: RootState, date: string) =>
+      selectAreSkippedSetsHidden(state) &&
+      selectUndecidedClashes(state, date).length === 0,
+  ],
+  (rows, isFiltered) => (isFiltered ? removeSkippedRows(rows) : rows),
 );
 
 /** Null unless `date` is the current programme date. */

@@ -39,6 +39,7 @@ export function ClashBar({
       onPress={onPress}
       style={[
         styles.bar,
+        otherEntry && styles.attached,
         {borderColor: isUrgent ? colors.danger : colors.border},
         isUrgent && {backgroundColor: colors.danger},
       ]}>
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     borderWidth: 1,
   },
+  attached: {marginTop: -6},
   text: {flex: 1},
 });

@@ -35,13 +35,13 @@ export function TimelineSetCard({entry}: TimelineSetCardProps): ReactElement {
   const phase = useSetPhase(set);
   const tags = usePlanTags(set, visits);
   const friends = useAppSelector(state => selectFriendsGoing(state, set.id));
-  const isSkipped = visits.length === 0;
+  const isAttended = visits.length > 0;
   const hasUndecidedClash = clashes.some(clash => clash.isUndecided);
   const replacement = useAppSelector(state =>
-    hasUndecidedClash || isSkipped ? selectReplacement(state, entry) : null,
+    hasUndecidedClash || !isAttended ? selectReplacement(state, entry) : null,
   );
 
-  const isMuted = isSkipped || isOverOrCancelled(phase);
+  const isMuted = !isAttended || isOverOrCancelled(phase);
   const subtitle = joinDetails([
     stage.name,
     replacement && `also ${formatDayAndTime(festival, replacement.set.start)}`,
@@ -92,7 +92,7 @@ export function TimelineSetCard({entry}: TimelineSetCardProps): ReactElement {
         </Touchable>
         <StarButton setId={set.id} artistName={artist.name} />
       </View>
-      {phase === 'playing' && !isSkipped && (
+      {phase === 'playing' && isAttended && (
         <View style={styles.progress}>
           <SetProgress set={set} />
         </View>

@@ -1,9 +1,9 @@
 import {type ReactElement, useEffect} from 'react';
 
 import type {Gap} from '../../../../domain/timeline/gapSuggestions';
-import type {PlanClash} from '../../../../domain/timeline/planModel';
 import {ClashSheet} from '../../../components/clash/ClashSheet';
 import {useAppSelector} from '../../../hooks/store';
+import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
 import {selectPlan} from '../../../state/favourites/selectors';
 import {GapSheet} from './GapSheet';
 
@@ -14,16 +14,19 @@ export type SheetRequest =
 
 interface TimelineSheetProps {
   request: SheetRequest;
-  undecidedClashes: readonly PlanClash[];
+  date: string;
   onClose(): void;
 }
 
 export function TimelineSheet({
   request,
-  undecidedClashes,
+  date,
   onClose,
 }: TimelineSheetProps): ReactElement | null {
   const plan = useAppSelector(selectPlan);
+  const undecidedClashes = useAppSelector(state =>
+    selectUndecidedClashes(state, date),
+  );
   const clashes =
     request.kind === 'clash'
       ? plan.clashes.filter(({id}) => id === request.clashId)

@@ -2,41 +2,63 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatCount} from '../../../../domain/text/textFormat';
+import {isSkipped} from '../../../../domain/timeline/plan';
 import {describeDayTotals} from '../../../../domain/timeline/planText';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
 import {selectPlan} from '../../../state/favourites/selectors';
+import {
+  selectAreSkippedSetsHidden,
+  skippedSetsToggled,
+} from '../../../state/favourites/slice';
 import {shareDayPlan} from '../../../state/favourites/thunks';
 import {spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 
 interface TimelineToolbarProps {
   date: string;
-  undecidedCount: number;
   onDecideClashes(): void;
 }
 
 export function TimelineToolbar({
   date,
-  undecidedCount,
   onDecideClashes,
 }: TimelineToolbarProps): ReactElement | null {
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
-  const totals = describeDayTotals(useAppSelector(selectPlan), date);
+  const plan = useAppSelector(selectPlan);
+  const undecidedCount = useAppSelector(
+    state => selectUndecidedClashes(state, date).length,
+  );
+  const areSkippedSetsHidden = useAppSelector(selectAreSkippedSetsHidden);
+  const totals = describeDayTotals(plan, date);
   if (totals === null) {
     return null;
   }
+  const hasSkippedSet = plan.entries.some(
+    entry => entry.date === date && isSkipped(entry),
+  );
   return (
     <View style={styles.toolbar}>
       <AppText variant="caption" style={styles.totals}>
         {totals}
       </AppText>
+      {undecidedCount === 0 && hasSkippedSet && (
+        <Chip
+          role="checkbox"
+          label="Hide skipped"
+          isSelected={areSkippedSetsHidden}
+          onPress={() => dispatch(skippedSetsToggled())}
+        />
+      )}
       {undecidedCount > 0 && (
         <Button
           label={`Decide ${formatCount(undecidedCount, 'clash', 'clashes')}`}
+
           variant="tinted"
           size="compact"
           color={colors.danger}
@@ -54,7 +76,11 @@ export function TimelineToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   totals: {flex: 1, minWidth: 56},
   decideButton: {flexShrink: 1},
 });

@@ -11,7 +11,6 @@ import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {StateMessage} from '../../../components/StateMessage';
 import {useAppSelector} from '../../../hooks/store';
 import {selectNowMinuteMs} from '../../../state/device/slice';
-import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
 import {selectHasUpcomingReminders} from '../../../state/favourites/reminders';
 import {
   selectNextVisit,
@@ -37,9 +36,6 @@ export function TimelineView({
   onBrowseLineup,
 }: TimelineViewProps): ReactElement {
   const rows = useAppSelector(state => selectTimelineRows(state, date));
-  const undecidedClashes = useAppSelector(state =>
-    selectUndecidedClashes(state, date),
-  );
   const nextVisit = useAppSelector(state => selectNextVisit(state, date));
   const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
   const nowMs = useAppSelector(selectNowMinuteMs);
@@ -80,7 +76,7 @@ export function TimelineView({
       )}
       <TimelineToolbar
         date={date}
-        undecidedCount={undecidedClashes.length}
+
         onDecideClashes={() => setSheetRequest({kind: 'undecidedClashes'})}
       />
       {finishedCount > 0 && (
@@ -111,7 +107,7 @@ export function TimelineView({
       {sheetRequest && (
         <TimelineSheet
           request={sheetRequest}
-          undecidedClashes={undecidedClashes}
+          date={date}
           onClose={() => setSheetRequest(null)}
         />
       )}

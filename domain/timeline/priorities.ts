@@ -13,6 +13,15 @@ function getYieldingSetId({first, second, choice}: ClashResolution): string {
   return choice === 'first' ? second.id : first.id;
 }
 
+function createGraphWithoutSplits(
+  resolutions: ClashResolution[],
+): PriorityGraph {
+  return groupByKey(
+    resolutions.filter(({choice}) => choice !== 'split'),
+    getPreferredSetId,
+  );
+}
+
 /** A shortest chain of resolutions that ranks `fromId` above `toId`, by breadth-first search. */
 function findPath(
   graph: PriorityGraph,
@@ -38,10 +47,7 @@ function findPath(
  */
 function findContradiction(resolutions: ClashResolution[]): ClashResolution[] {
   const graph = groupByKey(resolutions, getPreferredSetId);
-  const graphWithoutSplits = groupByKey(
-    resolutions.filter(({choice}) => choice !== 'split'),
-    getPreferredSetId,
-  );
+  const graphWithoutSplits = createGraphWithoutSplits(resolutions);
   for (const resolution of resolutions) {
     const preferredId = getPreferredSetId(resolution);
     const yieldingId = getYieldingSetId(resolution);
@@ -67,4 +73,13 @@ export function removeContradictions(
   return oldest
     ? removeContradictions(resolutions.filter(item => item !== oldest))
     : resolutions;
+}
+
+/** Returns a test for whether a chain of choices, without splits, ranks one set above another. */
+export function createPriorityCheck(
+  resolutions: ClashResolution[],
+): (higherSetId: string, lowerSetId: string) => boolean {
+  const graph = createGraphWithoutSplits(resolutions);
+  return (higherSetId, lowerSetId) =>
+    findPath(graph, higherSetId, lowerSetId) !== undefined;
 }
