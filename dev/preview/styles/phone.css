@@ -66,3 +66,8 @@ body > [style*='safe-area-inset-top'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Unlike a phone, a browser scrolls a box with hidden overflow, which would displace a sheet. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}

@@ -14,16 +14,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
 
+interface FooterContextValue {
+  content: ReactNode;
+  onHeightChange?(height: number): void;
+}
+
 /** Carries the content, because a new `footerComponent` on each render would remount the footer. */
-export const SheetFooterContext = createContext<ReactNode>(null);
+export const SheetFooterContext = createContext<FooterContextValue>({
+  content: null,
+});
 
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const content = useContext(SheetFooterContext);
+  const {content, onHeightChange} = useContext(SheetFooterContext);
   return (
     <BottomSheetFooter {...props}>
       <View
+        onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
         style={[
           styles.footer,
           {

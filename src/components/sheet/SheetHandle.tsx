@@ -6,6 +6,8 @@ import {radius} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
 import {Touchable} from '../Touchable';
 
+export const HANDLE_HEIGHT = 26;
+
 export function SheetHandle(): ReactElement {
   const {colors} = useTheme();
   const sheet = useBottomSheet();
@@ -26,7 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: 96,
-    height: 26,
+    height: HANDLE_HEIGHT,
   },
   bar: {width: 40, height: 4, borderRadius: radius.pill, opacity: 0.5},
 });
