@@ -37,6 +37,8 @@ export interface Preview extends PreviewOptions {
   getAccount(): User | null;
   getPack(): FestivalPack | null;
   resetDevice(): Promise<void>;
+  /** The emulator keeps the live queries of a closed page, and each one slows every later write. */
+  closeBackend(): Promise<void>;
 }
 
 function sendPhoneStatus(preview: Preview, relay: RelayClient): void {
@@ -60,14 +62,15 @@ export function createPreview(options: PreviewOptions): Preview {
   const relayUrl = getRelayUrl(location.href, options.relayChannel);
   const relay = createRelayClient(new WebSocket(relayUrl));
   const device = createPreviewDevice(storage, relay);
+  const backend = createEmulatorBackend({
+    appName: storage.namespace,
+    authPersistence: browserLocalPersistence,
+    credentialStorage: storage.credentialStorage,
+    festivalProjectId: options.festivalProjectId,
+  });
   const services: Services = {
     ...device,
-    ...createEmulatorBackend({
-      appName: storage.namespace,
-      authPersistence: browserLocalPersistence,
-      credentialStorage: storage.credentialStorage,
-      festivalProjectId: options.festivalProjectId,
-    }),
+    ...backend,
     clock: createClock(),
     crashReporter: createConsoleCrashReporter(),
     OnlineMapView: null,
@@ -82,6 +85,11 @@ export function createPreview(options: PreviewOptions): Preview {
     getAccount: () =>
       selectSessionUid(store.getState()) ? selectUser(store.getState()) : null,
     getPack: () => selectPack(store.getState()),
+    closeBackend: () => {
+      store.stopListeners();
+      device.connectionState.setValue('online');
+      return backend.dispose();
+    },
     resetDevice: async () => {
       store.stopListeners();
       await storage.eraseAll();

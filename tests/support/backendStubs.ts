@@ -116,7 +116,6 @@ export function createBackendStubs() {
     festivalCatalog: createFestivalCatalogStub(),
     fixes: {
       uploadFix: stubWrite(),
-      deleteFix: stubWrite(),
       listFriendFixes: stubEmptyList(),
       watchFriendFixes: createWatchStub(),
     },

@@ -45,7 +45,7 @@ export const test = base.extend<Fixtures>({
     const consoleErrors = phones.flatMap(phone =>
       phone.consoleErrors.listUnexpectedErrors(),
     );
-    await Promise.all(phones.map(({page}) => page.context().close()));
+    await Promise.all(phones.map(phone => phone.closeApp()));
     expect(consoleErrors, 'console errors').toEqual([]);
   },
 

@@ -34,6 +34,13 @@ export class Phone {
     await this.waitUntilLaunched();
   }
 
+  async closeApp() {
+    await this.page.evaluate(() => window.preview?.closeBackend());
+    // The SDK ends its stream with a beacon, which outlives a navigation but not its browser context.
+    await this.page.goto('about:blank');
+    await this.page.context().close();
+  }
+
   async enterDisplayName(displayName: string) {
     await this.page
       .getByRole('textbox', {name: 'What should friends call you?'})
