@@ -7,9 +7,9 @@ import {getMarkerBox} from './markerGeometry';
 /** Fractions of the area's height, from its centre. */
 const VERTICAL_OFFSETS = [0, 0.2, -0.2, 0.35, -0.35];
 
-/** The positions at which the name of `area` lies inside it and clear of every stage, best first. */
+/** The positions at which the name of `area` lies inside it and clear of stages and lakes, best first. */
 export function listAreaCandidates(
-  {stages}: MapScene,
+  {stages, areas}: MapScene,
   area: AreaShape,
   scale: number,
 ): AreaMarker[] {
@@ -28,13 +28,15 @@ export function listAreaCandidates(
     description: name,
     areaKind: kind,
   }));
+  const lakes = areas.filter(other => other.kind === 'lake' && other !== area);
+  const obstacles = [...stages, ...lakes];
   const isInside = createShapeTest(area);
   return candidates.filter(candidate => {
     const box = getMarkerBox(candidate, scale);
     return (
       isInside({x: box.minX, y: candidate.y}) &&
       isInside({x: box.maxX, y: candidate.y}) &&
-      !stages.some(stage => intersectsBox(stage.box, box))
+      !obstacles.some(obstacle => intersectsBox(obstacle.box, box))
     );
   });
 }
