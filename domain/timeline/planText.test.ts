@@ -41,12 +41,13 @@ describe('formatDayPlan', () => {
 
 describe('describeDayTotals', () => {
   it.each([
-    [{}, '3 sets'],
-    [{'A/B': 'split'}, '3 sets · 19 min of walking'],
-  ])('with the choices %j gives "%s"', (choices, expected) => {
-    expect(describeDayTotals(buildTestPlan(SETS, choices), SATURDAY)).toBe(
-      expected,
-    );
+    [{}, null],
+    [{'A/B': 'split'}, '19 min on foot'],
+  ])('with the choices %j gives the walking total %s', (choices, expected) => {
+    expect(describeDayTotals(buildTestPlan(SETS, choices), SATURDAY)).toEqual({
+      setText: '3 sets',
+      walkText: expected,
+    });
   });
 });
 

@@ -85,8 +85,11 @@ function listDayVisits(plan: Plan, date: string): Visit[] {
   );
 }
 
-/** "6 sets · 48 min of walking". The walks are unknown while a clash is undecided. Null for a day without visits. */
-export function describeDayTotals(plan: Plan, date: string): string | null {
+/** "6 sets" and "48 min on foot". The walks are unknown while a clash is undecided. Null for a day without visits. */
+export function describeDayTotals(
+  plan: Plan,
+  date: string,
+): {setText: string; walkText: string | null} | null {
   const visits = listDayVisits(plan, date);
   if (visits.length === 0) {
     return null;
@@ -101,12 +104,13 @@ export function describeDayTotals(plan: Plan, date: string): string | null {
   const hasUndecidedClash = plan.clashes.some(
     ({isUndecided, second}) => isUndecided && second.date === date,
   );
-  return joinDetails([
-    formatCount(setCount, 'set'),
-    walkMinutes > 0 &&
-      !hasUndecidedClash &&
-      `${formatDuration(walkMinutes)} of walking`,
-  ]);
+  return {
+    setText: formatCount(setCount, 'set'),
+    walkText:
+      walkMinutes > 0 && !hasUndecidedClash
+        ? `${formatDuration(walkMinutes)} on foot`
+        : null,
+  };
 }
 
 /** Plain text with one line for each visit of `date`. */

@@ -59,7 +59,9 @@ function includesSkippedSet(row: TimelineRow): boolean {
   }
 }
 
-/** Removes skipped sets, with the clash bars and overviews that include them. */
+/** Removes skipped sets, with the clash bars and overviews that include them. Each walk then follows its origin. */
 export function removeSkippedRows(rows: TimelineRow[]): TimelineRow[] {
-  return filterRows(rows, row => !includesSkippedSet(row));
+  return filterRows(rows, row => !includesSkippedSet(row)).map(row =>
+    row.kind === 'transfer' ? {...row, isOriginNamed: false} : row,
+  );
 }

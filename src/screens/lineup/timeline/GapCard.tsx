@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {formatDuration} from '../../../../domain/time/timeFormat';
 import {getMinutesUntil} from '../../../../domain/time/units';
 import type {Gap} from '../../../../domain/timeline/gapSuggestions';
+import {getDurationMinutes} from '../../../../domain/timeline/intervals';
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
 import {useAppSelector} from '../../../hooks/store';
@@ -22,6 +23,15 @@ export function GapCard({gap, onPress}: GapCardProps): ReactElement {
     getMinutesUntil(gap.end, Math.max(gap.start, selectNowMinuteMs(state))),
   );
   const {borderColor} = getTintStyle(colors.textMuted);
+  if (remainingMinutes === 0) {
+    return (
+      <View style={[styles.card, {borderColor}]}>
+        <AppText variant="caption">
+          Free for {formatDuration(getDurationMinutes(gap))}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Touchable onPress={onPress} style={[styles.card, {borderColor}]}>
       <AppText variant="caption">

@@ -44,9 +44,12 @@ export function TimelineToolbar({
   );
   return (
     <View style={styles.toolbar}>
-      <AppText variant="caption" style={styles.totals}>
-        {totals}
-      </AppText>
+      <View style={styles.totals}>
+        <AppText variant="label">{totals.setText}</AppText>
+        {totals.walkText !== null && (
+          <AppText variant="caption">{totals.walkText}</AppText>
+        )}
+      </View>
       {undecidedCount === 0 && hasSkippedSet && (
         <Chip
           role="checkbox"

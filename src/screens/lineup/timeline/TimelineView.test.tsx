@@ -112,6 +112,13 @@ describe('the timeline', () => {
     expect(screen.getByRole('button', {name: /^Meet Mina/})).toBeOnTheScreen();
   });
 
+  it('offers no suggestions for a gap that is over', async () => {
+    await renderTimeline(['Early', 'Velvet'], {nowMs: parseTime('22:00')});
+
+    expect(screen.getByText('Free for 5 h')).toBeOnTheScreen();
+    expect(screen.queryByText('See what’s on')).toBeNull();
+  });
+
   it('keeps a gap’s suggestion listed after it is starred', async () => {
     await renderTimeline(['Velvet', 'Odd again']);
     await pressControl('button', 'See what’s on');
