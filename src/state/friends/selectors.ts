@@ -121,6 +121,13 @@ export function selectIsQueueDelayed(state: RootState): boolean {
   return state.friends.isQueueDelayed || !selectIsSessionOnline(state);
 }
 
+export function selectIsSendingAccept(state: RootState): boolean {
+  return (
+    !selectIsQueueDelayed(state) &&
+    selectQueuedCommands(state).some(({kind}) => kind === 'accept')
+  );
+}
+
 /** Index into the categorical palette. A user who is not a friend yet gets the next free one. */
 export function selectFriendColorIndex(state: RootState, uid: string): number {
   const friends = selectFriends(state);

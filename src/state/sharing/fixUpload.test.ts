@@ -179,6 +179,22 @@ it('uploads no fix until the removal of a friend has reached the server', async 
   expect(listUploadedFixes(app)).toEqual([]);
 });
 
+it.each([
+  ['is in flight', deferNextCall, 0],
+  ['has timed out', stub => stub.mockImplementation(rejectAsUnavailable), 1],
+])(
+  'while an accept %s, uploads the expected number of fixes',
+  async (_state, stubAccept, expectedCount) => {
+    const app = await launchWithClearedUploads();
+    stubAccept(app.services.friends.acceptRequest);
+
+    app.store.dispatch(commandQueued({kind: 'accept', peerUid: JONAS.uid}));
+    await advanceTime(15_000);
+
+    expect(listUploadedFixes(app)).toHaveLength(expectedCount);
+  },
+);
+
 it('resumes after a relaunch', async () => {
   const app = await relaunchApp(await launchWithClearedUploads());
 

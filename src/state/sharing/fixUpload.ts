@@ -2,9 +2,10 @@ import {getFixFreshness} from '../../../domain/location/fixFreshness';
 import type {LocationFix, Position} from '../../../domain/location/schemas';
 import {findStageAt} from '../../../domain/location/stageLookup';
 import type {DocumentOwner} from '../../services/backendServices';
-import {selectUid, selectUser} from '../account/selectors';
+import {selectCanUpload, selectUid, selectUser} from '../account/selectors';
 import {selectNowMs} from '../device/slice';
 import {selectPack} from '../festival/selectors';
+import {selectIsSendingAccept} from '../friends/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk, RootState} from '../types';
@@ -82,6 +83,9 @@ export function startFixUpload(context: ListenerContext): void {
 
   startUploader(context, {
     name: 'uploadFix',
+    // An accept changes `friendUids`, and the rules refuse a fix that carries the old list.
+    selectIsAllowed: state =>
+      selectCanUpload(state) && !selectIsSendingAccept(state),
     selectPendingKey: state => selectPendingFix(state)?.at ?? null,
     uploadValue: uploadPendingFix,
     refusalMessage:
