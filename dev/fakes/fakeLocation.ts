@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/deviceServices';
 import {createObservableValue, type ObservableValue} from './observable';
 
-export type FakeCoordinates = Omit<Position, 'at'>;
+type FakeCoordinates = Omit<Position, 'at'>;
 
 export interface FakeLocation extends LocationService {
   /** Null simulates a receiver without a fix. */

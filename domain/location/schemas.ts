@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {latLngSchema} from '../geo/coordinates';
 
 /** A GPS reading. `at` is the capture time. */
-export const positionSchema = latLngSchema.extend({
+const positionSchema = latLngSchema.extend({
   accuracyM: z.number().nonnegative(),
   at: z.number(),
 });
