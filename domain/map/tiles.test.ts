@@ -50,8 +50,8 @@ it('keeps a tile unchanged during a pan', () => {
     scale: 2,
     minX: 0,
     minY: 0,
-    maxX: 128.5,
-    maxY: 128.5,
+    maxX: 129,
+    maxY: 129,
   };
 
   expect([findOriginTile(0), findOriginTile(90)]).toEqual([expected, expected]);

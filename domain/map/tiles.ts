@@ -3,7 +3,7 @@ import {type Camera, getRenderBox} from './camera';
 
 const TILE_SIZE = 256;
 /** Tiles overlap, so that no seam shows at a fractional offset. */
-const TILE_OVERLAP = 1;
+const TILE_OVERLAP = 2;
 const OVERVIEW_SIZE = 512;
 const OVERVIEW_MARGIN_M = 150;
 

@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {getSetButton, searchActs} from './support/lineupScreen';
 import {
   getMap,
   getMarker,
@@ -48,6 +49,19 @@ test.describe('at 18:48 on Saturday', () => {
       sheet.getByRole('button', {name: /^Next: Velvet Harbour/}),
     ).toBeVisible();
   });
+});
+
+test('Show on map opens the stage of a set', async ({openPhone}) => {
+  const phone = await openPhone();
+  await searchActs(phone.page, 'June Atlas');
+  await getSetButton(phone.page, 'June Atlas').first().click();
+
+  await pressButton(phone, /Show on map/);
+
+  await expect(
+    phone.page.getByRole('dialog', {name: 'Meridian'}),
+  ).toBeVisible();
+  await expect(getMarker(phone, /^Meridian/)).toBeInViewport();
 });
 
 test('directions end on arrival', async ({openPhone}) => {

@@ -14,10 +14,11 @@ interface MarkerViewProps {
   marker: MapMarker;
 }
 
+/** Both sides are even, so that layout does not round the position of the centre. */
 export function getMarkerViewSize(marker: MapMarker): Size {
   const {width, above, below} = getMarkerExtent(marker);
   return {
-    width: width + 2 * HORIZONTAL_MARGIN,
+    width: 2 * (Math.ceil(width / 2) + HORIZONTAL_MARGIN),
     height: 2 * (Math.max(above, below) + VERTICAL_MARGIN),
   };
 }
