@@ -2,7 +2,6 @@ import {expect, test} from './support/fixtures';
 import {
   getSharingSwitch,
   readStoredFix,
-  REFUSED_WRITE_ERROR,
   openAlexAndMina,
   sendFriendRequest,
   turnSharingOn,
@@ -31,8 +30,6 @@ test('friends by code see each other on the map within 30 s', async ({
   openPhone,
 }) => {
   const [alex, mina] = await openAlexAndMina(openPhone);
-  alex.consoleErrors.allowError(REFUSED_WRITE_ERROR);
-  mina.consoleErrors.allowError(REFUSED_WRITE_ERROR);
   await mina.moveToStage('Foundry');
   await sendFriendRequest(alex, mina);
   await mina.openTab('Friends');
@@ -65,7 +62,6 @@ test('after leaving the festival, the server refuses a late fix', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
-  phone.consoleErrors.allowError(REFUSED_WRITE_ERROR);
   await turnSharingOn(phone);
   const lateFix = await readStoredFix(phone);
   await phone.setPosition({lat: 51.5, lng: -0.12});

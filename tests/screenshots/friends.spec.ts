@@ -6,7 +6,6 @@ import {expect, test} from '../e2e/support/fixtures';
 import {
   enterFriendCode,
   getSharingSwitch,
-  REFUSED_WRITE_ERROR,
   turnSharingOn,
 } from '../e2e/support/friendsScreen';
 import {pressButton} from '../e2e/support/mapScreen';
@@ -59,7 +58,6 @@ async function addThreeFriends(phone: Phone) {
   const {stages} = await phone.getFestivalPack();
   const foundry = stages.find(({name}) => name === 'Foundry');
   const {centroid} = stages.find(({name}) => name === 'Big Top');
-  phone.consoleErrors.allowError(REFUSED_WRITE_ERROR);
   await turnSharingOn(phone);
   await addFriend(phone, 'Priya', {
     ...centroid,

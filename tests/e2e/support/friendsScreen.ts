@@ -3,9 +3,6 @@ import {expect} from '@playwright/test';
 import {readDocument} from './emulatorDocuments';
 import type {Phone} from './phone';
 
-/** The rules refuse a fix that is in flight while the friend list changes; the app then retries. */
-export const REFUSED_WRITE_ERROR = /403 \(Forbidden\).*documents:commit/;
-
 export function openAlexAndMina(openPhone): Promise<Phone[]> {
   return Promise.all([openPhone(), openPhone({displayName: 'Mina'})]);
 }
