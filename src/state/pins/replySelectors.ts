@@ -12,6 +12,7 @@ import type {MeetPin} from '../../../domain/pins/schemas';
 import {selectFriends} from '../friends/selectors';
 import {selectVisibleFix} from '../sharing/selectors';
 import type {RootState} from '../types';
+import {type ActivePin, selectActivePins} from './selectors';
 import {selectOwnReply} from './slice';
 
 const LISTED_STATUSES: ReplyStatus[] = ['arrived', 'enRoute', 'declined'];
@@ -32,6 +33,18 @@ export const selectIsPinUnseen = createSelector(
   [selectOwnReply, selectPinArgument],
   (ownReply, pin) => ownReply?.reply.pinHash !== hashPin(pin),
 );
+
+/** The result is a new array: compare it shallowly. */
+export function selectPinsUnseenFirst(state: RootState): ActivePin[] {
+  const activePins = selectActivePins(state);
+  const unseenPins = activePins.filter(
+    ({pin, isOwn}) => !isOwn && selectIsPinUnseen(state, pin),
+  );
+  return [
+    ...unseenPins,
+    ...activePins.filter(activePin => !unseenPins.includes(activePin)),
+  ];
+}
 
 export const selectFriendReplies = createSelector(
   [

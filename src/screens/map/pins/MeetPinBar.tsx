@@ -1,24 +1,25 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
 import {MeetPinCard} from '../../../components/pins/MeetPinCard';
 import {PinSummary} from '../../../components/pins/PinSummary';
 import {useAppSelector} from '../../../hooks/store';
 import {selectIsRemovalDelayed} from '../../../state/pins/deliverySelectors';
-import {selectActivePins} from '../../../state/pins/selectors';
+import {selectPinsUnseenFirst} from '../../../state/pins/replySelectors';
 import {radius, spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {MeetHereButton} from './MeetHereButton';
 
 /** The visible part of the next card, which shows that the row scrolls. */
-const NEXT_CARD_WIDTH = 12;
+const NEXT_CARD_WIDTH = 20;
 /** The row extends under the button, past its rounded corners. */
 const ROW_OVERLAP = spacing.sm + radius.card;
 
 export function MeetPinBar(): ReactElement {
   const {colors} = useTheme();
   const isRemovalDelayed = useAppSelector(selectIsRemovalDelayed);
-  const activePins = useAppSelector(selectActivePins);
+  const activePins = useAppSelector(selectPinsUnseenFirst, shallowEqual);
   const [rowWidth, setRowWidth] = useState(0);
   const cardCount = activePins.length + (isRemovalDelayed ? 1 : 0);
   const cardWidth = Math.max(

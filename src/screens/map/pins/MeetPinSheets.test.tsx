@@ -97,6 +97,18 @@ describe('the composer', () => {
   });
 });
 
+it('puts the card of an unseen pin first', async () => {
+  await pressControl('Meet Here');
+  await pressControl('Drop pin');
+
+  await act(() => receivePins(app, [buildMeetPin()]));
+
+  const [firstCard] = screen.getAllByRole('button', {
+    name: /^(Your pin|Meet Mina)/,
+  });
+  expect(firstCard).toHaveAccessibleName(/^Meet Mina/);
+});
+
 describe('the own pin', () => {
   it('offers another try after a refusal', async () => {
     app.services.pins.uploadPin.mockImplementation(rejectAsRefused);
