@@ -48,9 +48,14 @@ service cloud.firestore {
       return isNumberBetween(value, 0, request.time.toMillis() + getClockToleranceMs());
     }
 
+    // The schemas reject a larger integer, and the functions must be able to parse every user.
+    function isSafeInteger(value) {
+      return value is int && value <= 9007199254740991;
+    }
+
     // A request that timed out can commit after a newer one. A retry repeats its revision.
     function hasCurrentRevision(data) {
-      return data.revision is int
+      return isSafeInteger(data.revision)
         && data.revision >= (resource == null ? 0 : resource.data.revision);
     }
 

@@ -1,5 +1,5 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
-import {deleteField} from 'firebase/firestore';
+import {deleteField, increment} from 'firebase/firestore';
 
 import {firestore} from '../integration/support/testProject';
 import {
@@ -69,6 +69,12 @@ it.each([
   'friendUids',
 ])('refuses to delete %s', async field => {
   await assertFails(updateProfile({[field]: deleteField()}));
+});
+
+it('refuses a revision above the largest safe integer', async () => {
+  await assertFails(
+    updateProfile({revision: increment(Number.MAX_SAFE_INTEGER)}),
+  );
 });
 
 it('refuses a profile update once account deletion has started', async () => {
