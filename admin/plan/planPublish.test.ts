@@ -68,13 +68,27 @@ it('uses different chunk ids for different content of one version', () => {
 });
 
 describe('a change that exceeds one commit', () => {
-  const plan = planUpdate(buildFestivalSource(buildLineupRows(7030)));
+  const plan = planUpdate(
+    buildFestivalSource([
+      ...buildLineupRows(7030),
+      'Odd Hours,Foundry,Sun,12:00,13:00',
+    ]),
+  );
 
   it('raises minimumDeltaVersion', () => {
     expect(plan.next.festival.minimumDeltaVersion).toBe(2);
   });
 
-  it('defers every record', () => {
-    expect(plan.deferredCommits.flat()).toHaveLength(14_000);
+  it('divides the records between the atomic and the deferred commits', () => {
+    expect([plan.atomicWrites, ...plan.deferredCommits].flat()).toHaveLength(
+      14_003,
+    );
+  });
+
+  it('commits a new stage together with the festival document', () => {
+    expect(plan.atomicWrites[0]).toMatchObject({
+      collection: 'stages',
+      document: {id: 'foundry'},
+    });
   });
 });

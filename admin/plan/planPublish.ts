@@ -35,9 +35,9 @@ export interface PublishPlan {
   hasChanges: boolean;
   skippedSets: PublishedSet[];
   snapshotChunks: {id: string; text: string}[];
-  /** Committed together with the festival document. */
+  /** Committed together with the festival document. Starts with the stages, which `reportStats` reads. */
   atomicWrites: RecordWrite[];
-  /** Used in place of `atomicWrites` when the change exceeds one commit; phones then read the snapshot. */
+  /** The rest of a change that exceeds one commit; phones then read the snapshot. */
   deferredCommits: RecordWrite[][];
 }
 
@@ -74,8 +74,8 @@ export function planPublish(
     settings.id,
     version,
   );
-  const commits = splitIntoCommits(writes);
-  const isAtomic = commits.length <= 1;
+  const [atomicWrites = [], ...deferredCommits] = splitIntoCommits(writes);
+  const isAtomic = deferredCommits.length === 0;
   // The content hash keeps concurrent publishes of one version from overwriting each other's chunks.
   const snapshotChunks = splitIntoChunks(JSON.stringify(records)).map(text => ({
     id: `${settings.id}_${version}_${createHashId(text)}`,
@@ -100,8 +100,8 @@ export function planPublish(
     hasChanges: writes.length > 0 || !hasSameSettings,
     skippedSets,
     snapshotChunks,
-    atomicWrites: isAtomic ? writes : [],
-    deferredCommits: isAtomic ? [] : commits,
+    atomicWrites,
+    deferredCommits,
   };
 }
 
