@@ -8,15 +8,15 @@ import {writeFestivalCopy} from './festivalCopy';
 
 const sourceDirectory = 'festivals/harrowfield';
 const source = readFestivalSource(sourceDirectory);
+const outputDirectory = mkdtempSync(join(tmpdir(), 'festival-copy-'));
+const start = {startDate: '2028-12-30', timezone: 'Asia/Kathmandu'};
 let copy;
 
 beforeAll(() => {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'festival-copy-'));
-  const start = {startDate: '2028-12-30', timezone: 'Asia/Kathmandu'};
   writeFestivalCopy({source, sourceDirectory, outputDirectory, start});
   copy = readFestivalSource(outputDirectory);
-  rmSync(outputDirectory, {recursive: true});
 });
+afterAll(() => rmSync(outputDirectory, {recursive: true}));
 
 function listLocalEntries({config, lineup}) {
   return lineup.entries.map(entry => [
@@ -39,4 +39,15 @@ it('keeps every set at its local clock time', () => {
 
 it('keeps the grounds', () => {
   expect(copy.features).toHaveLength(source.features.length);
+});
+
+it('keeps the grounds of a copy that replaces itself', () => {
+  writeFestivalCopy({
+    source: copy,
+    sourceDirectory: outputDirectory,
+    outputDirectory,
+    start,
+  });
+
+  expect(readFestivalSource(outputDirectory).features).toEqual(source.features);
 });

@@ -1,7 +1,7 @@
 import {
-  copyFileSync,
   existsSync,
   mkdirSync,
+  readFileSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
@@ -61,6 +61,9 @@ export function writeFestivalCopy({
     dateConvention: 'programme',
     stages,
   };
+  // Read first, because `sourceDirectory` can be the copy that is about to be replaced.
+  const groundsPath = join(sourceDirectory, 'grounds.geojson');
+  const grounds = existsSync(groundsPath) ? readFileSync(groundsPath) : null;
 
   rmSync(outputDirectory, {recursive: true, force: true});
   mkdirSync(outputDirectory, {recursive: true});
@@ -72,8 +75,7 @@ export function writeFestivalCopy({
     join(outputDirectory, 'lineup.csv'),
     formatLineup(source, dayCount),
   );
-  const groundsPath = join(sourceDirectory, 'grounds.geojson');
-  if (existsSync(groundsPath)) {
-    copyFileSync(groundsPath, join(outputDirectory, 'grounds.geojson'));
+  if (grounds) {
+    writeFileSync(join(outputDirectory, 'grounds.geojson'), grounds);
   }
 }
