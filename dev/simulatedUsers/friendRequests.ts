@@ -1,22 +1,30 @@
+import {hasOpenPairing} from '../../domain/bluetooth/pairingStep';
 import {getLinkPeer} from '../../domain/friends/friendLinks';
+import {listFriendRequests} from '../../domain/friends/friendRequests';
 import type {PhoneRegistry} from './phoneRegistry';
 import {repeatTask} from './repeatTask';
 import type {SimulatedUser} from './simulatedUser';
 
-async function answerRequests(user: SimulatedUser): Promise<void> {
-  const {uid} = user.account;
-  for (const link of user.links.filter(({status}) => status !== 'accepted')) {
-    const peerUid = getLinkPeer(link, uid).uid;
-    if (link.pairing && link.pairing.expiresAt > Date.now()) {
-      if (!link.pairing.confirmedUids.includes(uid)) {
-        await user.backend.pairing.confirmPairing(peerUid);
-      }
-    } else if (
-      link.status === 'pending' &&
-      link.source === 'code' &&
-      link.requester === peerUid
-    ) {
-      await user.backend.friends.acceptRequest(peerUid);
+async function acceptRequests({
+  account,
+  backend,
+  links,
+}: SimulatedUser): Promise<void> {
+  const requests = listFriendRequests(links, account.uid, Date.now());
+  for (const {peer} of requests.filter(request => request.isIncoming)) {
+    await backend.friends.acceptRequest(peer.uid);
+  }
+}
+
+async function confirmPairings({
+  account,
+  backend,
+  links,
+}: SimulatedUser): Promise<void> {
+  for (const link of links) {
+    const isConfirmed = link.pairing?.confirmedUids.includes(account.uid);
+    if (hasOpenPairing(link, Date.now()) && !isConfirmed) {
+      await backend.pairing.confirmPairing(getLinkPeer(link, account.uid).uid);
     }
   }
 }
@@ -41,6 +49,7 @@ export function startFriendRequests(
     }
   }
 
-  repeatTask('answerRequests', () => answerRequests(user));
+  repeatTask('acceptRequests', () => acceptRequests(user));
+  repeatTask('confirmPairings', () => confirmPairings(user));
   repeatTask('sendRequests', sendRequests);
 }

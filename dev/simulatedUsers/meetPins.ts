@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {getDistanceM} from '../../domain/geo/coordinates';
 import {hashPin} from '../../domain/pins/pinHash';
+import {isAtPin} from '../../domain/pins/pinReplies';
 import {
   PIN_LIFETIME_MS,
   type MeetPin,
@@ -14,7 +15,6 @@ import {incrementRevision, type SimulatedUser} from './simulatedUser';
 
 const MEETING_DELAY_MS = 30 * MINUTE_MS;
 const MEETING_TIME_STEP_MS = 15 * MINUTE_MS;
-const ARRIVAL_DISTANCE_M = 10;
 
 /** Once `user` has a friend, keeps a pin with a future meeting time at a water point. */
 export function startDroppingPins(user: SimulatedUser, note: string): void {
@@ -62,9 +62,10 @@ function getReplyStatus(
   if (status === 'seen' && Date.now() >= at + persona.replyDelayMs) {
     return persona.isAcceptingPins ? 'enRoute' : 'declined';
   }
-  const isAtPin = position && getDistanceM(position, pin) <= ARRIVAL_DISTANCE_M;
   if (status === 'enRoute' || status === 'arrived') {
-    return isAtPin ? 'arrived' : 'enRoute';
+    return position && isAtPin(getDistanceM(position, pin))
+      ? 'arrived'
+      : 'enRoute';
   }
   return status;
 }

@@ -1,6 +1,7 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 
 import type {User} from '../../../domain/account/schemas';
+import {hasOpenPairing} from '../../../domain/bluetooth/pairingStep';
 import {
   getFriendLinkId,
   isRequestExpired,
@@ -89,5 +90,5 @@ export function getOpenPairing(
   link: FriendLink | null,
   nowMs: number,
 ): FriendLink['pairing'] {
-  return link?.pairing && nowMs < link.pairing.expiresAt ? link.pairing : null;
+  return link && hasOpenPairing(link, nowMs) ? link.pairing : null;
 }
