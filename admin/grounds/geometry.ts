@@ -74,10 +74,10 @@ export function listVertices(geometry: GroundsGeometry): LatLng[] {
 }
 
 /** The centre of mass, or a point on the polygon when a concave outline excludes that. */
-export function findRingCenter(openRing: readonly LatLng[]): LatLng {
+export function findRingCentre(openRing: readonly LatLng[]): LatLng {
   const polygon = toPolygon(openRing);
-  const center = toLatLng(centerOfMass(polygon).geometry.coordinates);
-  return isInsidePolygon(center, openRing)
-    ? center
+  const centre = toLatLng(centerOfMass(polygon).geometry.coordinates);
+  return isInsidePolygon(centre, openRing)
+    ? centre
     : toLatLng(pointOnFeature(polygon).geometry.coordinates);
 }

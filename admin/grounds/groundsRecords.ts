@@ -10,7 +10,7 @@ import {
 } from '../../domain/festival/schemas';
 import {type Bounds, toPosition} from '../../domain/geo/coordinates';
 import {createHashId} from '../recordIds';
-import {findRingCenter, listLines, listPoints, listRings} from './geometry';
+import {findRingCentre, listLines, listPoints, listRings} from './geometry';
 import type {GroundsFeature} from './groundsFeature';
 import {buildPathNetwork, type PathNetwork} from './pathNetwork';
 
@@ -25,7 +25,7 @@ function buildFacilities(feature: GroundsFeature): Facility[] {
   }
   return [
     ...listPoints(geometry),
-    ...listRings(geometry).map(findRingCenter),
+    ...listRings(geometry).map(findRingCentre),
   ].map(point => ({id: createHashId(kind, name, point), kind, name, ...point}));
 }
 

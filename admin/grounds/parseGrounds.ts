@@ -14,7 +14,7 @@ import {
 } from './groundsFeature';
 
 const WGS_84_NAME_PATTERN = /(CRS:?84|\b4326|WGS ?84)$/i;
-const MAX_DISTANCE_FROM_CENTER_M = 50_000;
+const MAX_DISTANCE_FROM_CENTRE_M = 50_000;
 
 const collectionSchema = z.object({
   type: z.literal('FeatureCollection'),
@@ -80,7 +80,7 @@ function assertNoOutlier(
   }
   for (const {point, index, name} of vertices) {
     const distanceM = getDistanceM(point, medianVertex.point);
-    if (distanceM > MAX_DISTANCE_FROM_CENTER_M) {
+    if (distanceM > MAX_DISTANCE_FROM_CENTRE_M) {
       throw new PublisherError(
         `${formatLocation(filePath, index, name)}: coordinates [${point.lng}, ${point.lat}] are ${formatDistance(distanceM)} from the rest of the grounds; the WGS 84 order is [longitude, latitude]`,
       );

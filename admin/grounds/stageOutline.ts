@@ -4,7 +4,7 @@ import {circle} from '@turf/circle';
 import type {Stage} from '../../domain/festival/schemas';
 import {toPosition} from '../../domain/geo/coordinates';
 import {
-  findRingCenter,
+  findRingCentre,
   listPoints,
   listRings,
   toOpenRing,
@@ -12,13 +12,13 @@ import {
 } from './geometry';
 import type {GroundsFeature} from './groundsFeature';
 
-const PEOPLE_PER_SQUARE_METER = 2;
+const PEOPLE_PER_SQUARE_METRE = 2;
 /** Also the radius for an unknown capacity. A GPS fix would often miss a smaller circle. */
 const MIN_RADIUS_M = 15;
 const CIRCLE_VERTEX_COUNT = 24;
 
 function getRadiusM(capacity: number | null): number {
-  const areaM2 = (capacity ?? 0) / PEOPLE_PER_SQUARE_METER;
+  const areaM2 = (capacity ?? 0) / PEOPLE_PER_SQUARE_METRE;
   return Math.max(MIN_RADIUS_M, Math.sqrt(areaM2 / Math.PI));
 }
 
@@ -31,18 +31,18 @@ export function buildStageOutline(
     .flatMap(({geometry}) => listRings(geometry))
     .sort((first, second) => area(toPolygon(second)) - area(toPolygon(first)));
   if (largestRing) {
-    return {polygon: largestRing, centroid: findRingCenter(largestRing)};
+    return {polygon: largestRing, centroid: findRingCentre(largestRing)};
   }
-  const [center] = features.flatMap(({geometry}) => listPoints(geometry));
-  if (!center) {
+  const [centre] = features.flatMap(({geometry}) => listPoints(geometry));
+  if (!centre) {
     return {polygon: [], centroid: null};
   }
-  const outline = circle(toPosition(center), getRadiusM(capacity), {
+  const outline = circle(toPosition(centre), getRadiusM(capacity), {
     steps: CIRCLE_VERTEX_COUNT,
     units: 'meters',
   });
   return {
     polygon: outline.geometry.coordinates.flatMap(toOpenRing),
-    centroid: center,
+    centroid: centre,
   };
 }

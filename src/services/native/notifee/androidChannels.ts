@@ -8,7 +8,7 @@ import type {NotificationChannel} from '../../deviceServices';
 
 type ChannelId = NotificationChannel | 'sharing';
 
-const ICON_COLOUR = '#2853C6';
+const ICON_COLOR = '#2853C6';
 
 const CHANNELS: Record<ChannelId, Omit<AndroidChannel, 'id'>> = {
   reminders: {
@@ -47,7 +47,7 @@ export function buildAndroidOptions(channelId: ChannelId): NotificationAndroid {
   return {
     channelId,
     smallIcon: 'ic_notification',
-    color: ICON_COLOUR,
+    color: ICON_COLOR,
     // Without this action, a press does not open the app.
     pressAction: {id: 'default'},
   };
