@@ -7,7 +7,7 @@ const MAX_EXTENDED_HOUR = 29;
 const CLOCK_PATTERN =
   /^(\d{1,2})(?:[:.h]?([0-5]\d)(?:[:.][0-5]\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs))?$/;
 
-interface ClockReading {
+interface ParsedClockText {
   timeOfDayMs: number;
   hasMeridiem: boolean;
   /** True for an hour from 1 to 12 without am or pm. */
@@ -15,7 +15,7 @@ interface ClockReading {
   isBareHour: boolean;
 }
 
-function readClock(text: string): ClockReading | null {
+function parseClockText(text: string): ParsedClockText | null {
   const normalizedText = text
     .toLowerCase()
     .replace(/^(12 ?)?(noon|midday)$/, '12pm')
@@ -53,8 +53,8 @@ export function parseClockTime(
   if (text === '') {
     throw new InvalidRowError(`${field} time is missing`);
   }
-  const clock = readClock(text);
-  const otherClock = readClock(otherText);
+  const clock = parseClockText(text);
+  const otherClock = parseClockText(otherText);
   if (clock?.acceptsMeridiem && otherClock?.hasMeridiem) {
     const direction = field === 'end' ? 1 : -1;
     const durationMs = wrapDuration(

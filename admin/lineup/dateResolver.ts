@@ -38,7 +38,7 @@ function listDatesOfWeekday(
 }
 
 /** Every ISO date that `dateText` can mean under `orders`, within the festival or not. */
-function listReadings(
+function listCandidateDates(
   dateText: string,
   orders: readonly DateOrder[],
   festival: FestivalCalendar,
@@ -48,10 +48,10 @@ function listReadings(
     return listDatesOfWeekday(festival, weekday);
   }
   const references = [festival.startDate, addDaysToDate(festival.endDate, 1)];
-  const readings = orders.flatMap(order =>
+  const candidateDates = orders.flatMap(order =>
     references.flatMap(date => parseDatePart(datePart, order, date) ?? []),
   );
-  return [...new Set(readings)];
+  return [...new Set(candidateDates)];
 }
 
 /**
@@ -66,7 +66,7 @@ function findBestOrders(
   const rowCounts = DATE_ORDERS.map(order =>
     groups
       .filter(([dateText]) =>
-        listReadings(dateText, [order], festival).some(date =>
+        listCandidateDates(dateText, [order], festival).some(date =>
           isFestivalDate(festival, date),
         ),
       )
@@ -85,14 +85,14 @@ function resolveDate(
   if (dateText === '') {
     throw new InvalidRowError('date is missing');
   }
-  const readings = listReadings(dateText, orders, festival);
-  if (readings.length === 0) {
+  const candidateDates = listCandidateDates(dateText, orders, festival);
+  if (candidateDates.length === 0) {
     throw new InvalidRowError(
       `date "${dateText}" is not recognised; write it like ${festival.startDate}`,
     );
   }
-  const [date, otherDate] = readings.filter(reading =>
-    isFestivalDate(festival, reading),
+  const [date, otherDate] = candidateDates.filter(candidateDate =>
+    isFestivalDate(festival, candidateDate),
   );
   if (!date) {
     throw new InvalidRowError(

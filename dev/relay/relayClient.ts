@@ -6,7 +6,7 @@ import {relayMessageSchema, type RelayMessage} from './relayMessages';
 export const DEFAULT_RELAY_CHANNEL = 'development';
 
 export interface RelayClient {
-  /** Like a radio, drops the message when there is no link. */
+  /** Drops `message` unless the socket is open. */
   sendMessage(message: RelayMessage): void;
   subscribe(listener: Listener<RelayMessage>): Unsubscribe;
 }

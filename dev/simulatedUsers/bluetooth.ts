@@ -54,7 +54,7 @@ export function startBluetooth(
 ): void {
   const scansByPhoneId = new Map<string, Scan>();
 
-  function answerScanRequest(request: ScanRequest): void {
+  function handleScanRequest(request: ScanRequest): void {
     const scan = scansByPhoneId.get(request.phoneId) ?? createScan(request);
     scan.request = request;
     scan.requestedAt = Date.now();
@@ -107,7 +107,7 @@ export function startBluetooth(
 
   relay.subscribe(message => {
     if (message.kind === 'scanRequest') {
-      answerScanRequest(message);
+      handleScanRequest(message);
     } else if (message.kind === 'distance') {
       scansByPhoneId.forEach(scan => (scan.remainingDistancesM = []));
     }

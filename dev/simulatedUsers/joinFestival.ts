@@ -1,13 +1,13 @@
 import type {FestivalPack} from '../../domain/festival/schemas';
 import {getStartPoint} from '../fakes/fakeWalking';
-import {pickStagePoint} from './movement';
+import {getRandomStagePoint} from './movement';
 import {incrementRevision, type SimulatedUser} from './simulatedUser';
 import {reportStats, uploadFix} from './uploads';
 
 const FAVOURITE_STAGE_COUNT = 4;
 const MAX_FAVOURITE_COUNT = 100;
 
-function pickFavourites(
+function buildFavourites(
   {sets, stages}: FestivalPack,
   stride: number,
 ): Record<string, number> {
@@ -29,7 +29,7 @@ async function sharePlan(
     await user.backend.favourites.uploadFavourites(user.account, {
       uid: user.account.uid,
       festivalId,
-      addedAtBySetId: pickFavourites(pack, user.persona.favouriteStride),
+      addedAtBySetId: buildFavourites(pack, user.persona.favouriteStride),
       isShared: true,
       revision: incrementRevision(user),
     });
@@ -53,7 +53,7 @@ export async function joinFestival(
   );
 
   user.pack = pack;
-  user.position = pickStagePoint(pack) ?? getStartPoint(pack);
+  user.position = getRandomStagePoint(pack) ?? getStartPoint(pack);
   user.remainingPositions = [];
   user.totals = {
     ...initialTotals,

@@ -81,8 +81,8 @@ export function startReplyingToPins(user: SimulatedUser): void {
     const isChanged =
       status !== previousReply?.status || pinHash !== previousReply.pinHash;
     // A walk ends elsewhere when the pin has been moved.
-    const isStanding = user.remainingPositions.length === 0;
-    if (status === 'enRoute' && (isChanged || isStanding)) {
+    const isStationary = user.remainingPositions.length === 0;
+    if (status === 'enRoute' && (isChanged || isStationary)) {
       startWalk(user, pin);
     }
     if (!isChanged) {

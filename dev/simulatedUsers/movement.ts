@@ -7,10 +7,12 @@ import type {PhoneRegistry} from './phoneRegistry';
 import {repeatTask} from './repeatTask';
 import type {SimulatedUser} from './simulatedUser';
 
-const STAY_DURATION_MS = 3 * MINUTE_MS;
+const DWELL_TIME_MS = 3 * MINUTE_MS;
 
 /** The centre of a random stage; undefined when no stage has a location. */
-export function pickStagePoint({stages}: FestivalPack): LatLng | undefined {
+export function getRandomStagePoint({
+  stages,
+}: FestivalPack): LatLng | undefined {
   const points = stages.flatMap(({centroid}) => centroid ?? []);
   return points[Math.floor(Math.random() * points.length)];
 }
@@ -28,17 +30,17 @@ export function startWalk(
   }
 }
 
-/** Walks from stage to stage along the paths, with a stay at each. */
+/** Walks from stage to stage along the paths, and stops at each for `DWELL_TIME_MS`. */
 export function startMovement(user: SimulatedUser): void {
   let departureTime = Date.now() + Math.random() * MINUTE_MS;
-  repeatTask('move', () => {
+  repeatTask('advancePosition', () => {
     const nextPosition = user.remainingPositions.shift();
     if (user.position && nextPosition) {
       user.totals.distanceM += getDistanceM(user.position, nextPosition);
       user.position = nextPosition;
-      departureTime = Date.now() + STAY_DURATION_MS;
+      departureTime = Date.now() + DWELL_TIME_MS;
     } else if (user.pack && Date.now() >= departureTime) {
-      startWalk(user, pickStagePoint(user.pack));
+      startWalk(user, getRandomStagePoint(user.pack));
     }
   });
 }

@@ -10,7 +10,7 @@ import {
 } from './rulesEnvironment';
 
 const DOCUMENTS = buildSharedDocuments('owner', ['friend'], Date.now());
-const REVISED_PATHS = [
+const PATHS_WITH_REVISION = [
   'pins/owner',
   'pinReplies/owner_friend',
   'favourites/owner_harrowfield',
@@ -20,7 +20,7 @@ beforeAll(loadRules);
 beforeEach(resetOwner);
 afterAll(closeRulesProject);
 
-describe.each(['fixes/owner', ...REVISED_PATHS])('%s', path => {
+describe.each(['fixes/owner', ...PATHS_WITH_REVISION])('%s', path => {
   const data = DOCUMENTS[path];
   const forgedFields = [
     {['uid' in data ? 'uid' : 'ownerUid']: 'friend'},
@@ -72,7 +72,7 @@ describe.each(['fixes/owner', ...REVISED_PATHS])('%s', path => {
   });
 });
 
-describe.each(REVISED_PATHS)('the revision of %s', path => {
+describe.each(PATHS_WITH_REVISION)('the revision of %s', path => {
   function writeRevision(revision: number) {
     return writeAsOwner(path, {...DOCUMENTS[path], revision});
   }

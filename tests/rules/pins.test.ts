@@ -95,7 +95,7 @@ describe('a tombstone', () => {
     await assertFails(writePin({revision: 5}));
   });
 
-  it('gives way to the same pin at a higher revision', async () => {
+  it('is replaced by the same pin at a higher revision', async () => {
     await writeAsOwner('pins/owner', TOMBSTONE);
 
     await assertSucceeds(writePin({revision: 7}));

@@ -23,7 +23,7 @@ const BLUETOOTH_STATES: Record<State, BluetoothState | null> = {
 
 /**
  * An iPhone in the background advertises only a hash of its UUID, which iOS reports in
- * `overflowServiceUUIDs`. A stranger's hash can collide, so an exact match takes precedence.
+ * `overflowServiceUUIDs`. Another phone's hash can collide, so an exact match takes precedence.
  */
 function createUuidMatcher(
   serviceUuids: string[] | null,

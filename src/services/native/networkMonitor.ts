@@ -7,7 +7,7 @@ export function createNetworkMonitor(): Monitor<boolean> {
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
     subscribe: listener =>
-      // Null means unknown, in which case a request is worth trying.
+      // `isConnected` is null while unknown, which must not block requests.
       NetInfo.addEventListener(({isConnected}) =>
         listener(isConnected ?? true),
       ),

@@ -40,8 +40,8 @@ it.each([
   ['FIREBASE_APP_ID', '1:123456789012:ios:0a1b2c3d', 'is not a web app id'],
   ['FIREBASE_PROJECT_ID', 'demo-pennant', 'is not the id of a real project'],
   ['YANDEX_MAPKIT_API_KEY', 'my-key', 'is not a MapKit key'],
-])('rejects %s=%s', (name, value, expectedProblem) => {
+])('rejects %s=%s', (name, value, expectedMessage) => {
   expect(() => parseReleaseConfig({...ENVIRONMENT, [name]: value})).toThrow(
-    `${name} ${expectedProblem}`,
+    `${name} ${expectedMessage}`,
   );
 });

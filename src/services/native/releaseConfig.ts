@@ -30,10 +30,12 @@ export function parseReleaseConfig(
 ): ReleaseConfig {
   const {data, error} = environmentSchema.safeParse(environment);
   if (error) {
-    const problems = error.issues.map(
+    const issueMessages = error.issues.map(
       issue => `${issue.path.join('.')} ${issue.message}`,
     );
-    throw new Error(`Invalid .env: ${problems.join('; ')}. See .env.example.`);
+    throw new Error(
+      `Invalid .env: ${issueMessages.join('; ')}. See .env.example.`,
+    );
   }
   return {
     firebaseOptions: {

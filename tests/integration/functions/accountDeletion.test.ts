@@ -172,7 +172,7 @@ it('succeeds again after it has completed', async () => {
   await expect(deleteAccount(CALL)).resolves.toBeUndefined();
 });
 
-it('leaves no trace when a friend deletes their account concurrently', async () => {
+it('leaves the uid in no document when a friend deletes their account concurrently', async () => {
   await Promise.all([deleteAccount(CALL), deleteAccount(buildCall('friend'))]);
 
   expect(await findPathsContaining(UID)).toEqual([]);

@@ -80,7 +80,7 @@ it.each([
   },
 );
 
-it('reaches an expired fix behind a full page of fresh ones', async () => {
+it('deletes an expired fix on the second page of the scan', async () => {
   const freshFixes = Array.from({length: 500}, (_, index) => [
     `fixes/a${index}`,
     {at: NOW_MS},

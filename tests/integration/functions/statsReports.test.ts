@@ -74,7 +74,7 @@ describe('merging', () => {
     expect(stageIds.sort()).toEqual(['foundry', 'meridian']);
   });
 
-  it('keeps festivals apart', async () => {
+  it('keeps separate totals per festival', async () => {
     await reportTotals(laterTotals);
 
     const {stats} = await reportTotals({distanceM: 5}, NOW_MS, 'neon-mesa');
