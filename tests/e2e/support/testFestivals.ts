@@ -9,6 +9,7 @@ import {
 } from '../../../admin/source/readFestivalSource';
 import {connectFestivalStore} from '../../../admin/store/connectFestivalStore';
 import {SAMPLE_DIRECTORIES, seedProject} from '../../../dev/seed/seedProject';
+import {shiftSource} from '../../../dev/seed/shiftSource';
 import {toEpochMs} from '../../../domain/time/festivalCalendar';
 import {MINUTE_MS} from '../../../domain/time/units';
 
@@ -17,25 +18,6 @@ let sources: FestivalSource[] | undefined;
 
 function createProjectId() {
   return `demo-e2e-${randomUUID().slice(0, 8)}`;
-}
-
-/** Moves every instant one way and the UTC offsets the other, so local dates and times stay the same. */
-function shiftSource(source: FestivalSource, minutes: number): FestivalSource {
-  const shiftMs = minutes * MINUTE_MS;
-  const utcOffsets = source.config.utcOffsets.map(({from, offsetMinutes}) => ({
-    from: from + shiftMs,
-    offsetMinutes: offsetMinutes - minutes,
-  }));
-  const entries = source.lineup.entries.map(set => ({
-    ...set,
-    start: set.start + shiftMs,
-    end: set.end + shiftMs,
-  }));
-  return {
-    ...source,
-    config: {...source.config, utcOffsets},
-    lineup: {...source.lineup, entries},
-  };
 }
 
 /**
