@@ -1,3 +1,6 @@
+import {createInterface} from 'node:readline';
+import {PassThrough} from 'node:stream';
+
 import {concurrently} from 'concurrently';
 
 import {PREVIEW_PORT, PREVIEW_URL} from '../preview/server/previewAddress.mts';
@@ -19,6 +22,17 @@ const EMULATOR_SCRIPT = [
   'tsx dev/simulatedUsers/main.ts',
 ].join(' && ');
 
+/** Drops the debug line that every function call logs, which would scroll the address out of view. */
+function createFilteredOutput(): PassThrough {
+  const stream = new PassThrough();
+  createInterface({input: stream}).on('line', line => {
+    if (!line.includes('"severity":"DEBUG"')) {
+      console.log(line);
+    }
+  });
+  return stream;
+}
+
 runScript(async () => {
   await requireFreePort(PREVIEW_PORT, 'preview; PREVIEW_PORT selects another');
   await requireFreePort(METRO_PORT, 'Metro');
@@ -38,7 +52,11 @@ runScript(async () => {
       },
       {name: 'preview', command: 'vite dev/preview --logLevel warn'},
     ],
-    {killOthersOn: ['failure', 'success'], raw: true},
+    {
+      killOthersOn: ['failure', 'success'],
+      prefix: 'none',
+      outputStream: createFilteredOutput(),
+    },
   );
   await result.catch(() => {
     throw new Error('A development server exited; its output is above.');
