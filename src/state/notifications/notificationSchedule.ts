@@ -1,8 +1,12 @@
+import {containsTime, MINUTE_MS} from '../../../domain/time/units';
 import type {ScheduledNotification} from '../../services/deviceServices';
 import {selectIsDeletionPending} from '../account/selectors';
 import {selectPermissionStatus} from '../device/slice';
 import type {ListenerContext} from '../listenerContext';
 import type {AppSelector, RootState} from '../types';
+
+/** Android delivers an inexact alarm minutes late. */
+const MAX_DELIVERY_DELAY_MS = 15 * MINUTE_MS;
 
 interface NotificationSchedule {
   /** Every id in this schedule starts with it, and no other schedule's id does. */
@@ -17,7 +21,7 @@ export function startNotificationSchedule(
   {idPrefix, selectNotifications}: NotificationSchedule,
 ): void {
   const {clock, notifications, crashReporter} = services;
-  const scheduledJsonById = new Map<string, string>();
+  const requestsById = new Map<string, ScheduledNotification>();
   let lastUpdate = Promise.resolve();
 
   /** Null while the permission is unknown, so that a launch does not cancel pending notifications. */
@@ -33,6 +37,16 @@ export function startNotificationSchedule(
       : [];
   }
 
+  /** A notification leaves the selected list at its `triggerAt`, before the system has shown it. */
+  function isAwaitingDelivery(id: string): boolean {
+    const start = requestsById.get(id)?.triggerAt;
+    const phoneTimeMs = clock.getNowMs() - clock.getServerOffsetMs();
+    return (
+      start !== undefined &&
+      containsTime({start, end: start + MAX_DELIVERY_DELAY_MS}, phoneTimeMs)
+    );
+  }
+
   async function updateSchedule(): Promise<void> {
     const pendingIds = (await notifications.listScheduledIds()).filter(id =>
       id.startsWith(idPrefix),
@@ -41,7 +55,9 @@ export function startNotificationSchedule(
       ({triggerAt}) => triggerAt > clock.getNowMs(),
     );
     const obsoleteIds = pendingIds.filter(
-      id => !expected.some(notification => notification.id === id),
+      id =>
+        !isAwaitingDelivery(id) &&
+        !expected.some(notification => notification.id === id),
     );
     if (obsoleteIds.length > 0) {
       await notifications.cancelScheduled(obsoleteIds);
@@ -51,13 +67,13 @@ export function startNotificationSchedule(
         ...notification,
         triggerAt: notification.triggerAt - clock.getServerOffsetMs(),
       };
-      const json = JSON.stringify(request);
       const isCurrent =
         pendingIds.includes(request.id) &&
-        scheduledJsonById.get(request.id) === json;
+        JSON.stringify(requestsById.get(request.id)) ===
+          JSON.stringify(request);
       if (!isCurrent && notification.triggerAt > clock.getNowMs()) {
         await notifications.scheduleNotification(request);
-        scheduledJsonById.set(request.id, json);
+        requestsById.set(request.id, request);
       }
     }
   }
