@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../../domain/time/units';
 import {parseTime} from '../../../tests/support/festivalBuilders';
 import {advanceTime, launchAppAtFestival} from '../../../tests/support/testApp';
+import {serverOffsetMeasured} from '../device/slice';
 import {toggleFavourite} from '../favourites/thunks';
 
 let app;
@@ -34,4 +35,11 @@ it('cancels a notification that is 15 minutes overdue on resume', async () => {
   await advanceTime();
 
   expect(listTriggerTimes()).toEqual([]);
+});
+
+it('reschedules when the phone clock is found to be 20 minutes fast', async () => {
+  app.store.dispatch(serverOffsetMeasured(-20 * MINUTE_MS));
+  await advanceTime();
+
+  expect(listTriggerTimes()).toEqual([parseTime('20:10')]);
 });

@@ -1,7 +1,7 @@
 import {containsTime, MINUTE_MS} from '../../../domain/time/units';
 import type {ScheduledNotification} from '../../services/deviceServices';
 import {selectIsDeletionPending} from '../account/selectors';
-import {selectPermissionStatus} from '../device/slice';
+import {selectPermissionStatus, selectServerOffsetMs} from '../device/slice';
 import type {ListenerContext} from '../listenerContext';
 import type {AppSelector, RootState} from '../types';
 
@@ -78,13 +78,16 @@ export function startNotificationSchedule(
     }
   }
 
-  watchState(selectAllowedNotifications, allowedNotifications => {
-    if (allowedNotifications) {
+  function enqueueUpdate(): void {
+    if (selectAllowedNotifications(getState())) {
       lastUpdate = lastUpdate
         .then(updateSchedule)
         .catch(error =>
           crashReporter.reportError(error, 'updateNotificationSchedule'),
         );
     }
-  });
+  }
+
+  watchState(selectAllowedNotifications, enqueueUpdate);
+  watchState(selectServerOffsetMs, enqueueUpdate);
 }
