@@ -1,5 +1,6 @@
 import {
   createPendingPromise,
+  rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
 import {
@@ -58,10 +59,35 @@ it('cancels the scheduled reminders', async () => {
   expect(services.notifications.scheduled.getValue()).toEqual([]);
 });
 
-it('repeats the request when its reply is lost', async () => {
-  const {store} = await requestDeletion(services =>
-    services.account.deleteAccount.mockImplementationOnce(rejectAsUnavailable),
-  );
+it.each([
+  [
+    'the reply is lost',
+    services =>
+      services.account.deleteAccount.mockImplementationOnce(
+        rejectAsUnavailable,
+      ),
+  ],
+  [
+    'the server refuses once',
+    services =>
+      services.account.deleteAccount.mockImplementationOnce(rejectAsRefused),
+  ],
+  [
+    'the keychain fails once',
+    services =>
+      services.auth.clearSession.mockRejectedValueOnce(
+        new Error('keychain is locked'),
+      ),
+  ],
+  [
+    'storage is full',
+    services =>
+      jest
+        .spyOn(services.storage, 'setItem')
+        .mockRejectedValue(new Error('disk is full')),
+  ],
+])('finishes when %s', async (_cause, configureServices) => {
+  const {store} = await requestDeletion(configureServices);
 
   await advanceTime(1000);
 

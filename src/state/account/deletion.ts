@@ -18,6 +18,14 @@ async function eraseDeviceData({
   await storage.removeItems(keys.filter(key => key !== getSliceKey('account')));
 }
 
+/** The deletion screen has no exit, so every kind of error is retried. */
+function retryUntilSuccess(
+  runStep: () => Promise<void>,
+  signal: AbortSignal,
+): Promise<void> {
+  return retryWithBackoff(runStep, signal, () => true);
+}
+
 function selectCanDeleteOnServer(state: RootState): boolean {
   const {isDeletionPending, isDeletedOnServer} = state.account;
   return (
@@ -38,7 +46,7 @@ export function startDeletionListeners({
   runWhile(selectCanDeleteOnServer, () =>
     startTask('deleteServerAccount', async signal => {
       await flushStorage();
-      await retryWithBackoff(services.account.deleteAccount, signal);
+      await retryUntilSuccess(services.account.deleteAccount, signal);
       if (!signal.aborted) {
         dispatch(serverDeletionFinished());
       }
@@ -48,9 +56,9 @@ export function startDeletionListeners({
   runWhile(
     state => state.account.isDeletedOnServer,
     () =>
-      startTask('eraseDeviceData', async () => {
+      startTask('eraseDeviceData', async signal => {
         await flushStorage();
-        await eraseDeviceData(services);
+        await retryUntilSuccess(() => eraseDeviceData(services), signal);
         dispatch(localDataErased());
       }),
   );

@@ -29,16 +29,21 @@ export function waitForDelay(
   });
 }
 
-/** Repeats `request` while it rejects with `unavailable`. After an abort, rejects with the last error. */
+function isUnavailable(error: unknown): boolean {
+  return hasErrorCode(error, 'unavailable');
+}
+
+/** Repeats `request` while its error is retryable. After an abort, rejects with the last error. */
 export async function retryWithBackoff<Result>(
   request: () => Promise<Result>,
   signal: AbortSignal,
+  isRetryable: (error: unknown) => boolean = isUnavailable,
 ): Promise<Result> {
   for (let retryCount = 0; ; retryCount += 1) {
     try {
       return await request();
     } catch (error) {
-      if (!hasErrorCode(error, 'unavailable')) {
+      if (!isRetryable(error)) {
         throw error;
       }
       await waitForDelay(getBackoffDelayMs(retryCount), signal);
