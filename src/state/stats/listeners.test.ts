@@ -1,12 +1,14 @@
 import {MINUTE_MS} from '../../../domain/time/units';
 import {buildPoint} from '../../../tests/support/festivalBuilders';
 import {
+  deferNextCall,
   launchAppOnGrounds,
   openRemoteFestival,
   setGpsPoint,
 } from '../../../tests/support/sharingApp';
 import {advanceTime, relaunchApp} from '../../../tests/support/testApp';
 import {buildStats, MINA} from '../../../tests/support/userBuilders';
+import {deletionRequested} from '../account/slice';
 import {routeFocused} from '../navigation/slice';
 import {enableSharing} from '../sharing/thunks';
 import {selectOwnStats, selectOwnTotals, selectPauseReason} from './selectors';
@@ -100,6 +102,17 @@ describe('with sharing on', () => {
     await stayAtMainStage(25);
 
     expect(reportStats).toHaveBeenCalledTimes(3);
+  });
+
+  it('discards a response that arrives after account deletion', async () => {
+    const finishReport = deferNextCall(reportStats);
+    await stayAtMainStage(0);
+    app.store.dispatch(deletionRequested());
+    await advanceTime();
+
+    await finishReport({stats: buildStats({distanceM: 900}), badges: []});
+
+    expect(app.store.getState().stats.ownByFestivalId).toEqual({});
   });
 
   it('adopts higher totals from the server', async () => {

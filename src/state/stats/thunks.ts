@@ -2,6 +2,8 @@ import type {Position} from '../../../domain/location/schemas';
 import {accumulatePosition} from '../../../domain/stats/accumulation';
 import {listEarnedBadgeKinds} from '../../../domain/stats/badgeRules';
 import {BADGE_NAMES} from '../../../domain/stats/badgeText';
+import type {DocumentOwner} from '../../services/backendServices';
+import {selectSessionUid} from '../account/selectors';
 import {selectFestivalId, selectPack} from '../festival/selectors';
 import {selectVisibleRouteName} from '../navigation/selectors';
 import {navigationRequested} from '../navigation/slice';
@@ -62,16 +64,20 @@ export function recordPosition(position: Position): AppThunk {
 }
 
 /** Sends totals, never coordinates. */
-export function reportStats(): AppThunk<Promise<void>> {
+export function reportStats({uid}: DocumentOwner): AppThunk<Promise<void>> {
   return async (dispatch, getState, {stats, clock}) => {
     const festivalId = selectFestivalId(getState());
     const {revision} = selectOwnStats(getState());
     const reportedAt = clock.getNowMs();
-    if (festivalId !== null) {
-      const result = await stats.reportStats(
-        festivalId,
-        selectOwnTotals(getState()),
-      );
+    if (festivalId === null) {
+      return;
+    }
+    const result = await stats.reportStats(
+      festivalId,
+      selectOwnTotals(getState()),
+    );
+    // After an account deletion, the response would pass its totals to the next account.
+    if (selectSessionUid(getState()) === uid) {
       dispatch(statsReported({...result, revision, reportedAt}));
     }
   };
