@@ -9,6 +9,7 @@ import {
 import {advanceTime, relaunchApp} from '../../../tests/support/testApp';
 import {buildStats, MINA} from '../../../tests/support/userBuilders';
 import {deletionRequested} from '../account/slice';
+import {serverOffsetMeasured} from '../device/slice';
 import {routeFocused} from '../navigation/slice';
 import {enableSharing} from '../sharing/thunks';
 import {selectOwnStats, selectOwnTotals, selectPauseReason} from './selectors';
@@ -38,6 +39,15 @@ it('keeps the totals over a relaunch', async () => {
   await stayAtMainStage(3);
 
   expect(getMainStageMinutes(await relaunchApp(app))).toBe(3);
+});
+
+it('keeps counting after the clock is corrected backwards', async () => {
+  await stayAtMainStage(3);
+
+  app.store.dispatch(serverOffsetMeasured(-20 * MINUTE_MS));
+  await stayAtMainStage(2);
+
+  expect(getMainStageMinutes(app)).toBe(5);
 });
 
 it('starts from zero at another festival', async () => {

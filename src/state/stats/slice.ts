@@ -15,6 +15,7 @@ import {
   statsTotalsSchema,
 } from '../../../domain/stats/schemas';
 import {EMPTY_TOTALS, mergeTotals} from '../../../domain/stats/totals';
+import {serverOffsetMeasured} from '../device/slice';
 import {
   advanceRevision,
   INITIAL_REVISIONS,
@@ -128,6 +129,12 @@ const statsSlice = createSlice({
     friendStatsChanged: (state, action: PayloadAction<Stats[]>) => {
       state.friendStats = action.payload;
     },
+  },
+  extraReducers: builder => {
+    // `at` was computed with the previous offset.
+    builder.addCase(serverOffsetMeasured, state => {
+      state.history = null;
+    });
   },
 });
 
