@@ -72,6 +72,8 @@ const accountSlice = createSlice({
       {payload}: PayloadAction<{profile: Profile; nowMs: number}>,
     ) => {
       state.queuedProfile = payload.profile;
+      // The rules refuse a revision below the server's.
+      state.revision = Math.max(state.revision, state.user?.revision ?? 0);
       advanceRevision(state, payload.nowMs);
     },
     profileSynced: (state, action: PayloadAction<number>) => {

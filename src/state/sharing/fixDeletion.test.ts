@@ -180,6 +180,20 @@ it('shares again when the phone returns to the festival', async () => {
   ]);
 });
 
+it('deletes the stored fix with a revision above one from a fast clock', async () => {
+  const {store, services} = await launchSharingApp();
+  const serverRevision = parseTime('23:00');
+  services.account.watchUser.emitValue(
+    buildUser({sharing: true, revision: serverRevision}),
+  );
+
+  store.dispatch(sharingDisabled());
+  await advanceTime();
+
+  const [, , revision] = services.account.uploadProfile.mock.lastCall;
+  expect(revision).toBeGreaterThan(serverRevision);
+});
+
 describe('at the end of the festival', () => {
   it('turns the switch off in the background', async () => {
     const {store, services} = await launchSharingApp({

@@ -9,7 +9,7 @@ import {
 } from '../festival/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectOwnPosition} from '../location/selectors';
-import type {RootState} from '../types';
+import type {AppThunk, RootState} from '../types';
 import {selectIsSharingActive} from './activeSharing';
 import {selectPositionNearGrounds} from './selectors';
 import {
@@ -40,22 +40,32 @@ function selectHasFestivalEndedWhileEnabled(state: RootState): boolean {
   return (enabledAt ?? 0) < getFestivalInterval(festival).end;
 }
 
-/** The server has a later `sharing` value than the phone stored, as when its storage was full. */
-function selectHasLostSharingChange({account}: RootState): boolean {
-  const {user, revision, queuedProfile} = account;
-  return (
-    user !== null &&
-    queuedProfile !== null &&
-    user.revision > revision &&
-    user.sharing !== queuedProfile.sharing
-  );
+/** The server has a later profile than the phone stored, as when its storage was full. */
+function selectIsProfileOutdated({account}: RootState): boolean {
+  return account.user !== null && account.user.revision > account.revision;
+}
+
+/** Queues the profile above the server's revision. Where the two differ on `sharing`, it turns off. */
+function requeueProfile(): AppThunk {
+  return (dispatch, getState, {clock}) => {
+    const {user, queuedProfile} = getState().account;
+    if (!user || !queuedProfile) {
+      return;
+    }
+    if (user.sharing !== queuedProfile.sharing) {
+      dispatch(sharingDisabled());
+    }
+    const profile = {
+      ...queuedProfile,
+      sharing: selectIsSharingActive(getState()),
+    };
+    dispatch(profileQueued({profile, nowMs: clock.getNowMs()}));
+  };
 }
 
 /** Each case makes `selectIsSharingActive` false; the profile upload then deletes the fix. */
 export function startFixDeletion({
-  services,
   dispatch,
-  getState,
   runWhile,
   watchState,
 }: ListenerContext): void {
@@ -67,14 +77,7 @@ export function startFixDeletion({
     dispatch(sharingDisabled());
   });
 
-  runWhile(selectHasLostSharingChange, () => {
-    const {queuedProfile} = getState().account;
-    dispatch(sharingDisabled());
-    if (queuedProfile) {
-      const profile = {...queuedProfile, sharing: false};
-      dispatch(profileQueued({profile, nowMs: services.clock.getNowMs()}));
-    }
-  });
+  runWhile(selectIsProfileOutdated, () => dispatch(requeueProfile()));
 
   runWhile(
     state =>
