@@ -6,7 +6,11 @@ import {startServerSubscription} from '../sync/serverSubscription';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk} from '../types';
 import {startDeletionListeners} from './deletion';
-import {selectChangedProfile, selectIsSessionOnline} from './selectors';
+import {
+  PROFILE_UPLOADER_NAME,
+  selectChangedProfile,
+  selectIsSessionOnline,
+} from './selectors';
 import {startSessionListener} from './session';
 import {
   profileQueued,
@@ -38,7 +42,7 @@ export function startAccountListeners(context: ListenerContext): void {
   });
 
   startUploader(context, {
-    name: 'uploadProfile',
+    name: PROFILE_UPLOADER_NAME,
     selectIsAllowed: selectIsSessionOnline,
     selectPendingKey: state => getPendingRevision(state.account),
     uploadValue: uploadProfile,

@@ -5,7 +5,10 @@ import {selectIsOnline} from '../device/slice';
 import {selectHasQueuedRemoval} from '../friends/slice';
 import {selectIsSharingActive} from '../sharing/activeSharing';
 import {getPendingRevision} from '../sync/revision';
+import {selectRefusedKey} from '../sync/slice';
 import type {RootState} from '../types';
+
+export const PROFILE_UPLOADER_NAME = 'uploadProfile';
 
 export function selectDisplayName(state: RootState): string | null {
   return state.account.displayName;
@@ -63,11 +66,18 @@ export function selectIsProfileSynced(state: RootState): boolean {
   );
 }
 
+/** A refused profile does not count, since it would block every other write indefinitely. */
+export function selectIsProfileUploadPending(state: RootState): boolean {
+  const isRefused =
+    selectRefusedKey(state, PROFILE_UPLOADER_NAME) === state.account.revision;
+  return !selectIsProfileSynced(state) && !isRefused;
+}
+
 /** Revocations go first: the profile upload deletes the stored fix, and a removal ends a friend's access. */
 export function selectCanUpload(state: RootState): boolean {
   return (
     selectIsSessionOnline(state) &&
-    selectIsProfileSynced(state) &&
+    !selectIsProfileUploadPending(state) &&
     !selectHasQueuedRemoval(state)
   );
 }

@@ -8,7 +8,7 @@ import {ACCEPT_ERROR_MESSAGES} from '../../../domain/friends/friendMessages';
 import type {DocumentOwner} from '../../services/backendServices';
 import {hasErrorCode} from '../../services/serviceError';
 import {
-  selectIsProfileSynced,
+  selectIsProfileUploadPending,
   selectIsSessionOnline,
   selectSessionUid,
 } from '../account/selectors';
@@ -118,7 +118,7 @@ export function startCommandUpload(context: ListenerContext): void {
   startUploader(context, {
     name: 'sendFriendCommand',
     selectIsAllowed: state =>
-      selectIsSessionOnline(state) && selectIsProfileSynced(state),
+      selectIsSessionOnline(state) && !selectIsProfileUploadPending(state),
     selectPendingKey: state => {
       const [command] = selectQueuedCommands(state);
       return command ? getCommandKey(command) : null;

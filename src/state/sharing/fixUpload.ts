@@ -2,7 +2,12 @@ import {getFixFreshness} from '../../../domain/location/fixFreshness';
 import type {LocationFix, Position} from '../../../domain/location/schemas';
 import {findStageAt} from '../../../domain/location/stageLookup';
 import type {DocumentOwner} from '../../services/backendServices';
-import {selectCanUpload, selectUid, selectUser} from '../account/selectors';
+import {
+  selectCanUpload,
+  selectIsProfileSynced,
+  selectUid,
+  selectUser,
+} from '../account/selectors';
 import {selectNowMs} from '../device/slice';
 import {selectPack} from '../festival/selectors';
 import {selectIsSendingAccept} from '../friends/selectors';
@@ -45,6 +50,15 @@ function selectPendingFix(state: RootState): LocationFix | null {
     : pendingFix;
 }
 
+/** The rules refuse a fix without `sharing` in the profile, or with the `friendUids` from before an accept. */
+function selectCanUploadFix(state: RootState): boolean {
+  return (
+    selectCanUpload(state) &&
+    selectIsProfileSynced(state) &&
+    !selectIsSendingAccept(state)
+  );
+}
+
 function uploadPendingFix(owner: DocumentOwner): AppThunk<Promise<void>> {
   return async (dispatch, getState, {fixes}) => {
     const fix = selectPendingFix(getState());
@@ -83,9 +97,7 @@ export function startFixUpload(context: ListenerContext): void {
 
   startUploader(context, {
     name: 'uploadFix',
-    // An accept changes `friendUids`, and the rules refuse a fix that carries the old list.
-    selectIsAllowed: state =>
-      selectCanUpload(state) && !selectIsSendingAccept(state),
+    selectIsAllowed: selectCanUploadFix,
     selectPendingKey: state => selectPendingFix(state)?.at ?? null,
     uploadValue: uploadPendingFix,
     refusalMessage:

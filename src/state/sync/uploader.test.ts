@@ -3,6 +3,7 @@ import {
   rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
+import {dropPin, listUploadedPins} from '../../../tests/support/pinsApp';
 import {
   advanceTime,
   launchAppAtFestival,
@@ -10,6 +11,7 @@ import {
 } from '../../../tests/support/testApp';
 import {selectDisplayName, selectIsProfileSynced} from '../account/selectors';
 import {displayNameChanged} from '../account/slice';
+import {commandQueued} from '../friends/slice';
 import {selectToast} from '../toast/slice';
 
 let app;
@@ -108,6 +110,19 @@ describe('when the server keeps refusing', () => {
 
   it('keeps the local value', () => {
     expect(selectDisplayName(app.store.getState())).toBe('Sam');
+  });
+
+  it('still uploads a pin', async () => {
+    const pin = await dropPin(app);
+
+    expect(listUploadedPins(app)).toEqual([pin]);
+  });
+
+  it('still removes a friend', async () => {
+    app.store.dispatch(commandQueued({kind: 'remove', peerUid: 'mina-uid'}));
+    await advanceTime();
+
+    expect(app.services.friends.removeLink).toHaveBeenCalledWith('mina-uid');
   });
 
   it('sends the next value', async () => {
