@@ -1,5 +1,8 @@
 import {hashPin} from '../../../domain/pins/pinHash';
-import {rejectAsRefused} from '../../../tests/support/backendStubs';
+import {
+  rejectAsRefused,
+  rejectAsUnavailable,
+} from '../../../tests/support/backendStubs';
 import {buildPoint, parseTime} from '../../../tests/support/festivalBuilders';
 import {buildMeetPin} from '../../../tests/support/pinBuilders';
 import {receivePins} from '../../../tests/support/pinsApp';
@@ -130,20 +133,6 @@ describe('a reply', () => {
     expect(listUploadedReplies()).toMatchObject([{status: 'declined'}]);
   });
 
-  it('that is refused does not block the reply to another pin', async () => {
-    const otherPin = buildMeetPin({id: 'jonas-pin', ownerUid: JONAS.uid});
-    app.services.pins.uploadReply.mockImplementation(async (_owner, reply) =>
-      reply.pinId === PIN.id ? rejectAsRefused() : undefined,
-    );
-    await sendReply('enRoute');
-    await sendReply('declined', otherPin);
-
-    expect(selectReplyUploadStatus(app.store.getState(), PIN)).toBe('refused');
-    expect(selectReplyUploadStatus(app.store.getState(), otherPin)).toBe(
-      'sent',
-    );
-  });
-
   it('stops saying that the user is here when the pin moves away', async () => {
     await sendReply('arrived');
     await receivePins(app, [MOVED_PIN]);
@@ -160,6 +149,36 @@ describe('a reply', () => {
     await openPin();
 
     expect(listUploadedReplies().at(-1).status).toBe('arrived');
+  });
+});
+
+describe('when the server refuses one of two replies', () => {
+  const otherPin = buildMeetPin({id: 'jonas-pin', ownerUid: JONAS.uid});
+  const getStatus = pin => selectReplyUploadStatus(app.store.getState(), pin);
+  let uploadOtherReply;
+
+  beforeEach(async () => {
+    uploadOtherReply = jest.fn();
+    app.services.pins.uploadReply.mockImplementation((_owner, reply) =>
+      reply.pinId === PIN.id ? rejectAsRefused() : uploadOtherReply(),
+    );
+    await sendReply('enRoute');
+  });
+
+  it('marks only that reply as refused', async () => {
+    await sendReply('declined', otherPin);
+
+    expect([PIN, otherPin].map(getStatus)).toEqual(['refused', 'sent']);
+  });
+
+  it('retries the other reply after a timeout', async () => {
+    uploadOtherReply.mockImplementation(rejectAsUnavailable);
+    await sendReply('declined', otherPin);
+
+    uploadOtherReply.mockResolvedValue();
+    await advanceTime(1000);
+
+    expect(getStatus(otherPin)).toBe('sent');
   });
 });
 

@@ -1,5 +1,6 @@
 import {SECOND_MS} from '../../../domain/time/units';
 import type {DocumentOwner} from '../../services/backendServices';
+import {hasErrorCode} from '../../services/serviceError';
 import type {ListenerContext} from '../listenerContext';
 import {startServerSubscription} from '../sync/serverSubscription';
 import {startUploader} from '../sync/uploader';
@@ -34,13 +35,22 @@ function uploadPin(owner: DocumentOwner): AppThunk<Promise<void>> {
 /** In parallel, so that one refused reply does not block the others. */
 function uploadReplies(owner: DocumentOwner): AppThunk<Promise<void>> {
   return async (dispatch, getState, {pins}) => {
-    await Promise.all(
+    const results = await Promise.allSettled(
       selectPendingReplies(getState()).map(async ownReply => {
         const {reply, revision} = ownReply;
         await pins.uploadReply(owner, {...reply, uid: owner.uid}, revision);
         dispatch(ownReplySynced(ownReply));
       }),
     );
+    const errors: unknown[] = results.flatMap(result =>
+      result.status === 'rejected' ? [result.reason] : [],
+    );
+    if (errors.length > 0) {
+      // The uploader retries only after `unavailable`.
+      throw (
+        errors.find(error => hasErrorCode(error, 'unavailable')) ?? errors[0]
+      );
+    }
   };
 }
 
