@@ -11,3 +11,7 @@ export function selectIsSharingActive({sharing, festival}: RootState): boolean {
     sharing.nearbyFestivalId === festival.activeFestivalId
   );
 }
+
+export function selectIsFixDeletionPending(state: RootState): boolean {
+  return state.sharing.mayHaveServerFix && !selectIsSharingActive(state);
+}

@@ -9,11 +9,9 @@ import {selectFestival, selectFestivalPhase} from '../festival/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectHasLocationPermission} from '../location/selectors';
 import {startNotificationSchedule} from '../notifications/notificationSchedule';
-import {showNotification} from '../notifications/thunks';
-import type {AppThunk, RootState} from '../types';
+import type {RootState} from '../types';
 import {selectIsSharingEnabled} from './selectors';
 import {backgroundSessionChanged, sharingDisabled} from './slice';
-import {selectSharingStatus} from './status';
 
 const FIRST_DAY_ID_PREFIX = 'firstDay/';
 /** A programme day starts at the hour when the last sets have ended and most people sleep. */
@@ -54,24 +52,6 @@ const selectFirstDayNotifications = createSelector(
   },
 );
 
-/** The user cannot see the Friends screen, and the system may suspend the app before it reconnects. */
-function stopSharingFromNotification(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    dispatch(sharingDisabled());
-    if (selectSharingStatus(getState()) === 'deletionQueued') {
-      await dispatch(
-        showNotification({
-          id: 'fixDeletionQueued',
-          channel: 'friends',
-          title: 'Sharing stopped',
-          body: 'Friends may still see your last position. Open Pennant when you have signal to remove it.',
-          target: {screen: 'Friends'},
-        }),
-      );
-    }
-  };
-}
-
 export function startBackgroundSharing(context: ListenerContext): void {
   const {
     services: {backgroundSharing},
@@ -91,9 +71,7 @@ export function startBackgroundSharing(context: ListenerContext): void {
   });
 
   addCleanup(
-    backgroundSharing.onStopRequested(() =>
-      startTask('stopSharing', () => dispatch(stopSharingFromNotification())),
-    ),
+    backgroundSharing.onStopRequested(() => dispatch(sharingDisabled())),
   );
 
   startNotificationSchedule(context, {

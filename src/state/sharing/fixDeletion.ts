@@ -10,7 +10,10 @@ import {
 import type {ListenerContext} from '../listenerContext';
 import {selectOwnPosition} from '../location/selectors';
 import type {AppThunk, RootState} from '../types';
-import {selectIsSharingActive} from './activeSharing';
+import {
+  selectIsFixDeletionPending,
+  selectIsSharingActive,
+} from './activeSharing';
 import {selectPositionNearGrounds} from './selectors';
 import {
   nearbyFestivalChanged,
@@ -80,10 +83,7 @@ export function startFixDeletion({
   runWhile(selectIsProfileOutdated, () => dispatch(requeueProfile()));
 
   runWhile(
-    state =>
-      state.sharing.mayHaveServerFix &&
-      !selectIsSharingActive(state) &&
-      selectIsProfileSynced(state),
+    state => selectIsFixDeletionPending(state) && selectIsProfileSynced(state),
     () => {
       dispatch(serverFixDeleted());
     },

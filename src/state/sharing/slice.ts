@@ -16,6 +16,8 @@ export const storedSharingSchema = z.object({
   nearbyFestivalId: z.string().nullable(),
   /** True from the start of an upload until the server confirms the deletion. */
   mayHaveServerFix: z.boolean(),
+  /** Null from the start of an upload until sharing stops. */
+  uploadsStoppedAt: z.number().nullable(),
   friendFixes: z.array(locationFixSchema),
   fixesUpdatedAt: z.number().nullable(),
 });
@@ -29,7 +31,6 @@ interface FixUpload {
 
 interface SharingState extends z.infer<typeof storedSharingSchema> {
   upload: FixUpload;
-  uploadsStoppedAt: number | null;
   isBackgroundSessionActive: boolean;
 }
 
@@ -38,10 +39,10 @@ const initialState: SharingState = {
   enabledAt: null,
   nearbyFestivalId: null,
   mayHaveServerFix: false,
+  uploadsStoppedAt: null,
   friendFixes: [],
   fixesUpdatedAt: null,
   upload: {pendingFix: null, pendingSince: null, uploadedFixAt: null},
-  uploadsStoppedAt: null,
   isBackgroundSessionActive: false,
 };
 
@@ -74,6 +75,7 @@ const sharingSlice = createSlice({
     },
     fixUploadStarted: state => {
       state.mayHaveServerFix = true;
+      state.uploadsStoppedAt = null;
     },
     fixUploaded: ({upload}, {payload: fix}: PayloadAction<LocationFix>) => {
       // No fix is pending when uploads stopped during the request.
@@ -87,7 +89,7 @@ const sharingSlice = createSlice({
     },
     fixUploadsStopped: (state, {payload: nowMs}: PayloadAction<number>) => {
       resetUpload(state);
-      state.uploadsStoppedAt = nowMs;
+      state.uploadsStoppedAt ??= nowMs;
     },
     serverFixDeleted: state => {
       state.mayHaveServerFix = false;

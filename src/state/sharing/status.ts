@@ -9,7 +9,10 @@ import {
   selectOwnPosition,
 } from '../location/selectors';
 import type {RootState} from '../types';
-import {selectIsSharingActive} from './activeSharing';
+import {
+  selectIsFixDeletionPending,
+  selectIsSharingActive,
+} from './activeSharing';
 import {selectIsSharingEnabled} from './selectors';
 
 const MAX_WRITE_DELAY_MS = 10 * SECOND_MS;
@@ -75,7 +78,7 @@ export function selectSharingStatus(state: RootState): SharingStatus {
   if (!selectUser(state)) {
     return 'noAccount';
   }
-  if (state.sharing.mayHaveServerFix && !selectIsSharingActive(state)) {
+  if (selectIsFixDeletionPending(state)) {
     return selectIsWriteDelayed(state, state.sharing.uploadsStoppedAt)
       ? 'deletionQueued'
       : 'deletingFix';
