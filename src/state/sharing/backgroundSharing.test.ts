@@ -49,6 +49,19 @@ describe('background session', () => {
     expect(isSessionRunning(app)).toBe(false);
   });
 
+  it('starts on resume after a failed start', async () => {
+    const services = createTestServices();
+    jest
+      .spyOn(services.backgroundSharing, 'startSession')
+      .mockRejectedValueOnce(new Error('service start is not allowed'));
+    const app = await launchSharingApp({services});
+
+    services.foreground.setValue(false);
+    services.foreground.setValue(true);
+
+    expect(isSessionRunning(app)).toBe(true);
+  });
+
   it('does not start without the permission', async () => {
     const services = createTestServices();
     services.permissions.statuses.location.setValue('blocked');

@@ -61,10 +61,23 @@ export function startBackgroundSharing(context: ListenerContext): void {
     addCleanup,
   } = context;
 
-  runWhile(selectIsSessionNeeded, () => {
+  /** After a failure the session is no longer needed in the background, so the next resume retries. */
+  async function startSession(signal: AbortSignal): Promise<void> {
     dispatch(backgroundSessionChanged(true));
-    startTask('startBackgroundSharing', backgroundSharing.startSession);
+    try {
+      await backgroundSharing.startSession();
+    } catch (error) {
+      if (!signal.aborted) {
+        dispatch(backgroundSessionChanged(false));
+      }
+      throw error;
+    }
+  }
+
+  runWhile(selectIsSessionNeeded, () => {
+    const abortStart = startTask('startBackgroundSharing', startSession);
     return () => {
+      abortStart();
       dispatch(backgroundSessionChanged(false));
       startTask('stopBackgroundSharing', backgroundSharing.stopSession);
     };
