@@ -10,6 +10,7 @@ import {
   proximityKeySchema,
 } from '../../../domain/bluetooth/schemas';
 import type {BluetoothState} from '../../services/deviceServices';
+import {friendsRemoved} from '../friends/slice';
 
 export const storedBluetoothSchema = z.object({
   /** The user's own key and the keys of their friends. */
@@ -100,11 +101,13 @@ const bluetoothSlice = createSlice({
     proximityKeysReceived: (state, action: PayloadAction<ProximityKey[]>) => {
       state.proximityKeys = action.payload;
     },
-    proximityKeyRemoved: (state, action: PayloadAction<string>) => {
+  },
+  extraReducers: builder => {
+    builder.addCase(friendsRemoved, (state, {payload: uids}) => {
       state.proximityKeys = state.proximityKeys.filter(
-        ({uid}) => uid !== action.payload,
+        ({uid}) => !uids.includes(uid),
       );
-    },
+    });
   },
   selectors: {
     selectHasAdvertisingFailed: state => state.hasAdvertisingFailed,
@@ -131,7 +134,6 @@ export const {
   proximityFriendChanged,
   proximityMeterChanged,
   proximityKeysReceived,
-  proximityKeyRemoved,
 } = bluetoothSlice.actions;
 export const {
   selectHasAdvertisingFailed,

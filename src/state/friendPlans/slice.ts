@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import type {FavouriteList} from '../../../domain/favourites/schemas';
+import {friendsRemoved} from '../friends/slice';
 
 const friendPlanSchema = z.object({
   uid: z.string(),
@@ -26,14 +27,15 @@ const friendPlansSlice = createSlice({
         setIds: Object.keys(addedAtBySetId),
       }));
     },
-    friendPlansRemoved: (state, {payload: uids}: PayloadAction<string[]>) => {
-      state.plans = state.plans.filter(plan => !uids.includes(plan.uid));
-    },
+  },
+  extraReducers: builder => {
+    builder.addCase(friendsRemoved, (state, {payload: uids}) => {
+      state.plans = state.plans.filter(({uid}) => !uids.includes(uid));
+    });
   },
   selectors: {selectFriendPlans: state => state.plans},
 });
 
 export const friendPlansReducer = friendPlansSlice.reducer;
-export const {friendListsReceived, friendPlansRemoved} =
-  friendPlansSlice.actions;
+export const {friendListsReceived} = friendPlansSlice.actions;
 export const {selectFriendPlans} = friendPlansSlice.selectors;

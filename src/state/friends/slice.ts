@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import {normalizeFriendCode} from '../../../domain/friends/friendCode';
@@ -158,3 +158,6 @@ export const {
   selectCodeEntry,
   selectOpenPeerUid,
 } = friendsSlice.selectors;
+
+/** Makes each slice erase what it stores about these uids. */
+export const friendsRemoved = createAction<string[]>('friends/friendsRemoved');

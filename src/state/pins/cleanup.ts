@@ -1,8 +1,7 @@
 import {selectNowMs} from '../device/slice';
-import {selectFriends, selectFriendsByUid} from '../friends/selectors';
 import type {ListenerContext} from '../listenerContext';
 import type {RootState} from '../types';
-import {expiryReached, friendsRemoved} from './slice';
+import {expiryReached} from './slice';
 
 function selectNextExpiry({pins}: RootState): number | null {
   const expiries = [
@@ -16,12 +15,11 @@ function selectNextExpiry({pins}: RootState): number | null {
   return expiries.length > 0 ? Math.min(...expiries) : null;
 }
 
-/** Erases what has expired or belongs to a removed friend, so that no selector needs the time. */
+/** Erases what has expired, so that no selector needs the time. */
 export function startPinCleanup({
   services: {clock},
   dispatch,
   watchState,
-  startListening,
 }: ListenerContext): void {
   // Timers stop in the background, so each clock tick sets the timer again.
   watchState(
@@ -42,18 +40,4 @@ export function startPinCleanup({
       return () => clearTimeout(timer);
     },
   );
-
-  // Compares friend lists, because a new friend's pin can arrive before their link does.
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectFriends(state) !== selectFriends(previousState),
-    effect: (_action, {getState, getOriginalState}) => {
-      const removedUids = selectFriends(getOriginalState())
-        .map(({uid}) => uid)
-        .filter(uid => !selectFriendsByUid(getState()).has(uid));
-      if (removedUids.length > 0) {
-        dispatch(friendsRemoved(removedUids));
-      }
-    },
-  });
 }

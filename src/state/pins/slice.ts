@@ -7,6 +7,7 @@ import {
 } from '../../../domain/pins/leaveReminder';
 import type {PinDraft} from '../../../domain/pins/pinDraft';
 import type {MeetPin, PinReply} from '../../../domain/pins/schemas';
+import {friendsRemoved} from '../friends/slice';
 import {
   advanceRevision,
   INITIAL_REVISIONS,
@@ -151,7 +152,9 @@ const pinsSlice = createSlice({
         state.draft &&= {...state.draft, mode: 'new'};
       }
     },
-    friendsRemoved: (state, {payload: uids}: PayloadAction<string[]>) => {
+  },
+  extraReducers: builder => {
+    builder.addCase(friendsRemoved, (state, {payload: uids}) => {
       const isKept = (uid: string): boolean => !uids.includes(uid);
       state.friendPins = state.friendPins.filter(pin => isKept(pin.ownerUid));
       state.friendReplies = state.friendReplies.filter(({uid}) => isKept(uid));
@@ -159,7 +162,7 @@ const pinsSlice = createSlice({
         isKept(reply.pinOwnerUid),
       );
       state.alerts = state.alerts.filter(({senderUid}) => isKept(senderUid));
-    },
+    });
   },
   selectors: {
     selectPinDraft: state => state.draft,
@@ -188,7 +191,6 @@ export const {
   alertShown,
   plannedMeetingsChanged,
   expiryReached,
-  friendsRemoved,
 } = pinsSlice.actions;
 export const {selectPinDraft, selectPinAlert, selectOwnReply} =
   pinsSlice.selectors;

@@ -12,7 +12,7 @@ import {getPendingRevision} from '../sync/revision';
 import {startUploader} from '../sync/uploader';
 import type {RootState} from '../types';
 import {selectOwnStats} from './selectors';
-import {friendStatsChanged} from './slice';
+import {friendStatsReceived} from './slice';
 import {recordPosition, reportStats} from './thunks';
 
 const REPORT_INTERVAL_MS = 10 * MINUTE_MS;
@@ -75,19 +75,16 @@ export function startStatsListeners(context: ListenerContext): void {
           signal,
         );
         if (!signal.aborted) {
-          dispatch(friendStatsChanged(friendStats));
+          // The server still returns a friend whose removal is queued.
+          const friendsByUid = selectFriendsByUid(getState());
+          dispatch(
+            friendStatsReceived(
+              friendStats.filter(({uid}) => friendsByUid.has(uid)),
+            ),
+          );
         }
         await waitForDelay(LEADERBOARD_REFRESH_INTERVAL_MS, signal);
       }
     });
-  });
-
-  watchState(selectFriends, () => {
-    const friendsByUid = selectFriendsByUid(getState());
-    dispatch(
-      friendStatsChanged(
-        getState().stats.friendStats.filter(({uid}) => friendsByUid.has(uid)),
-      ),
-    );
   });
 }

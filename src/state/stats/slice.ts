@@ -16,6 +16,7 @@ import {
 } from '../../../domain/stats/schemas';
 import {EMPTY_TOTALS, mergeTotals} from '../../../domain/stats/totals';
 import {serverOffsetMeasured} from '../device/slice';
+import {friendsRemoved} from '../friends/slice';
 import {
   advanceRevision,
   INITIAL_REVISIONS,
@@ -126,7 +127,7 @@ const statsSlice = createSlice({
         ownStats.earnedAtByKind[kind] ??= awardedAt;
       }
     },
-    friendStatsChanged: (state, action: PayloadAction<Stats[]>) => {
+    friendStatsReceived: (state, action: PayloadAction<Stats[]>) => {
       state.friendStats = action.payload;
     },
   },
@@ -134,6 +135,11 @@ const statsSlice = createSlice({
     // `at` was computed with the previous offset.
     builder.addCase(serverOffsetMeasured, state => {
       state.history = null;
+    });
+    builder.addCase(friendsRemoved, (state, {payload: uids}) => {
+      state.friendStats = state.friendStats.filter(
+        ({uid}) => !uids.includes(uid),
+      );
     });
   },
 });
@@ -144,5 +150,5 @@ export const {
   badgeEarned,
   badgeSeen,
   statsReported,
-  friendStatsChanged,
+  friendStatsReceived,
 } = statsSlice.actions;
