@@ -2,6 +2,8 @@ import {
   rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
+import {buildMeetPin} from '../../../tests/support/pinBuilders';
+import {listActivePins, receivePins} from '../../../tests/support/pinsApp';
 import {deferNextCall} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
@@ -111,6 +113,19 @@ describe('removing a friend', () => {
     await advanceTime();
 
     expect(selectFriends(store.getState())).toEqual([]);
+  });
+
+  it('fetches the friend’s pin again when the server refuses it', async () => {
+    const app = await launchWithLinks();
+    const deliverSnapshot = () => receivePins(app, [buildMeetPin()]);
+    await deliverSnapshot();
+    app.services.connection.restartStreams.mockImplementation(deliverSnapshot);
+    app.services.friends.removeLink.mockImplementation(rejectAsRefused);
+
+    app.store.dispatch(REMOVE_MINA);
+    await advanceTime();
+
+    expect(listActivePins(app)).toEqual([buildMeetPin()]);
   });
 
   it('changes nothing when the server refuses it', async () => {

@@ -3,7 +3,7 @@ import {startServerSubscription} from '../sync/serverSubscription';
 import {startCommandUpload} from './commandUpload';
 import {startFriendNotifications} from './notifications';
 import {selectFriends} from './selectors';
-import {friendsRemoved, linksReceived} from './slice';
+import {commandDequeued, friendsRemoved, linksReceived} from './slice';
 
 /** Compares successive lists, because a new friend's documents can arrive before their link. */
 function startRemovalDetection({dispatch, watchState}: ListenerContext): void {
@@ -26,4 +26,12 @@ export function startFriendsListeners(context: ListenerContext): void {
   startRemovalDetection(context);
   startCommandUpload(context);
   startFriendNotifications(context);
+
+  // An undone or refused removal has erased the friend's documents, and the server has no change to send.
+  context.startListening({
+    predicate: (action, state, previousState) =>
+      commandDequeued.match(action) &&
+      selectFriends(state).length > selectFriends(previousState).length,
+    effect: () => context.services.connection.restartStreams(),
+  });
 }
