@@ -7,13 +7,20 @@ import {
 } from '../device/slice';
 import type {ListenerContext} from '../listenerContext';
 import {retryWithBackoff} from '../sync/retryWithBackoff';
+import {showErrorToast} from '../toast/slice';
 import type {AppThunk, RootState} from '../types';
 import {
   selectDisplayName,
   selectIsDeletionPending,
   selectSessionStatus,
+  selectUid,
 } from './selectors';
-import {sessionStarted, signInFailed, signInSucceeded} from './slice';
+import {
+  accountReplaced,
+  sessionStarted,
+  signInFailed,
+  signInSucceeded,
+} from './slice';
 
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
@@ -49,9 +56,19 @@ function startSession(signal: AbortSignal): AppThunk<Promise<void>> {
     );
     dispatch(correctClock(serverTimeMs, requestStartMs));
     const pushEndpoint = await push.register();
-    if (!signal.aborted) {
-      dispatch(sessionStarted({user, pushEndpoint}));
+    if (signal.aborted) {
+      return;
     }
+    const storedUid = selectUid(getState());
+    if (storedUid !== null && storedUid !== user.uid) {
+      dispatch(accountReplaced());
+      dispatch(
+        showErrorToast(
+          'Your old account is gone, so you have a new code. Add your friends again.',
+        ),
+      );
+    }
+    dispatch(sessionStarted({user, pushEndpoint}));
   };
 }
 

@@ -56,6 +56,11 @@ const accountSlice = createSlice({
     signInSucceeded: state => {
       state.sessionStatus = 'signedIn';
     },
+    /** The server no longer has the stored account, so nothing that was uploaded under it exists. */
+    accountReplaced: state => {
+      state.user = null;
+      state.syncedRevision = 0;
+    },
     sessionStarted: (
       state,
       {payload}: PayloadAction<{user: User; pushEndpoint: string}>,
@@ -93,6 +98,7 @@ export const {
   displayNameChanged,
   signInFailed,
   signInSucceeded,
+  accountReplaced,
   sessionStarted,
   userReceived,
   profileQueued,

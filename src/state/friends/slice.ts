@@ -15,6 +15,7 @@ import {
   type FriendLink,
   friendLinkSchema,
 } from '../../../domain/friends/schemas';
+import {accountReplaced} from '../account/slice';
 
 const rejectedCodeSchema = z.object({
   friendCode: z.string(),
@@ -125,6 +126,9 @@ const friendsSlice = createSlice({
     openPeerChanged: (state, action: PayloadAction<string | null>) => {
       state.openPeerUid = action.payload;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(accountReplaced, () => initialState);
   },
   selectors: {
     selectQueuedCommands: state => state.queuedCommands,

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/pins/leaveReminder';
 import type {PinDraft} from '../../../domain/pins/pinDraft';
 import type {MeetPin, PinReply} from '../../../domain/pins/schemas';
+import {accountReplaced} from '../account/slice';
 import {friendsRemoved} from '../friends/slice';
 import {
   advanceRevision,
@@ -154,6 +155,10 @@ const pinsSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(accountReplaced, state => {
+      state.syncedRevision = 0;
+      state.serverCopyExpiresAt = null;
+    });
     builder.addCase(friendsRemoved, (state, {payload: uids}) => {
       const isKept = (uid: string): boolean => !uids.includes(uid);
       state.friendPins = state.friendPins.filter(pin => isKept(pin.ownerUid));

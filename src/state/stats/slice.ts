@@ -15,6 +15,7 @@ import {
   statsTotalsSchema,
 } from '../../../domain/stats/schemas';
 import {EMPTY_TOTALS, mergeTotals} from '../../../domain/stats/totals';
+import {accountReplaced} from '../account/slice';
 import {serverOffsetMeasured} from '../device/slice';
 import {friendsRemoved} from '../friends/slice';
 import {
@@ -132,6 +133,12 @@ const statsSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(accountReplaced, state => {
+      for (const ownStats of Object.values(state.ownByFestivalId)) {
+        ownStats.syncedRevision = 0;
+        ownStats.reportedAt = 0;
+      }
+    });
     // `at` was computed with the previous offset.
     builder.addCase(serverOffsetMeasured, state => {
       state.history = null;
