@@ -5,6 +5,7 @@ import {getPendingRevision} from '../sync/revision';
 import {startServerSubscription} from '../sync/serverSubscription';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk} from '../types';
+import {startClockCorrection} from './clockCorrection';
 import {startDeletionListeners} from './deletion';
 import {
   PROFILE_UPLOADER_NAME,
@@ -33,6 +34,7 @@ export function startAccountListeners(context: ListenerContext): void {
   const {services, dispatch, watchState} = context;
 
   startSessionListener(context);
+  startClockCorrection(context);
   startDeletionListeners(context);
 
   watchState(selectChangedProfile, profile => {

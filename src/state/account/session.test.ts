@@ -2,18 +2,14 @@ import {
   createPendingPromise,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
-import {parseTime} from '../../../tests/support/festivalBuilders';
 import {
   advanceTime,
   createTestServices,
   launchApp,
   launchAppAtFestival,
-  relaunchApp,
 } from '../../../tests/support/testApp';
-import {buildUser, OWN_UID} from '../../../tests/support/userBuilders';
+import {OWN_UID} from '../../../tests/support/userBuilders';
 import {ServiceError} from '../../services/serviceError';
-import {createClock} from '../../services/clock';
-import {selectNowMs} from '../device/slice';
 import {selectFestivalId} from '../festival/selectors';
 import {selectSessionUid} from './selectors';
 
@@ -79,30 +75,3 @@ it.each([
     expect(selectSessionUid(store.getState())).toBe(OWN_UID);
   },
 );
-
-describe('with a phone clock that is 20 minutes slow', () => {
-  function launchWithSlowClock() {
-    const services = createTestServices();
-    services.account.createUser.mockResolvedValue({
-      user: buildUser(),
-      serverTimeMs: parseTime('19:20'),
-    });
-    return launchAppAtFestival({services, nowMs: parseTime('19:00')});
-  }
-
-  it('adopts the server time', async () => {
-    const {store} = await launchWithSlowClock();
-
-    expect(selectNowMs(store.getState())).toBe(parseTime('19:20'));
-  });
-
-  it('keeps the correction over an offline relaunch', async () => {
-    const app = await launchWithSlowClock();
-    app.services.network.setValue(false);
-    app.services.clock = createClock();
-
-    const {store} = await relaunchApp(app);
-
-    expect(selectNowMs(store.getState())).toBe(parseTime('19:20'));
-  });
-});

@@ -1,14 +1,10 @@
-import {SECOND_MS} from '../../../domain/time/units';
 import {hasErrorCode} from '../../services/serviceError';
-import {
-  selectIsForeground,
-  selectIsOnline,
-  serverOffsetMeasured,
-} from '../device/slice';
+import {selectIsForeground, selectIsOnline} from '../device/slice';
 import type {ListenerContext} from '../listenerContext';
 import {retryWithBackoff} from '../sync/retryWithBackoff';
 import {showErrorToast} from '../toast/slice';
 import type {AppThunk, RootState} from '../types';
+import {createUserAndCorrectClock} from './clockCorrection';
 import {
   selectDisplayName,
   selectIsDeletionPending,
@@ -22,8 +18,6 @@ import {
   signInSucceeded,
 } from './slice';
 
-const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
-
 function signIn(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {auth}) => {
     await auth.signIn();
@@ -33,28 +27,9 @@ function signIn(signal: AbortSignal): AppThunk<Promise<void>> {
   };
 }
 
-/** The server read its clock during the request, so only a time outside that interval shows an error. */
-function correctClock(serverTimeMs: number, requestStartMs: number): AppThunk {
-  return (dispatch, _getState, {clock}) => {
-    const nowMs = clock.getNowMs();
-    if (
-      serverTimeMs < requestStartMs - CLOCK_TOLERANCE_MS ||
-      serverTimeMs > nowMs + CLOCK_TOLERANCE_MS
-    ) {
-      dispatch(
-        serverOffsetMeasured(clock.getServerOffsetMs() + serverTimeMs - nowMs),
-      );
-    }
-  };
-}
-
 function startSession(signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {account, clock, push}) => {
-    const requestStartMs = clock.getNowMs();
-    const {user, serverTimeMs} = await account.createUser(
-      selectDisplayName(getState()) ?? '',
-    );
-    dispatch(correctClock(serverTimeMs, requestStartMs));
+  return async (dispatch, getState, {push}) => {
+    const user = await dispatch(createUserAndCorrectClock());
     const pushEndpoint = await push.register();
     if (signal.aborted) {
       return;
