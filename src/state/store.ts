@@ -6,7 +6,7 @@ import {
 import {REMEMBER_REHYDRATED, rememberReducer} from 'redux-remember';
 
 import type {Services} from '../services/services';
-import {appLaunched} from './device/slice';
+import {appLaunched, foregroundChanged} from './device/slice';
 import {loadInstalledFestivals} from './festival/thunks';
 import {createListenerContext} from './listenerContext';
 import {startListeners} from './listeners';
@@ -61,6 +61,12 @@ export function createStore(services: Services): AppStore {
       startListeners(context);
       store.dispatch(appLaunched());
     },
+  });
+
+  // redux-remember delays its writes for as long as the phone's clock was set back.
+  listenerMiddleware.startListening({
+    actionCreator: foregroundChanged,
+    effect: flushStorage,
   });
 
   return {

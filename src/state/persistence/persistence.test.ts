@@ -1,3 +1,4 @@
+import {parseTime} from '../../../tests/support/festivalBuilders';
 import {
   advanceTime,
   launchApp,
@@ -25,6 +26,15 @@ function getBatteryMode({store}) {
 
 it('restores a slice after a relaunch', async () => {
   await enableSaverMode();
+
+  expect(getBatteryMode(await relaunchApp(app))).toBe('saver');
+});
+
+it('stores a change on entering the background after the clock was set back', async () => {
+  jest.setSystemTime(parseTime('18:00'));
+  await enableSaverMode();
+
+  app.services.foreground.setValue(false);
 
   expect(getBatteryMode(await relaunchApp(app))).toBe('saver');
 });
