@@ -1,5 +1,6 @@
 import {parseTime} from '../../../tests/support/festivalBuilders';
 import {advanceTime, launchApp} from '../../../tests/support/testApp';
+import {selectToast} from '../toast/slice';
 import {selectNowMs, selectPermissionStatus} from './slice';
 import {requestPermission} from './thunks';
 
@@ -20,6 +21,19 @@ it('restarts the live query streams on reconnect', async () => {
   services.network.setValue(true);
 
   expect(services.connection.restartStreams).toHaveBeenCalledTimes(1);
+});
+
+it('shows an error when the permission prompt fails', async () => {
+  const {store, services} = await launchApp();
+  jest
+    .spyOn(services.permissions, 'requestPermission')
+    .mockRejectedValue(new Error('no activity'));
+
+  await store.dispatch(requestPermission('location'));
+
+  expect(selectToast(store.getState()).message).toMatch(
+    /your phone’s settings/,
+  );
 });
 
 describe('after location is blocked in the system settings', () => {

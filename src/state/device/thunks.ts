@@ -1,4 +1,5 @@
 import type {PermissionKind} from '../../services/deviceServices';
+import {showErrorToast} from '../toast/slice';
 import type {AppThunk} from '../types';
 import {permissionChanged, selectPermissionStatus} from './slice';
 
@@ -23,17 +24,25 @@ export function checkPermissions(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shows the system prompt, or the system settings once it is blocked. Resolves to true when granted. */
+/** Shows the system prompt, or the system settings once it is blocked. */
 export function requestPermission(
   kind: PermissionKind,
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, {permissions}) => {
-    if (selectPermissionStatus(getState(), kind) === 'blocked') {
-      await permissions.openSettings();
-      return false;
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {permissions, crashReporter}) => {
+    try {
+      if (selectPermissionStatus(getState(), kind) === 'blocked') {
+        await permissions.openSettings();
+      } else {
+        const status = await permissions.requestPermission(kind);
+        dispatch(permissionChanged({kind, status}));
+      }
+    } catch (error) {
+      crashReporter.reportError(error, 'requestPermission');
+      dispatch(
+        showErrorToast(
+          'Couldn’t ask for that. Allow it in your phone’s settings.',
+        ),
+      );
     }
-    const status = await permissions.requestPermission(kind);
-    dispatch(permissionChanged({kind, status}));
-    return status === 'granted';
   };
 }
