@@ -3,13 +3,13 @@ import type {CodeError} from './friendCommands';
 import {MAX_FRIEND_COUNT} from './friendLinks';
 import type {AcceptRequestResult} from './schemas';
 
-const LIMIT_MESSAGES = {
+export const FRIEND_LIMIT_MESSAGES = {
   ownLimitReached: `You have ${MAX_FRIEND_COUNT} friends. Remove one to add another.`,
   peerLimitReached: `They already have ${MAX_FRIEND_COUNT} friends.`,
 };
 
 export const CODE_ERROR_MESSAGES: Record<CodeError, string> = {
-  ...LIMIT_MESSAGES,
+  ...FRIEND_LIMIT_MESSAGES,
   wrongLength: `A code has ${FRIEND_CODE_LENGTH} letters and numbers.`,
   wrongCharacter: 'Codes use letters and numbers, but never 0, O, 1 or I.',
   ownCode: "That's you",
@@ -22,7 +22,7 @@ export const ACCEPT_ERROR_MESSAGES: Record<
   Exclude<AcceptRequestResult['outcome'], 'accepted'>,
   string
 > = {
-  ...LIMIT_MESSAGES,
+  ...FRIEND_LIMIT_MESSAGES,
   notFound: 'That request was cancelled.',
   expired: 'That request has expired. Add them with their code.',
 };

@@ -3,7 +3,7 @@ import type {
   PairingStep,
   RequestFailure,
 } from '../../../domain/bluetooth/pairingStep';
-import {ACCEPT_ERROR_MESSAGES} from '../../../domain/friends/friendMessages';
+import {FRIEND_LIMIT_MESSAGES} from '../../../domain/friends/friendMessages';
 import type {StatusText} from '../../components/bluetooth/useAnnouncement';
 import type {IconName} from '../../components/Icon';
 
@@ -18,13 +18,13 @@ const FAILURE_TEXTS: Record<RequestFailure | ConfirmationFailure, FailureText> =
       icon: 'account-group-outline',
       tone: 'warning',
       title: 'Your friend list is full',
-      message: ACCEPT_ERROR_MESSAGES.ownLimitReached,
+      message: FRIEND_LIMIT_MESSAGES.ownLimitReached,
     },
     peerLimitReached: {
       icon: 'account-group-outline',
       tone: 'warning',
       title: 'Their friend list is full',
-      message: ACCEPT_ERROR_MESSAGES.peerLimitReached,
+      message: FRIEND_LIMIT_MESSAGES.peerLimitReached,
     },
     invalidToken: {
       icon: 'cellphone-remove',

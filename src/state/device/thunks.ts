@@ -46,3 +46,18 @@ export function requestPermission(
     }
   };
 }
+
+/** Opens the system's share sheet, and shows `failureMessage` when it cannot. */
+export function shareText(
+  text: string,
+  failureMessage: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {share, crashReporter}) => {
+    try {
+      await share.shareText(text);
+    } catch (error) {
+      crashReporter.reportError(error, 'shareText');
+      dispatch(showErrorToast(failureMessage));
+    }
+  };
+}

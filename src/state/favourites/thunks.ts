@@ -7,20 +7,17 @@ import {
   formatDayAndTime,
   formatDayPlan,
 } from '../../../domain/timeline/planText';
+import {shareText} from '../device/thunks';
 import {
   selectFestival,
   selectFestivalId,
   selectLineupEntry,
 } from '../festival/selectors';
-import {showErrorToast, showToast} from '../toast/slice';
+import {showToast, showUndoToast} from '../toast/slice';
 import type {AppThunk} from '../types';
 import {selectSetClashes} from './clashSelectors';
 import {selectIsFavourite, selectPlan} from './selectors';
 import {clashResolutionsChanged, favouritesChanged} from './slice';
-
-function showUndoToast(message: string, action: UnknownAction): UnknownAction {
-  return showToast({message, button: {label: 'Undo', action}});
-}
 
 export function toggleFavourite(setId: string): AppThunk {
   return (dispatch, getState, {clock, haptics}) => {
@@ -101,18 +98,11 @@ export function saveClashResolutions(resolutions: ClashResolution[]): AppThunk {
 }
 
 export function shareDayPlan(date: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {share, crashReporter}) => {
+  return async (dispatch, getState) => {
     const festival = selectFestival(getState());
-    if (!festival) {
-      return;
-    }
-    try {
-      await share.shareText(
-        formatDayPlan(festival, selectPlan(getState()), date),
-      );
-    } catch (error) {
-      crashReporter.reportError(error, 'shareDayPlan');
-      dispatch(showErrorToast('Couldn’t share your plan. Try again.'));
+    if (festival) {
+      const text = formatDayPlan(festival, selectPlan(getState()), date);
+      await dispatch(shareText(text, 'Couldn’t share your plan. Try again.'));
     }
   };
 }

@@ -5,6 +5,7 @@ import {
 import {formatInvitation} from '../../../domain/friends/invitationText';
 import {selectIsSessionOnline, selectUser} from '../account/selectors';
 import {userReceived} from '../account/slice';
+import {shareText} from '../device/thunks';
 import {enableSharingForFirstRequest} from '../sharing/thunks';
 import {showErrorToast, showToast} from '../toast/slice';
 import type {AppThunk} from '../types';
@@ -54,13 +55,10 @@ export function copyFriendCode(friendCode: string): AppThunk {
 }
 
 export function shareFriendCode(friendCode: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {share}) => {
-    try {
-      await share.shareText(formatInvitation(friendCode));
-    } catch {
-      dispatch(showErrorToast('Couldn’t share your code. Copy it instead.'));
-    }
-  };
+  return shareText(
+    formatInvitation(friendCode),
+    'Couldn’t share your code. Copy it instead.',
+  );
 }
 
 /** Not queued: the user must know at once whether the old code still works. */

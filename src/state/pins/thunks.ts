@@ -9,10 +9,11 @@ import {
 } from '../../../domain/pins/pinDraft';
 import {formatPinMessage} from '../../../domain/pins/pinText';
 import {type MeetPin, PIN_LIFETIME_MS} from '../../../domain/pins/schemas';
+import {shareText} from '../device/thunks';
 import {selectFestivalId, selectPack} from '../festival/selectors';
 import {selectionChanged} from '../map/slice';
 import {navigationRequested} from '../navigation/slice';
-import {showErrorToast, showToast} from '../toast/slice';
+import {showUndoToast} from '../toast/slice';
 import type {AppThunk} from '../types';
 import {
   ownPinChanged,
@@ -73,12 +74,7 @@ export function discardPinDraft(): AppThunk {
     dispatch(pinDraftClosed());
     const savedNote = draft.mode === 'new' ? '' : ownPin?.note;
     if (normalizeNote(draft.note) !== savedNote) {
-      dispatch(
-        showToast({
-          message: 'Note discarded',
-          button: {label: 'Undo', action: pinDraftOpened(draft)},
-        }),
-      );
+      dispatch(showUndoToast('Note discarded', pinDraftOpened(draft)));
     }
   };
 }
@@ -94,7 +90,7 @@ function changeOwnPin(pin: OwnPin | null, message: string): AppThunk {
     dispatch(ownPinChanged({pin, nowMs}));
     if (previousPin) {
       const action = ownPinChanged({pin: previousPin, nowMs});
-      dispatch(showToast({message, button: {label: 'Undo', action}}));
+      dispatch(showUndoToast(message, action));
     }
   };
 }
@@ -141,14 +137,11 @@ export function resendOwnPin(): AppThunk {
 }
 
 export function sendPinAsText(pin: MeetPin): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {share}) => {
+  return async (dispatch, getState) => {
     const pack = selectPack(getState());
     if (pack) {
-      await share
-        .shareText(formatPinMessage(pack, pin))
-        .catch(() =>
-          dispatch(showErrorToast('Couldn’t share the pin. Try again.')),
-        );
+      const text = formatPinMessage(pack, pin);
+      await dispatch(shareText(text, 'Couldn’t share the pin. Try again.'));
     }
   };
 }

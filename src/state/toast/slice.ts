@@ -50,3 +50,10 @@ export const {selectToast} = toastSlice.selectors;
 export function showErrorToast(message: string): PayloadAction<Toast> {
   return showToast({message, tone: 'danger'});
 }
+
+export function showUndoToast(
+  message: string,
+  action: UnknownAction,
+): PayloadAction<Toast> {
+  return showToast({message, button: {label: 'Undo', action}});
+}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {CODE_ERROR_MESSAGES} from '../../../../domain/friends/friendMessages';
+import {FRIEND_LIMIT_MESSAGES} from '../../../../domain/friends/friendMessages';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
@@ -13,7 +13,7 @@ export function FriendLimitNotice(): ReactElement {
       <ListRow
         leading={<Icon name="account-group" color={colors.warning} />}
         title="Your list is full"
-        subtitle={CODE_ERROR_MESSAGES.ownLimitReached}
+        subtitle={FRIEND_LIMIT_MESSAGES.ownLimitReached}
       />
     </Card>
   );
