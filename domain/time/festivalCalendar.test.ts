@@ -1,6 +1,5 @@
 import {buildFestival} from '../../tests/support/festivalBuilders';
 import {
-  getDefaultDate,
   getFestivalDate,
   getFestivalDay,
   getFestivalPhase,
@@ -33,14 +32,6 @@ it.each([
   ['2027-06-28T06:00+01:00', 'ended'],
 ])('reports the phase at %s as %s', (time, expectedPhase) => {
   expect(getFestivalPhase(festival, Date.parse(time))).toBe(expectedPhase);
-});
-
-it.each([
-  ['2027-03-01T12:00Z', '2027-06-25'],
-  ['2027-06-27T01:30+01:00', '2027-06-26'],
-  ['2027-08-01T12:00Z', '2027-06-25'],
-])('defaults at %s to the date %s', (time, expectedDate) => {
-  expect(getDefaultDate(festival, Date.parse(time))).toBe(expectedDate);
 });
 
 it('gives 25 hours to the day on which daylight saving ends', () => {

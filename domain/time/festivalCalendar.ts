@@ -93,13 +93,3 @@ export function getFestivalPhase(
   }
   return nowMs < end ? 'live' : 'ended';
 }
-
-/** The current programme date while the festival is live, otherwise its first date. */
-export function getDefaultDate(
-  festival: FestivalCalendar,
-  nowMs: number,
-): string {
-  return getFestivalPhase(festival, nowMs) === 'live'
-    ? getFestivalDate(festival, nowMs)
-    : festival.startDate;
-}
