@@ -57,11 +57,14 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 60,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: {flex: 1, gap: 1},
+  // A trailing control that leaves less than minWidth moves to its own line.
+  text: {flex: 1, gap: 1, minWidth: '33%'},
 });

@@ -30,6 +30,7 @@ export function ScreenHeader({
       <View style={styles.overlineRow}>
         <AppText
           variant="overline"
+          maxFontSizeMultiplier={1.3}
           numberOfLines={1}
           style={styles.shrinkingText}>
           {overline}

@@ -20,7 +20,7 @@ export function Tag({label, color, icon}: TagProps): ReactElement {
       <AppText
         variant="tag"
         color={color}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.label}>
         {label}
       </AppText>
