@@ -82,7 +82,14 @@ export interface FixesService {
   watchFriendFixes(uid: string, observer: Observer<LocationFix[]>): Unsubscribe;
 }
 
+export interface PinVersion {
+  /** Null for a tombstone. */
+  pin: MeetPin | null;
+  revision: number;
+}
+
 export interface PinsService {
+  getOwnPin(uid: string): Promise<PinVersion | null>;
   /** A null `pin` writes a tombstone without coordinates. */
   uploadPin(
     owner: DocumentOwner,

@@ -134,6 +134,7 @@ export function createBackendStubs() {
       cancelPairing: stubWrite(),
     },
     pins: {
+      getOwnPin: jest.fn(async () => null),
       uploadPin: stubWrite(),
       uploadReply: stubWrite(),
       watchFriendPins: createWatchStub(),

@@ -1,13 +1,8 @@
 import type {DocumentOwner} from '../../services/backendServices';
-import {
-  selectCanUpload,
-  selectIsSessionOnline,
-  selectUid,
-} from '../account/selectors';
-import {selectIsForeground} from '../device/slice';
+import {selectCanUpload, selectUid} from '../account/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectSettings} from '../settings/slice';
-import {retryWithBackoff} from '../sync/retryWithBackoff';
+import {startRestore} from '../sync/restore';
 import {getPendingRevision, INITIAL_REVISIONS} from '../sync/revision';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk, RootState} from '../types';
@@ -17,20 +12,14 @@ function selectIsRestored(state: RootState): boolean {
   return state.favourites.restoredUid === selectUid(state);
 }
 
-/** Merges the server's lists once per launch, since the stored copy can be unreadable or out of date. */
-export function startFavouritesRestore({
-  services,
-  dispatch,
-  getState,
-  watchState,
-  startTask,
-}: ListenerContext): void {
-  async function restoreLists(uid: string, signal: AbortSignal): Promise<void> {
-    const serverLists = await retryWithBackoff(
-      () => services.favourites.listOwnFavourites(uid),
-      signal,
-    );
-    if (!signal.aborted) {
+export function startFavouritesRestore(context: ListenerContext): void {
+  const {services, dispatch, getState} = context;
+
+  startRestore(context, {
+    name: 'restoreFavourites',
+    selectIsRestored,
+    fetchValue: services.favourites.listOwnFavourites,
+    mergeValue: (serverLists, uid) =>
       dispatch(
         favouritesRestored({
           uid,
@@ -38,24 +27,8 @@ export function startFavouritesRestore({
           isShared: selectSettings(getState()).areFavouritesShared,
           nowMs: services.clock.getNowMs(),
         }),
-      );
-    }
-  }
-
-  watchState(
-    state => ({
-      uid:
-        selectIsSessionOnline(state) && !selectIsRestored(state)
-          ? selectUid(state)
-          : null,
-      // A refused request is repeated on resume.
-      isForeground: selectIsForeground(state),
-    }),
-    ({uid}) =>
-      uid === null
-        ? undefined
-        : startTask('restoreFavourites', signal => restoreLists(uid, signal)),
-  );
+      ),
+  });
 }
 
 function uploadList(

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/pins/leaveReminder';
 import type {PinDraft} from '../../../domain/pins/pinDraft';
 import type {MeetPin, PinReply} from '../../../domain/pins/schemas';
+import type {PinVersion} from '../../services/backendServices';
 import {accountReplaced} from '../account/slice';
 import {friendsRemoved} from '../friends/slice';
 import {
@@ -22,6 +23,8 @@ interface PinsState extends StoredPins {
   draft: PinDraft | null;
   /** An upload has taken so long that the connection counts as lost. */
   isUploadDelayed: boolean;
+  /** The server's copy of the own pin has been read since launch. */
+  isRestored: boolean;
 }
 
 const initialState: PinsState = {
@@ -35,6 +38,7 @@ const initialState: PinsState = {
   leaveReminders: [],
   draft: null,
   isUploadDelayed: false,
+  isRestored: false,
 };
 
 function findOwnReply(
@@ -80,6 +84,15 @@ const pinsSlice = createSlice({
     ) => {
       state.serverCopyExpiresAt = payload.pin?.expiresAt ?? null;
       markRevisionSynced(state, payload.revision);
+    },
+    ownPinRestored: (state, {payload}: PayloadAction<PinVersion | null>) => {
+      state.isRestored = true;
+      if (payload && payload.revision > state.revision) {
+        state.ownPin = payload.pin;
+        state.serverCopyExpiresAt = payload.pin?.expiresAt ?? null;
+        state.revision = payload.revision;
+        markRevisionSynced(state, payload.revision);
+      }
     },
     ownReplyChanged: (
       state,
@@ -187,6 +200,7 @@ export const {
   pinDraftClosed,
   ownPinChanged,
   ownPinSynced,
+  ownPinRestored,
   ownReplyChanged,
   ownReplySynced,
   uploadDelayChanged,

@@ -15,6 +15,7 @@ import {deferNextCall} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
   createTestServices,
+  launchApp,
   launchAppAtFestival,
   relaunchApp,
 } from '../../../tests/support/testApp';
@@ -141,6 +142,43 @@ describe('an upload', () => {
     await finishSignIn('alex-uid');
 
     expect(listUploadedPins(app)).toMatchObject([{ownerUid: 'alex-uid'}]);
+  });
+});
+
+describe('the server’s copy at launch', () => {
+  beforeEach(() => {
+    const {pins} = app.services;
+    pins.uploadPin.mockImplementation(async (_owner, pin, revision) => {
+      pins.getOwnPin.mockResolvedValue({pin, revision});
+    });
+  });
+
+  it('restores a pin whose stored value is corrupt', async () => {
+    const pin = await dropPin(app);
+    app.store.stopListeners();
+    await app.services.storage.setItem('slice/pins', '{"schemaVer');
+
+    expect(getOwnPin(await launchApp(app.services))).toEqual(pin);
+  });
+
+  it('restores a pin that was dropped while storage was full', async () => {
+    jest
+      .spyOn(app.services.storage, 'setItem')
+      .mockRejectedValue(new Error('disk is full'));
+    const pin = await dropPin(app);
+
+    expect(getOwnPin(await relaunchApp(app))).toEqual(pin);
+  });
+
+  it('does not restore a pin that was removed offline', async () => {
+    await dropPin(app);
+    await setOnline(false);
+    app.store.dispatch(removeOwnPin());
+
+    app = await relaunchApp(app);
+    await setOnline(true);
+
+    expect(getOwnPin(app)).toBeNull();
   });
 });
 

@@ -2,6 +2,7 @@ import {SECOND_MS} from '../../../domain/time/units';
 import type {DocumentOwner} from '../../services/backendServices';
 import {hasErrorCode} from '../../services/serviceError';
 import type {ListenerContext} from '../listenerContext';
+import {startRestore} from '../sync/restore';
 import {startServerSubscription} from '../sync/serverSubscription';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk} from '../types';
@@ -15,6 +16,7 @@ import {
 import {
   friendPinsReceived,
   friendRepliesReceived,
+  ownPinRestored,
   ownPinSynced,
   ownReplySynced,
   uploadDelayChanged,
@@ -57,6 +59,12 @@ function uploadReplies(owner: DocumentOwner): AppThunk<Promise<void>> {
 export function startPinSync(context: ListenerContext): void {
   const {services, dispatch, runWhile} = context;
 
+  startRestore(context, {
+    name: 'restorePin',
+    selectIsRestored: state => state.pins.isRestored,
+    fetchValue: services.pins.getOwnPin,
+    mergeValue: version => dispatch(ownPinRestored(version)),
+  });
   startUploader(context, {
     name: PIN_UPLOADER_NAME,
     selectPendingKey: selectPendingPinKey,

@@ -123,6 +123,26 @@ describe('a pin', () => {
     });
   });
 
+  it('is read back by its owner with its revision', async () => {
+    const pin = buildPinOf(alex.uid, Date.now());
+    await alex.pins.uploadPin(alex, pin, 1);
+
+    expect(await alex.pins.getOwnPin(alex.uid)).toEqual({pin, revision: 1});
+  });
+
+  it('is read back as a tombstone once it is removed', async () => {
+    await alex.pins.uploadPin(alex, null, 2);
+
+    expect(await alex.pins.getOwnPin(alex.uid)).toEqual({
+      pin: null,
+      revision: 2,
+    });
+  });
+
+  it('is read as null before the first upload', async () => {
+    expect(await alex.pins.getOwnPin(alex.uid)).toBeNull();
+  });
+
   it('is refused with an outdated list of friends', async () => {
     const outdatedOwner = {uid: alex.uid, friendUids: []};
 
