@@ -17,13 +17,9 @@ export function IconCaption({
   color,
 }: IconCaptionProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View accessible aria-live="polite" style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={color}
-        style={styles.text}>
+      <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>
     </View>

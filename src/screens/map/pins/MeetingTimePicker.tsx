@@ -46,9 +46,9 @@ export function MeetingTimePicker({
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.summary}>
+        <View accessible aria-live="polite" style={styles.summary}>
           <SectionLabel label="When" />
-          <AppText aria-live="polite" variant="caption" numberOfLines={2}>
+          <AppText variant="caption" numberOfLines={2}>
             <AppText variant="rowTitle">
               {meeting ? formatClockTime(festival, meeting.meetAt) : 'Any time'}
             </AppText>
