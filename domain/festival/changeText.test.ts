@@ -73,7 +73,7 @@ it.each([
   });
 });
 
-it('says who replaces whom when another act gets the slot', () => {
+it('says who replaces whom when another artist gets the slot', () => {
   const replacementSet = buildLineupSet({artistId: 'mara-volt'});
 
   expect(describeUpdate([cancelledSet, replacementSet, secondSet]).title).toBe(

@@ -19,7 +19,7 @@ const setSummarySchema = z.object({
 export type SetSummary = z.infer<typeof setSummarySchema>;
 
 export const lineupChangeSchema = z.object({
-  /** `replaced`: the set is cancelled and another act has its slot. `renamed`: the set has a new artist name. */
+  /** `replaced`: the set is cancelled and another artist has its slot. `renamed`: the set has a new artist name. */
   kind: z.enum([
     'added',
     'reinstated',

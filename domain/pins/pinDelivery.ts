@@ -1,8 +1,8 @@
 import {formatNameList} from '../text/textFormat';
 
-export type UploadStatus = 'sending' | 'waiting' | 'refused' | 'sent';
+export type UploadStatus = 'sending' | 'delayed' | 'refused' | 'sent';
 
-interface DeliveryFacts {
+interface DeliveryState {
   uploadStatus: UploadStatus;
   /** The server holds an unexpired pin, which friends see until the upload replaces it. */
   hasServerCopy: boolean;
@@ -22,7 +22,7 @@ export function describeDelivery({
   hasServerCopy,
   seenNames,
   unseenNames,
-}: DeliveryFacts): PinDelivery {
+}: DeliveryState): PinDelivery {
   if (seenNames.length + unseenNames.length === 0) {
     return {
       status: 'noFriends',
@@ -36,7 +36,7 @@ export function describeDelivery({
   if (status === 'sending') {
     return {status, title: 'Sending…', detail: visibility};
   }
-  if (status === 'waiting') {
+  if (status === 'delayed') {
     return {
       status,
       title: 'Waiting for signal',

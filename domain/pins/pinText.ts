@@ -9,7 +9,7 @@ import {
   formatTimeAgo,
 } from '../time/timeFormat';
 import {getMinutesUntil, MINUTE_MS} from '../time/units';
-import {getDepartureTime} from './leaveReminder';
+import {getDepartureTime} from './departureReminder';
 import type {PinContent} from './pinDraft';
 import {formatPinLink, type PinLink} from './pinLink';
 import {isAtPin} from './pinReplies';

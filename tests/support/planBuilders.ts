@@ -83,7 +83,7 @@ export function buildPlanEntries(sets: LineupSet[]) {
   return listDatedEntries(pack.festival, index, pack.sets);
 }
 
-/** Stars `sets`, then saves each choice in order. A clash id is like 'A/B'. */
+/** Takes `sets` as the favourites, then saves each choice in order. A clash id is like 'A/B'. */
 export function buildTestPlan(
   sets: LineupSet[],
   choicesByClashId: Record<string, ClashChoice> = {},

@@ -4,7 +4,7 @@ import {advanceRenderedTime, renderApp} from './renderApp';
 import {launchAppAtFestival} from './testApp';
 import {MINA} from './userBuilders';
 
-/** Renders the app on its Lineup tab. `friendSetIds` are the sets that the friend Mina has starred. */
+/** Renders the app on its Lineup tab. `friendSetIds` are the favourites of the friend Mina. */
 export async function renderLineup(pack, {friendSetIds = [], ...options} = {}) {
   const app = await launchAppAtFestival({pack, friends: [MINA], ...options});
   app.services.favourites.watchFriendFavourites.emitValue([
@@ -30,7 +30,7 @@ export function listSetLabels() {
     .map(element => element.props.accessibilityLabel);
 }
 
-/** The acts of the mounted rows or cells. Sorted, because a list recycles its rows in any order. */
+/** The artists of the mounted rows or cells. Sorted, because a list recycles its rows in any order. */
 export function listActNames() {
   return listSetLabels()
     .map(label => label.split(',')[0])

@@ -9,7 +9,7 @@ interface FriendsGoingProps {
   setId: string;
 }
 
-/** A labelled section of Set details. Renders nothing when no friend has starred the set. */
+/** A labelled section of Set details. Renders nothing when the set is no friend's favourite. */
 export function FriendsGoing({setId}: FriendsGoingProps): ReactElement | null {
   const friends = useAppSelector(state => selectFriendsGoing(state, setId));
   if (friends.length === 0) {

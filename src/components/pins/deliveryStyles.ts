@@ -7,7 +7,7 @@ export const DELIVERY_STYLES: Record<
 > = {
   noFriends: {icon: 'account-plus-outline'},
   sending: {icon: 'cloud-upload-outline'},
-  waiting: {icon: 'cloud-off-outline', tone: 'warning'},
+  delayed: {icon: 'cloud-off-outline', tone: 'warning'},
   refused: {icon: 'alert', tone: 'danger'},
   sent: {icon: 'check'},
   seen: {icon: 'check-all', tone: 'success'},

@@ -5,7 +5,7 @@ import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
 import {useWalkTo} from '../../hooks/useWalkTo';
 import {
-  selectIsAnswerDelayed,
+  selectIsReplyUndelivered,
   selectPinDelivery,
 } from '../../state/pins/deliverySelectors';
 import type {ActivePin} from '../../state/pins/selectors';
@@ -23,15 +23,15 @@ export function usePinSubtitle({pin, isOwn}: ActivePin): {
   const delivery = useAppSelector(state =>
     isOwn ? selectPinDelivery(state, pin) : null,
   );
-  const isAnswerDelayed = useAppSelector(state =>
-    selectIsAnswerDelayed(state, pin),
+  const isReplyUndelivered = useAppSelector(state =>
+    selectIsReplyUndelivered(state, pin),
   );
 
   if (delivery) {
     const {tone} = DELIVERY_STYLES[delivery.status];
     return {text: delivery.title, color: tone && colors[tone]};
   }
-  if (isAnswerDelayed) {
+  if (isReplyUndelivered) {
     return {text: 'Reply not sent yet', color: colors.warning};
   }
   const details = joinDetails([walk && summarizeWalkToPin(walk), pin.note]);

@@ -18,7 +18,7 @@ export function selectSetClashes(state: RootState, setId: string): PlanClash[] {
   return selectClashesBySetId(state).get(setId) ?? NO_CLASHES;
 }
 
-/** The largest overlap of a starred set with another, decided or not. */
+/** The largest overlap of a favourite with another, resolved or not. */
 export function selectClashMinutes(
   state: RootState,
   setId: string,

@@ -15,7 +15,7 @@ import {
 /** The phone's copy of the favourites at one festival. */
 export const localListSchema = revisionsSchema.extend({
   addedAtBySetId: favouriteListSchema.shape.addedAtBySetId,
-  /** Sets starred or unstarred since the last confirmed upload. */
+  /** Favourites added or removed since the last confirmed upload. */
   unsyncedSetIds: z.array(z.string()),
   /** Newest first, and free of contradictions. They are never uploaded. */
   clashResolutions: z.array(clashResolutionSchema),

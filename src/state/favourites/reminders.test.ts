@@ -23,7 +23,7 @@ import {saveClashResolutions, toggleFavourite} from './thunks';
 const SET_A = buildNamedSet('A', '20:00-21:00');
 const SET_B = buildNamedSet('B', '21:30-22:30', 'foundry');
 
-async function launchWithStarredSets(sets, services = createTestServices()) {
+async function launchWithFavourites(sets, services = createTestServices()) {
   const app = await launchAppAtFestival({
     pack: buildPackOfSets(sets),
     services,
@@ -51,7 +51,7 @@ async function publishUpdate({services}, sets) {
 
 describe('set reminders', () => {
   it('reminds of the first set by the lead time, and opens that set', async () => {
-    const app = await launchWithStarredSets([SET_A]);
+    const app = await launchWithFavourites([SET_A]);
 
     expect(await listScheduled(app)).toMatchObject([
       {
@@ -70,7 +70,7 @@ describe('set reminders', () => {
   ])(
     'adds the walk to a lead time of %i min',
     async (reminderLeadMinutes, expected) => {
-      const app = await launchWithStarredSets([SET_A, SET_B]);
+      const app = await launchWithFavourites([SET_A, SET_B]);
 
       app.store.dispatch(settingsChanged({reminderLeadMinutes}));
 
@@ -82,7 +82,7 @@ describe('set reminders', () => {
   );
 
   it('cancels every reminder when reminders are turned off', async () => {
-    const app = await launchWithStarredSets([SET_A]);
+    const app = await launchWithFavourites([SET_A]);
     await advanceTime();
 
     app.store.dispatch(settingsChanged({reminderLeadMinutes: null}));
@@ -90,8 +90,8 @@ describe('set reminders', () => {
     expect(await listScheduled(app)).toEqual([]);
   });
 
-  it('keeps only the reminder of the set that is still starred', async () => {
-    const app = await launchWithStarredSets([SET_A, SET_B]);
+  it('keeps only the reminder of the remaining favourite', async () => {
+    const app = await launchWithFavourites([SET_A, SET_B]);
     await advanceTime();
 
     app.store.dispatch(toggleFavourite('A'));
@@ -103,7 +103,7 @@ describe('set reminders', () => {
 
   it('follows a split', async () => {
     const sets = [SET_A, buildNamedSet('B', '20:30-21:30', 'foundry')];
-    const app = await launchWithStarredSets(sets);
+    const app = await launchWithFavourites(sets);
 
     app.store.dispatch(
       saveClashResolutions(buildTestPlan(sets, {'A/B': 'split'}).resolutions),
@@ -122,7 +122,7 @@ describe('set reminders', () => {
     'reminds once of each attended set of a nested pair after the choice %s',
     async (choice, expected) => {
       const sets = [buildNamedSet('A', '20:00-23:30'), SET_B];
-      const app = await launchWithStarredSets(sets);
+      const app = await launchWithFavourites(sets);
 
       app.store.dispatch(
         saveClashResolutions(buildTestPlan(sets, {'A/B': choice}).resolutions),
@@ -135,7 +135,7 @@ describe('set reminders', () => {
   );
 
   it('moves with its set', async () => {
-    const app = await launchWithStarredSets([SET_A]);
+    const app = await launchWithFavourites([SET_A]);
 
     await publishUpdate(app, [buildNamedSet('A', '22:00-23:00')]);
 
@@ -145,7 +145,7 @@ describe('set reminders', () => {
   });
 
   it('is cancelled with its set', async () => {
-    const app = await launchWithStarredSets([SET_A]);
+    const app = await launchWithFavourites([SET_A]);
 
     await publishUpdate(app, [{...SET_A, status: 'cancelled'}]);
 
@@ -153,15 +153,13 @@ describe('set reminders', () => {
   });
 
   it('schedules none for a set that is over', async () => {
-    const app = await launchWithStarredSets([
-      buildNamedSet('A', '15:00-16:00'),
-    ]);
+    const app = await launchWithFavourites([buildNamedSet('A', '15:00-16:00')]);
 
     expect(await listScheduled(app)).toEqual([]);
   });
 
   it('schedules none for a festival that is not active', async () => {
-    const app = await launchWithStarredSets([SET_A]);
+    const app = await launchWithFavourites([SET_A]);
     app.services.festivalCatalog.publishPack(
       buildFestivalPack({festival: buildFestival({id: 'neon-mesa'})}),
     );
@@ -177,7 +175,7 @@ describe('set reminders', () => {
       const services = createTestServices();
       services.permissions.statuses.notifications.setValue(status);
 
-      const app = await launchWithStarredSets([SET_A], services);
+      const app = await launchWithFavourites([SET_A], services);
 
       expect(await listScheduled(app)).toEqual([]);
       expect(selectToast(app.store.getState())).toBeNull();
@@ -185,7 +183,7 @@ describe('set reminders', () => {
   );
 });
 
-describe('with 60 starred sets', () => {
+describe('with 60 favourites', () => {
   const sets = Array.from({length: 60}, (_value, index) => {
     const start = parseTime('19:15') + index * 10 * MINUTE_MS;
     return buildLineupSet({
@@ -196,14 +194,14 @@ describe('with 60 starred sets', () => {
   });
 
   it('schedules the nearest 50', async () => {
-    const reminders = await listScheduled(await launchWithStarredSets(sets));
+    const reminders = await listScheduled(await launchWithFavourites(sets));
 
     expect(reminders).toHaveLength(50);
     expect(reminders.at(-1).target.setId).toBe('set-50');
   });
 
   it('schedules the next one when the first has passed', async () => {
-    const app = await launchWithStarredSets(sets);
+    const app = await launchWithFavourites(sets);
 
     await advanceTime(7 * MINUTE_MS);
 

@@ -42,7 +42,10 @@ interface FavouritesRestore {
   nowMs: number;
 }
 
-function ensureList(state: FavouritesState, festivalId: string): LocalList {
+function getOrCreateList(
+  state: FavouritesState,
+  festivalId: string,
+): LocalList {
   state.byFestivalId[festivalId] ??= createLocalList();
   return state.byFestivalId[festivalId];
 }
@@ -53,7 +56,7 @@ const favouritesSlice = createSlice({
   reducers: {
     favouritesChanged: (state, action: PayloadAction<FavouritesChange>) => {
       const {festivalId, isFavouriteBySetId, nowMs} = action.payload;
-      const list = ensureList(state, festivalId);
+      const list = getOrCreateList(state, festivalId);
       for (const [setId, isFavourite] of Object.entries(isFavouriteBySetId)) {
         if (isFavourite) {
           list.addedAtBySetId[setId] ??= nowMs;
@@ -66,7 +69,7 @@ const favouritesSlice = createSlice({
       }
       advanceRevision(list, nowMs);
     },
-    favouritesUploaded: (
+    favouritesSynced: (
       state,
       {payload}: PayloadAction<{festivalId: string; revision: number}>,
     ) => {
@@ -82,7 +85,7 @@ const favouritesSlice = createSlice({
     favouritesRestored: (state, action: PayloadAction<FavouritesRestore>) => {
       const {uid, serverLists, isShared, nowMs} = action.payload;
       for (const serverList of serverLists) {
-        const list = ensureList(state, serverList.festivalId);
+        const list = getOrCreateList(state, serverList.festivalId);
         if (serverList.revision > list.syncedRevision) {
           rebaseLocalList(list, serverList, nowMs);
         }
@@ -106,7 +109,7 @@ const favouritesSlice = createSlice({
         payload,
       }: PayloadAction<{festivalId: string; resolutions: ClashResolution[]}>,
     ) => {
-      ensureList(state, payload.festivalId).clashResolutions =
+      getOrCreateList(state, payload.festivalId).clashResolutions =
         payload.resolutions;
     },
     skippedSetsToggled: state => {
@@ -129,7 +132,7 @@ const favouritesSlice = createSlice({
 export const favouritesReducer = favouritesSlice.reducer;
 export const {
   favouritesChanged,
-  favouritesUploaded,
+  favouritesSynced,
   favouritesRestored,
   clashResolutionsChanged,
   skippedSetsToggled,

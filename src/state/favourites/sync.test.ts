@@ -76,7 +76,7 @@ function listServerIds({serverLists}, festivalId = 'harrowfield') {
 }
 
 describe('uploading favourites', () => {
-  it('uploads a star as a private list', async () => {
+  it('uploads favourites as a private list', async () => {
     const app = await launchWithServer();
 
     await toggleFavourites(app, 'A');
@@ -88,7 +88,7 @@ describe('uploading favourites', () => {
     });
   });
 
-  it('uploads stars made offline after a relaunch and a reconnect', async () => {
+  it('uploads favourites added offline after a relaunch and a reconnect', async () => {
     const app = await launchWithServer();
     await setOnline(app, false);
     await toggleFavourites(app, 'A', 'B');
@@ -132,7 +132,7 @@ describe('uploading favourites', () => {
     expect(app.services.favourites.uploadFavourites).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the star and says so when the server refuses it', async () => {
+  it('keeps the favourite and says so when the server refuses it', async () => {
     const app = await launchWithServer();
     app.services.favourites.uploadFavourites.mockImplementation(
       rejectAsRefused,
@@ -157,7 +157,7 @@ describe('restoring favourites', () => {
     expect(listLocalIds(relaunchedApp)).toEqual(['A', 'B']);
   });
 
-  it('merges a star made before the restore', async () => {
+  it('merges a favourite added before the restore', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
     await setOnline(app, false);
@@ -168,7 +168,7 @@ describe('restoring favourites', () => {
     expect(listServerIds(app)).toEqual(['A', 'C']);
   });
 
-  it('does not bring back a set that was unstarred before the restore', async () => {
+  it('does not restore a favourite that was removed before the merge', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A', 'B');
     await setOnline(app, false);
@@ -180,7 +180,7 @@ describe('restoring favourites', () => {
     expect(listLocalIds(relaunchedApp)).toEqual(['B']);
   });
 
-  it('does not bring back a set that was unstarred offline', async () => {
+  it('does not restore a favourite that was removed offline', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A', 'B');
     await setOnline(app, false);
@@ -192,7 +192,7 @@ describe('restoring favourites', () => {
     expect(listServerIds(app)).toEqual(['B']);
   });
 
-  it('leaves the server list alone while the restore hangs', async () => {
+  it('does not overwrite the server list while the restore hangs', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
     app.services.favourites.listOwnFavourites.mockImplementation(
@@ -204,7 +204,7 @@ describe('restoring favourites', () => {
     expect(listServerIds(app)).toEqual(['A']);
   });
 
-  it('recovers a star that was uploaded while storage was full', async () => {
+  it('recovers a favourite that was uploaded while storage was full', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
     jest
@@ -229,7 +229,7 @@ describe('restoring favourites', () => {
 });
 
 describe('favourites at two festivals', () => {
-  it('shows none of the first festival’s stars at the second', async () => {
+  it('shows none of the first festival’s favourites at the second', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
 
@@ -238,7 +238,7 @@ describe('favourites at two festivals', () => {
     expect(listLocalIds(app)).toEqual([]);
   });
 
-  it('shows the stars again after switching back', async () => {
+  it('shows the favourites again after switching back', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
     await openOtherFestival(app);

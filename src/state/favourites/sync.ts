@@ -6,7 +6,7 @@ import {startRestore} from '../sync/restore';
 import {getPendingRevision, INITIAL_REVISIONS} from '../sync/revision';
 import {startUploader} from '../sync/uploader';
 import type {AppThunk, RootState} from '../types';
-import {favouritesRestored, favouritesUploaded} from './slice';
+import {favouritesRestored, favouritesSynced} from './slice';
 
 function selectIsRestored(state: RootState): boolean {
   return state.favourites.restoredUid === selectUid(state);
@@ -48,7 +48,7 @@ function uploadList(
       isShared: selectSettings(getState()).areFavouritesShared,
       revision,
     });
-    dispatch(favouritesUploaded({festivalId, revision}));
+    dispatch(favouritesSynced({festivalId, revision}));
   };
 }
 

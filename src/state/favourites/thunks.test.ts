@@ -50,13 +50,13 @@ describe('toggleFavourite', () => {
     [['A', 'A2'], undefined],
     [['A', 'B'], 'Clashes with A by 30 min'],
     [['B', 'C', 'A'], 'Clashes with C by 45 min, and with 1 other set'],
-  ])('after starring %j shows the toast %s', async (setIds, expected) => {
+  ])('after adding %j shows the toast %s', async (setIds, expected) => {
     const {store} = await launchWithFavourites(...setIds);
 
     expect(selectToast(store.getState())?.message).toBe(expected);
   });
 
-  it('stars the set again on Undo', async () => {
+  it('restores the favourite on Undo', async () => {
     const {store} = await launchWithFavourites('A');
     store.dispatch(toggleFavourite('A'));
 
@@ -65,7 +65,7 @@ describe('toggleFavourite', () => {
     expect(listFavouriteIds(store)).toEqual(['A']);
   });
 
-  it('restores the set’s decision on Undo', async () => {
+  it('restores the clash resolution on Undo', async () => {
     const {store} = await launchWithFavourites('A', 'B');
     store.dispatch(saveClashResolutions(SPLIT_RESOLUTIONS));
     store.dispatch(toggleFavourite('A'));
@@ -84,7 +84,7 @@ describe('swapFavourite', () => {
     store.dispatch(swapFavourite(current, replacement));
   }
 
-  it('moves the star to the other set', async () => {
+  it('moves the favourite to the other set', async () => {
     const {store} = await launchWithFavourites('A', 'B');
 
     swapToSecondSet(store);
@@ -93,7 +93,7 @@ describe('swapFavourite', () => {
   });
 
   it.each([[['A', 'B']], [['A', 'A2', 'B']]])(
-    'returns to the stars %j on Undo',
+    'returns to the favourites %j on Undo',
     async setIds => {
       const {store} = await launchWithFavourites(...setIds);
       swapToSecondSet(store);
@@ -132,7 +132,7 @@ describe('clash selectors', () => {
     expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([]);
   });
 
-  it('keeps a clash decided after a relaunch', async () => {
+  it('keeps a clash resolution after a relaunch', async () => {
     const app = await launchWithFavourites('A', 'B');
     app.store.dispatch(saveClashResolutions(SPLIT_RESOLUTIONS));
 

@@ -52,7 +52,7 @@ export function toggleFavourite(setId: string): AppThunk {
   };
 }
 
-/** Moves the star from `current` to `replacement`, another set by the same artist. */
+/** Moves the favourite from `current` to `replacement`, another set by the same artist. */
 export function swapFavourite(
   current: LineupEntry,
   replacement: LineupEntry,

@@ -36,7 +36,7 @@ function listNames({store}) {
 }
 
 describe('friends’ plans', () => {
-  it('lists the friends who have starred a set', async () => {
+  it('lists the friends whose favourites include a set', async () => {
     const app = await launchWithLists([
       buildSharedList(JONAS),
       buildSharedList(MINA),

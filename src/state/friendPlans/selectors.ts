@@ -8,7 +8,7 @@ import {selectFriendPlans} from './slice';
 
 const NO_FRIENDS: Friend[] = [];
 
-/** The current friends who have starred each set of the active festival. A set with none is absent. */
+/** The current friends whose favourites include each set of the active festival. A set with none is absent. */
 export const selectFriendsBySetId = createSelector(
   [selectFriendPlans, selectFriends, selectFestivalId],
   (plans, friends, activeFestivalId): Map<string, Friend[]> => {

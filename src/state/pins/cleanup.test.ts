@@ -29,7 +29,7 @@ it.each([
   [12_344, 1],
   [12_345, 0],
 ])(
-  'offline, %i ms into a life of 12,345 ms, shows %i pins',
+  'offline, %i ms into a lifetime of 12,345 ms, shows %i pins',
   async (durationMs, expectedCount) => {
     await receivePins(app, [buildMeetPin({expiresAt: Date.now() + 12_345})]);
     app.services.network.setValue(false);

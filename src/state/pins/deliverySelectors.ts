@@ -46,7 +46,7 @@ function selectUploadStatus(
   }
   return selectCanUpload(state) && !state.pins.isUploadDelayed
     ? 'sending'
-    : 'waiting';
+    : 'delayed';
 }
 
 function selectPinUploadStatus(state: RootState): UploadStatus {
@@ -71,15 +71,18 @@ export function selectReplyUploadStatus(
     : 'sent';
 }
 
-function isDelayed(status: UploadStatus): boolean {
-  return status === 'waiting' || status === 'refused';
+function isUndelivered(status: UploadStatus): boolean {
+  return status === 'delayed' || status === 'refused';
 }
 
-/** The user has answered a friend's pin, but the friend cannot see the answer. */
-export function selectIsAnswerDelayed(state: RootState, pin: MeetPin): boolean {
+/** The user has replied to a friend's pin, but the friend cannot see the reply. */
+export function selectIsReplyUndelivered(
+  state: RootState,
+  pin: MeetPin,
+): boolean {
   return (
     selectOwnReply(state, pin)?.reply.status !== 'seen' &&
-    isDelayed(selectReplyUploadStatus(state, pin))
+    isUndelivered(selectReplyUploadStatus(state, pin))
   );
 }
 
@@ -88,10 +91,10 @@ function selectHasServerCopy(state: RootState): boolean {
 }
 
 /** The user has removed their pin, but friends still see it. */
-export function selectIsRemovalDelayed(state: RootState): boolean {
+export function selectIsRemovalUndelivered(state: RootState): boolean {
   return (
     state.pins.ownPin === null &&
-    isDelayed(selectPinUploadStatus(state)) &&
+    isUndelivered(selectPinUploadStatus(state)) &&
     selectHasServerCopy(state) &&
     selectHasFriends(state)
   );

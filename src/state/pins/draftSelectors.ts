@@ -78,7 +78,7 @@ function selectDraftEntry(state: RootState): LineupEntry | null {
   return setId === undefined ? null : selectLineupEntry(state, setId);
 }
 
-/** From the current minute until the drafted pin expires. An edit does not extend a pin's life. */
+/** From the current minute until the drafted pin expires. An edit does not extend a pin's lifetime. */
 export const selectDraftPeriod = createSelector(
   [
     selectNowMinuteMs,

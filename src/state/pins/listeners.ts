@@ -2,7 +2,7 @@ import type {ListenerContext} from '../listenerContext';
 import {startPinCleanup} from './cleanup';
 import {startPinLinks} from './links';
 import {startPinNotifications} from './notifications';
-import {startLeaveReminders} from './reminders';
+import {startDepartureReminders} from './reminders';
 import {startReplyUpdates} from './replies';
 import {startSheetTransitions} from './sheetTransitions';
 import {startPinSync} from './sync';
@@ -12,7 +12,7 @@ export function startPinsListeners(context: ListenerContext): void {
   startPinSync(context);
   startPinNotifications(context);
   startReplyUpdates(context);
-  startLeaveReminders(context);
+  startDepartureReminders(context);
   startSheetTransitions(context);
   startPinLinks(context);
 }

@@ -50,7 +50,7 @@ it('assumes a 10 minute walk when location is denied', async () => {
 describe('after On my way', () => {
   beforeEach(() => sendReply('enRoute'));
 
-  it('reminds 2 minutes before the time to leave', () => {
+  it('reminds 2 minutes before the departure time', () => {
     expect(listReminders()).toMatchObject([
       {
         title: 'Leave to meet Mina · 5 min walk',
@@ -73,7 +73,7 @@ describe('after On my way', () => {
     expect(listTriggerTimes()).toEqual([parseTime('19:18')]);
   });
 
-  it('reminds at once when a longer walk puts the time to leave in the past', async () => {
+  it('reminds at once when a longer walk puts the departure time in the past', async () => {
     await advanceTime(20 * MINUTE_MS);
     setGpsPoint(app, buildPoint(-350, -500));
     await advanceTime(15_000);

@@ -2,9 +2,9 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import type {FestivalPack} from '../../../domain/festival/schemas';
 import type {
-  LeaveReminder,
+  DepartureReminder,
   PlannedMeeting,
-} from '../../../domain/pins/leaveReminder';
+} from '../../../domain/pins/departureReminder';
 import {describePin} from '../../../domain/pins/pinText';
 import type {MeetPin} from '../../../domain/pins/schemas';
 import {joinDetails} from '../../../domain/text/textFormat';
@@ -46,7 +46,7 @@ function selectPlannedMeetings(state: RootState): PlannedMeeting[] {
 function createNotification(
   pack: FestivalPack,
   activePin: ActivePin,
-  {pinId, walkMinutes, triggerAt}: LeaveReminder,
+  {pinId, walkMinutes, triggerAt}: DepartureReminder,
 ): ScheduledNotification | null {
   const {pin, ownerName, isOwn} = activePin;
   const isNearby = walkMinutes !== null && walkMinutes <= NEARBY_WALK_MINUTES;
@@ -72,7 +72,7 @@ const selectNotifications = createSelector(
   [
     selectPack,
     selectActivePins,
-    (state: RootState) => state.pins.leaveReminders,
+    (state: RootState) => state.pins.departureReminders,
   ],
   (pack, activePins, reminders): ScheduledNotification[] =>
     activePins.flatMap(activePin => {
@@ -89,7 +89,7 @@ export function selectReminderTime(
   state: RootState,
   pin: MeetPin,
 ): number | null {
-  const reminder = state.pins.leaveReminders.find(
+  const reminder = state.pins.departureReminders.find(
     ({pinId}) => pinId === pin.id,
   );
   return reminder && reminder.triggerAt > selectNowMs(state)
@@ -97,7 +97,7 @@ export function selectReminderTime(
     : null;
 }
 
-export function startLeaveReminders(context: ListenerContext): void {
+export function startDepartureReminders(context: ListenerContext): void {
   const {services, dispatch, watchState} = context;
   watchState(selectPlannedMeetings, meetings => {
     dispatch(

@@ -66,7 +66,7 @@ describe('seen', () => {
     ]);
   });
 
-  it('is reported for a moved pin with the earlier answer', async () => {
+  it('is reported for a moved pin with the earlier reply status', async () => {
     await sendReply('enRoute');
     await receivePins(app, [MOVED_PIN]);
     await openPin();
@@ -77,7 +77,7 @@ describe('seen', () => {
     });
   });
 
-  it('does not carry an answer over to a replacement', async () => {
+  it('does not carry a reply over to a replacement', async () => {
     await sendReply('enRoute');
     await receivePins(app, [{...PIN, id: 'next-pin'}]);
     await openPin();
@@ -119,7 +119,7 @@ describe('a reply', () => {
     app.services.network.setValue(false);
     await sendReply('enRoute');
 
-    expect(selectReplyUploadStatus(app.store.getState(), PIN)).toBe('waiting');
+    expect(selectReplyUploadStatus(app.store.getState(), PIN)).toBe('delayed');
   });
 
   it('changed offline is uploaded once after a relaunch', async () => {

@@ -43,7 +43,7 @@ function sendReply(
 }
 
 /**
- * Sends the user's answer. With sharing off, nothing else sends a walking time, since a series of
+ * Sends the user's reply. With sharing off, nothing else sends a walking time, since a series of
  * them reveals a position.
  */
 export function replyToPin(pin: MeetPin, status: ReplyStatus): AppThunk {

@@ -3,8 +3,8 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import {
   type PlannedMeeting,
-  updateLeaveReminder,
-} from '../../../domain/pins/leaveReminder';
+  updateDepartureReminder,
+} from '../../../domain/pins/departureReminder';
 import type {PinDraft} from '../../../domain/pins/pinDraft';
 import type {MeetPin, PinReply} from '../../../domain/pins/schemas';
 import type {PinVersion} from '../../services/backendServices';
@@ -35,7 +35,7 @@ const initialState: PinsState = {
   friendPins: [],
   friendReplies: [],
   alerts: [],
-  leaveReminders: [],
+  departureReminders: [],
   draft: null,
   isUploadDelayed: false,
   isRestored: false,
@@ -147,9 +147,9 @@ const pinsSlice = createSlice({
       state,
       {payload}: PayloadAction<{meetings: PlannedMeeting[]; nowMs: number}>,
     ) => {
-      state.leaveReminders = payload.meetings.map(meeting =>
-        updateLeaveReminder(
-          state.leaveReminders.find(({pinId}) => pinId === meeting.pinId),
+      state.departureReminders = payload.meetings.map(meeting =>
+        updateDepartureReminder(
+          state.departureReminders.find(({pinId}) => pinId === meeting.pinId),
           meeting,
           payload.nowMs,
         ),

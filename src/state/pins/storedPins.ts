@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {latLngSchema} from '../../../domain/geo/coordinates';
-import {leaveReminderSchema} from '../../../domain/pins/leaveReminder';
+import {departureReminderSchema} from '../../../domain/pins/departureReminder';
 import {meetPinSchema, pinReplySchema} from '../../../domain/pins/schemas';
 import {revisionsSchema} from '../sync/revision';
 
@@ -37,6 +37,6 @@ export const storedPinsSchema = revisionsSchema.extend({
   friendPins: z.array(meetPinSchema),
   friendReplies: z.array(pinReplySchema),
   alerts: z.array(pinAlertSchema),
-  leaveReminders: z.array(leaveReminderSchema),
+  departureReminders: z.array(departureReminderSchema),
 });
 export type StoredPins = z.infer<typeof storedPinsSchema>;

@@ -20,7 +20,10 @@ import {
   relaunchApp,
 } from '../../../tests/support/testApp';
 import {JONAS, MINA} from '../../../tests/support/userBuilders';
-import {selectIsRemovalDelayed, selectPinDelivery} from './deliverySelectors';
+import {
+  selectIsRemovalUndelivered,
+  selectPinDelivery,
+} from './deliverySelectors';
 import {removeOwnPin, resendOwnPin} from './thunks';
 
 const OTHER_POINT = buildPoint(360, 0);
@@ -253,12 +256,12 @@ describe('a sent pin', () => {
     [false, true],
     [true, false],
   ])(
-    'removed with isOnline %s reports a delayed removal: %s',
+    'removed with isOnline %s reports an undelivered removal: %s',
     async (isOnline, expected) => {
       await setOnline(isOnline);
       app.store.dispatch(removeOwnPin());
 
-      expect(selectIsRemovalDelayed(app.store.getState())).toBe(expected);
+      expect(selectIsRemovalUndelivered(app.store.getState())).toBe(expected);
     },
   );
 

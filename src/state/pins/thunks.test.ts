@@ -53,7 +53,7 @@ describe('a draft', () => {
     });
   });
 
-  it('gives way to the pin’s sheet when submitted', () => {
+  it('is replaced by the pin’s sheet when submitted', () => {
     app.store.dispatch(submitPinDraft());
 
     expect(getDraft()).toBeNull();

@@ -25,15 +25,15 @@ async function rejectAfterTimeout() {
 }
 
 const EVENTS = {
-  turnOn: app => app.store.dispatch(enableSharing()),
-  turnOff: app => app.store.dispatch(sharingDisabled()),
+  enableSharing: app => app.store.dispatch(enableSharing()),
+  disableSharing: app => app.store.dispatch(sharingDisabled()),
   grantPermission: app => setPermissionStatus(app, 'location', 'granted'),
   revokePermission: app => setPermissionStatus(app, 'location', 'blocked'),
   enterArea: app => setGpsPoint(app, PATH_POINT),
-  leaveArea: app => setGpsPoint(app, REMOTE_POINT),
+  exitArea: app => setGpsPoint(app, REMOTE_POINT),
   connect: app => app.services.network.setValue(true),
   disconnect: app => app.services.network.setValue(false),
-  lockScreen: app => app.services.foreground.setValue(false),
+  enterBackground: app => app.services.foreground.setValue(false),
   timeOutFix: app =>
     app.services.fixes.uploadFix.mockImplementationOnce(rejectAfterTimeout),
   timeOutProfile: app =>
@@ -58,7 +58,7 @@ function isLatestEvent(steps, event, oppositeEvent) {
 
 function hasConsent(steps) {
   return (
-    !isLatestEvent(steps, 'turnOff', 'turnOn') &&
+    !isLatestEvent(steps, 'disableSharing', 'enableSharing') &&
     !isLatestEvent(steps, 'revokePermission', 'grantPermission')
   );
 }
@@ -84,7 +84,7 @@ it(
     fc.assert(
       fc.asyncProperty(stepsArbitrary, async steps => {
         const expected =
-          hasConsent(steps) && !isLatestEvent(steps, 'leaveArea', 'enterArea');
+          hasConsent(steps) && !isLatestEvent(steps, 'exitArea', 'enterArea');
 
         expect(getUploadedSharingFlag(await runSteps(steps))).toBe(expected);
       }),

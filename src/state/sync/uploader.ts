@@ -31,7 +31,7 @@ export function startUploader(
     selectIsAllowed = selectCanUpload,
   }: Uploader,
 ): void {
-  function selectHasWork(state: RootState): boolean {
+  function selectHasPendingUpload(state: RootState): boolean {
     const pendingKey = selectIsAllowed(state) ? selectPendingKey(state) : null;
     return pendingKey !== null && pendingKey !== selectRefusedKey(state, name);
   }
@@ -57,7 +57,7 @@ export function startUploader(
   }
 
   async function uploadUntilSynced(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted && selectHasWork(getState())) {
+    while (!signal.aborted && selectHasPendingUpload(getState())) {
       const pendingKey = selectPendingKey(getState());
       try {
         await retryWithBackoff(() => uploadLatestValue(signal), signal);
@@ -71,5 +71,5 @@ export function startUploader(
     }
   }
 
-  runWhile(selectHasWork, () => startTask(name, uploadUntilSynced));
+  runWhile(selectHasPendingUpload, () => startTask(name, uploadUntilSynced));
 }

@@ -5,7 +5,7 @@ import {shallowEqual} from 'react-redux';
 import {MeetPinCard} from '../../../components/pins/MeetPinCard';
 import {PinSummary} from '../../../components/pins/PinSummary';
 import {useAppSelector} from '../../../hooks/store';
-import {selectIsRemovalDelayed} from '../../../state/pins/deliverySelectors';
+import {selectIsRemovalUndelivered} from '../../../state/pins/deliverySelectors';
 import {selectPinsUnseenFirst} from '../../../state/pins/replySelectors';
 import {radius, spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
@@ -18,10 +18,10 @@ const ROW_OVERLAP = spacing.sm + radius.card;
 
 export function MeetPinBar(): ReactElement {
   const {colors} = useTheme();
-  const isRemovalDelayed = useAppSelector(selectIsRemovalDelayed);
+  const isRemovalUndelivered = useAppSelector(selectIsRemovalUndelivered);
   const activePins = useAppSelector(selectPinsUnseenFirst, shallowEqual);
   const [rowWidth, setRowWidth] = useState(0);
-  const cardCount = activePins.length + (isRemovalDelayed ? 1 : 0);
+  const cardCount = activePins.length + (isRemovalUndelivered ? 1 : 0);
   const cardWidth = Math.max(
     0,
     cardCount > 1 ? rowWidth - NEXT_CARD_WIDTH : rowWidth,
@@ -39,7 +39,7 @@ export function MeetPinBar(): ReactElement {
           }
           style={styles.row}
           contentContainerStyle={styles.cards}>
-          {isRemovalDelayed && (
+          {isRemovalUndelivered && (
             <View style={{width: cardWidth}}>
               <PinSummary
                 icon="flag-off-outline"

@@ -49,7 +49,7 @@ async function pressControl(name, role = 'button') {
 describe('the composer', () => {
   beforeEach(() => pressControl('Meet Here'));
 
-  it('sends a place and a time with the third tap', async () => {
+  it('sends a point and a time with the third tap', async () => {
     await pressControl('In 15 min', 'checkbox');
     await pressControl('Drop pin');
 
@@ -110,7 +110,7 @@ it('puts the card of an unseen pin first', async () => {
 });
 
 describe('the own pin', () => {
-  it('offers another try after a refusal', async () => {
+  it('offers a retry after a refusal', async () => {
     app.services.pins.uploadPin.mockImplementation(rejectAsRefused);
     await pressControl('Meet Here');
     await pressControl('Drop pin');
@@ -142,7 +142,7 @@ describe('a friend’s pin', () => {
     await pressControl(/^Meet Mina at 19:30, .*, new$/);
   });
 
-  it('says when to leave', () => {
+  it('shows the departure time', () => {
     expect(
       screen.getByText('Leave by 19:25 · 350 m · about 5 min walk'),
     ).toBeOnTheScreen();

@@ -28,7 +28,7 @@ const OPTIONS: SegmentOption<ReplyStatus>[] = [
 
 const UPLOAD_TEXTS: Record<UploadStatus, string> = {
   sending: 'Sending…',
-  waiting: 'Waiting for signal',
+  delayed: 'Waiting for signal',
   refused: 'Not sent. Tap your reply to try again',
   sent: 'Your reply was sent',
 };

@@ -7,27 +7,27 @@ const ASSUMED_WALK_MINUTES = 10;
 /** The system refuses a trigger that is not in the future. */
 const OVERDUE_DELAY_MS = 5 * SECOND_MS;
 
-export const leaveReminderSchema = z.object({
+export const departureReminderSchema = z.object({
   pinId: z.string(),
   meetAt: z.number(),
   walkMinutes: z.number().nullable(),
   triggerAt: z.number(),
 });
-export type LeaveReminder = z.infer<typeof leaveReminderSchema>;
+export type DepartureReminder = z.infer<typeof departureReminderSchema>;
 
 /** A meeting that the user will attend. `walkMinutes` is null without a position. */
-export type PlannedMeeting = Omit<LeaveReminder, 'triggerAt'>;
+export type PlannedMeeting = Omit<DepartureReminder, 'triggerAt'>;
 
 export function getDepartureTime(meetAt: number, walkMinutes: number): number {
   return meetAt - walkMinutes * MINUTE_MS;
 }
 
 /** Follows the walking time until the reminder is due, so that it fires once for each meeting time. */
-export function updateLeaveReminder(
-  previous: LeaveReminder | undefined,
+export function updateDepartureReminder(
+  previous: DepartureReminder | undefined,
   meeting: PlannedMeeting,
   nowMs: number,
-): LeaveReminder {
+): DepartureReminder {
   const walkMinutes = meeting.walkMinutes ?? previous?.walkMinutes ?? null;
   const triggerAt =
     getDepartureTime(meeting.meetAt, walkMinutes ?? ASSUMED_WALK_MINUTES) -
