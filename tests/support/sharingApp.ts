@@ -34,6 +34,11 @@ export function setGpsPoint({services}, point) {
   services.location.coordinates.setValue(point && {...point, accuracyM: 5});
 }
 
+export async function setOnline({services}, isOnline) {
+  services.network.setValue(isOnline);
+  await advanceTime();
+}
+
 /** The app reads permissions when it returns to the foreground. */
 export async function setPermissionStatus({services}, kind, status) {
   services.permissions.statuses[kind].setValue(status);

@@ -3,15 +3,12 @@ import {
   rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
-import {
-  buildFestival,
-  buildFestivalPack,
-  parseTime,
-} from '../../../tests/support/festivalBuilders';
+import {parseTime} from '../../../tests/support/festivalBuilders';
 import {
   buildNamedSet,
   buildPackOfSets,
 } from '../../../tests/support/planBuilders';
+import {openRemoteFestival, setOnline} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
   launchApp,
@@ -53,18 +50,6 @@ async function relaunchWithStoredText({store, services}, text) {
   store.stopListeners();
   await services.storage.setItem(STORAGE_KEY, text);
   return launchApp(services);
-}
-
-async function setOnline({services}, isOnline) {
-  services.network.setValue(isOnline);
-  await advanceTime();
-}
-
-async function openOtherFestival({store, services}) {
-  services.festivalCatalog.publishPack(
-    buildFestivalPack({festival: buildFestival({id: 'neon-mesa'})}),
-  );
-  await store.dispatch(openFestival('neon-mesa'));
 }
 
 function listLocalIds({store}) {
@@ -132,7 +117,7 @@ describe('uploading favourites', () => {
     expect(app.services.favourites.uploadFavourites).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the favourite and says so when the server refuses it', async () => {
+  it('keeps a favourite that the server refuses', async () => {
     const app = await launchWithServer();
     app.services.favourites.uploadFavourites.mockImplementation(
       rejectAsRefused,
@@ -141,6 +126,16 @@ describe('uploading favourites', () => {
     await toggleFavourites(app, 'A');
 
     expect(listLocalIds(app)).toEqual(['A']);
+  });
+
+  it('shows an error when the server refuses', async () => {
+    const app = await launchWithServer();
+    app.services.favourites.uploadFavourites.mockImplementation(
+      rejectAsRefused,
+    );
+
+    await toggleFavourites(app, 'A');
+
     expect(selectToast(app.store.getState()).message).toBe(
       'Couldn’t back up your starred sets. They’re still on this phone.',
     );
@@ -233,7 +228,7 @@ describe('favourites at two festivals', () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
 
-    await openOtherFestival(app);
+    await openRemoteFestival(app);
 
     expect(listLocalIds(app)).toEqual([]);
   });
@@ -241,7 +236,7 @@ describe('favourites at two festivals', () => {
   it('shows the favourites again after switching back', async () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
-    await openOtherFestival(app);
+    await openRemoteFestival(app);
 
     await app.store.dispatch(openFestival('harrowfield'));
 
@@ -256,7 +251,7 @@ describe('favourites at two festivals', () => {
         settingsChanged({areFavouritesShared: !areFavouritesShared}),
       );
       await toggleFavourites(app, 'A');
-      await openOtherFestival(app);
+      await openRemoteFestival(app);
       await toggleFavourites(app, 'odd-hours-set');
 
       app.store.dispatch(settingsChanged({areFavouritesShared}));

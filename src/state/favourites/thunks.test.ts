@@ -1,4 +1,5 @@
 import {HOUR_MS} from '../../../domain/time/units';
+import {pressToastButton} from '../../../tests/support/pinsApp';
 import {
   buildNamedSet,
   buildPackOfSets,
@@ -41,10 +42,6 @@ function listFavouriteIds(store) {
   return [...selectFavouriteSetIds(store.getState())].sort();
 }
 
-function pressUndo(store) {
-  store.dispatch(selectToast(store.getState()).button.action);
-}
-
 describe('toggleFavourite', () => {
   it.each([
     [['A', 'A2'], undefined],
@@ -60,7 +57,7 @@ describe('toggleFavourite', () => {
     const {store} = await launchWithFavourites('A');
     store.dispatch(toggleFavourite('A'));
 
-    pressUndo(store);
+    await pressToastButton({store});
 
     expect(listFavouriteIds(store)).toEqual(['A']);
   });
@@ -70,7 +67,7 @@ describe('toggleFavourite', () => {
     store.dispatch(saveClashResolutions(SPLIT_RESOLUTIONS));
     store.dispatch(toggleFavourite('A'));
 
-    pressUndo(store);
+    await pressToastButton({store});
 
     expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([]);
   });
@@ -98,7 +95,7 @@ describe('swapFavourite', () => {
       const {store} = await launchWithFavourites(...setIds);
       swapToSecondSet(store);
 
-      pressUndo(store);
+      await pressToastButton({store});
 
       expect(listFavouriteIds(store)).toEqual(setIds);
     },

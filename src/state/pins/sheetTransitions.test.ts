@@ -37,12 +37,19 @@ describe('an open draft', () => {
     expect(selectCameraGoal(app.store.getState())).toMatchObject({point});
   });
 
-  it('closes with Undo when a notification opens a pin', () => {
+  it('closes when a notification opens a pin', () => {
     app.store.dispatch(
       navigationRequested({screen: 'Map', selection: PIN_TARGET}),
     );
 
     expect(selectPinDraft(app.store.getState())).toBeNull();
+  });
+
+  it('offers Undo when a notification closes it', () => {
+    app.store.dispatch(
+      navigationRequested({screen: 'Map', selection: PIN_TARGET}),
+    );
+
     expect(selectToast(app.store.getState()).button.label).toBe('Undo');
   });
 

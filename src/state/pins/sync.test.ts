@@ -11,7 +11,7 @@ import {
   listUploadedPins,
   moveOwnPin,
 } from '../../../tests/support/pinsApp';
-import {deferNextCall} from '../../../tests/support/sharingApp';
+import {deferNextCall, setOnline} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
   createTestServices,
@@ -37,11 +37,6 @@ function getDelivery() {
   return selectPinDelivery(app.store.getState(), getOwnPin(app));
 }
 
-async function setOnline(isOnline) {
-  app.services.network.setValue(isOnline);
-  await advanceTime();
-}
-
 function receiveReplies(replies) {
   app.services.pins.watchFriendReplies.emitValue(replies);
 }
@@ -50,7 +45,7 @@ describe('a pin dropped offline', () => {
   let pin;
 
   beforeEach(async () => {
-    await setOnline(false);
+    await setOnline(app, false);
     pin = await dropPin(app);
   });
 
@@ -63,14 +58,14 @@ describe('a pin dropped offline', () => {
 
   it('is uploaded on reconnect after a relaunch', async () => {
     app = await relaunchApp(app);
-    await setOnline(true);
+    await setOnline(app, true);
 
     expect(listUploadedPins(app)).toEqual([pin]);
   });
 
   it('is uploaded once after several changes', async () => {
     const movedPin = await moveOwnPin(app, OTHER_POINT);
-    await setOnline(true);
+    await setOnline(app, true);
 
     expect(listUploadedPins(app)).toEqual([movedPin]);
   });
@@ -78,14 +73,14 @@ describe('a pin dropped offline', () => {
   it('is uploaded as a removal once it has expired', async () => {
     jest.setSystemTime(parseTime('22:00'));
     app = await relaunchApp(app);
-    await setOnline(true);
+    await setOnline(app, true);
 
     expect(listUploadedPins(app)).toEqual([null]);
   });
 
   it('is uploaded as a removal when it expired while timers were suspended', async () => {
     jest.setSystemTime(parseTime('23:00'));
-    await setOnline(true);
+    await setOnline(app, true);
 
     expect(listUploadedPins(app)).toEqual([null]);
   });
@@ -175,11 +170,11 @@ describe('the server’s copy at launch', () => {
 
   it('does not restore a pin that was removed offline', async () => {
     await dropPin(app);
-    await setOnline(false);
+    await setOnline(app, false);
     app.store.dispatch(removeOwnPin());
 
     app = await relaunchApp(app);
-    await setOnline(true);
+    await setOnline(app, true);
 
     expect(getOwnPin(app)).toBeNull();
   });
@@ -246,7 +241,7 @@ describe('a sent pin', () => {
   });
 
   it('says that friends see the earlier pin after a move offline', async () => {
-    await setOnline(false);
+    await setOnline(app, false);
     await moveOwnPin(app, OTHER_POINT);
 
     expect(getDelivery().detail).toMatch(/^Friends still see your earlier pin/);
@@ -258,7 +253,7 @@ describe('a sent pin', () => {
   ])(
     'removed with isOnline %s reports an undelivered removal: %s',
     async (isOnline, expected) => {
-      await setOnline(isOnline);
+      await setOnline(app, isOnline);
       app.store.dispatch(removeOwnPin());
 
       expect(selectIsRemovalUndelivered(app.store.getState())).toBe(expected);

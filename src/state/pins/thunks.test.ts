@@ -53,10 +53,15 @@ describe('a draft', () => {
     });
   });
 
-  it('is replaced by the pin’s sheet when submitted', () => {
+  it('closes when submitted', () => {
     app.store.dispatch(submitPinDraft());
 
     expect(getDraft()).toBeNull();
+  });
+
+  it('opens the pin’s sheet when submitted', () => {
+    app.store.dispatch(submitPinDraft());
+
     expect(selectMapSelection(app.store.getState())).toEqual({kind: 'ownPin'});
   });
 

@@ -4,6 +4,7 @@ import {
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
 import {dropPin, listUploadedPins} from '../../../tests/support/pinsApp';
+import {setOnline} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
   launchAppAtFestival,
@@ -27,31 +28,26 @@ async function changeName(displayName) {
   await advanceTime();
 }
 
-async function setOnline(isOnline) {
-  app.services.network.setValue(isOnline);
-  await advanceTime();
-}
-
 function listUploadedNames() {
   return uploadProfile.mock.calls.map(([, profile]) => profile.displayName);
 }
 
 it('sends only the latest value after time offline', async () => {
-  await setOnline(false);
+  await setOnline(app, false);
   await changeName('Sam');
   await changeName('Kit');
 
-  await setOnline(true);
+  await setOnline(app, true);
 
   expect(listUploadedNames()).toEqual(['Kit']);
 });
 
 it('keeps an unsent value over a relaunch', async () => {
-  await setOnline(false);
+  await setOnline(app, false);
   await changeName('Sam');
   await relaunchApp(app);
 
-  await setOnline(true);
+  await setOnline(app, true);
 
   expect(listUploadedNames()).toEqual(['Sam']);
 });
@@ -76,8 +72,8 @@ it('abandons a hanging request on reconnect', async () => {
   uploadProfile.mockImplementationOnce(createPendingPromise);
   await changeName('Sam');
 
-  await setOnline(false);
-  await setOnline(true);
+  await setOnline(app, false);
+  await setOnline(app, true);
 
   expect(selectIsProfileSynced(app.store.getState())).toBe(true);
 });
