@@ -8,8 +8,9 @@ import {
   launchAppAtFestival,
   relaunchApp,
 } from '../../../tests/support/testApp';
-import {MINA} from '../../../tests/support/userBuilders';
+import {buildUser, MINA} from '../../../tests/support/userBuilders';
 import {toggleFavourite} from '../favourites/thunks';
+import {openFestival} from '../festival/thunks';
 import {selectAppPhase} from '../navigation/selectors';
 import {deletionRequested, displayNameChanged} from './slice';
 
@@ -146,4 +147,38 @@ it('finishes offline when the app was killed while erasing the phone', async () 
   const {store} = await relaunchApp(app);
 
   expect(selectAppPhase(store.getState())).toBe('firstLaunch');
+});
+
+describe('the next account in the same process', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await requestDeletion();
+    const user = buildUser({uid: 'new-uid'});
+    app.services.account.createUser.mockResolvedValue({
+      user,
+      serverTimeMs: Date.now(),
+    });
+    app.services.account.watchUser.emitValue(user);
+    app.store.dispatch(displayNameChanged('Sam'));
+    await app.store.dispatch(openFestival('harrowfield'));
+    app.store.dispatch(toggleFavourite('odd-hours-set'));
+    await advanceTime();
+  });
+
+  it('uploads only its own favourites', () => {
+    const [, {uid, addedAtBySetId}] =
+      app.services.favourites.uploadFavourites.mock.lastCall;
+
+    expect([uid, Object.keys(addedAtBySetId)]).toEqual([
+      'new-uid',
+      ['odd-hours-set'],
+    ]);
+  });
+
+  it('opens its festival after a relaunch', async () => {
+    const {store} = await relaunchApp(app);
+
+    expect(selectAppPhase(store.getState())).toBe('festival');
+  });
 });

@@ -16,7 +16,11 @@ import {
   setGpsPoint,
   setPermissionStatus,
 } from '../../../tests/support/sharingApp';
-import {advanceTime, relaunchApp} from '../../../tests/support/testApp';
+import {
+  advanceTime,
+  launchApp,
+  relaunchApp,
+} from '../../../tests/support/testApp';
 import {buildUser} from '../../../tests/support/userBuilders';
 import {commandQueued} from '../friends/slice';
 import {selectToast} from '../toast/slice';
@@ -155,6 +159,14 @@ it('keeps the stored fix while GPS is paused for the battery', async () => {
   await advanceTime(20 * MINUTE_MS);
 
   expect(getUploadedSharingFlag(app)).toBe(true);
+});
+
+it('deletes the stored fix when the sharing slice is corrupt', async () => {
+  const {store, services} = await launchSharingApp();
+  store.stopListeners();
+  await services.storage.setItem('slice/sharing', '{"schemaVer');
+
+  expect(getUploadedSharingFlag(await launchApp(services))).toBe(false);
 });
 
 it('keeps the stored fix through a relaunch', async () => {
