@@ -36,8 +36,9 @@ export function DeliveryCard({pin}: DeliveryCardProps): ReactElement {
       onPress={() => dispatch(resendOwnPin())}
     />
   );
+  // View flattening would move the text out of the live region.
   return (
-    <Card aria-live="polite" tintColor={color}>
+    <Card aria-live="polite" collapsable={false} tintColor={color}>
       <ListRow
         icon={icon}
         title={title}
