@@ -1,4 +1,5 @@
 import type {FestivalPack} from '../../domain/festival/schemas';
+import {createClock} from '../../src/services/clock';
 import {fetchSnapshot} from '../../src/state/festival/packDownload';
 import type {PhoneStatus} from '../relay/relayMessages';
 import {joinFestival} from './joinFestival';
@@ -14,7 +15,10 @@ async function fetchPack({
   const {festivalCatalog, dispose} = createNodeBackend(festivalProjectId);
   try {
     const festival = await festivalCatalog.getFestival(festivalId);
-    return festival && (await fetchSnapshot(festivalCatalog, festival));
+    return (
+      festival &&
+      (await fetchSnapshot({festivalCatalog, clock: createClock()}, festival))
+    );
   } finally {
     await dispose();
   }

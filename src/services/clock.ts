@@ -4,6 +4,8 @@ export interface Clock {
   /** Server time minus phone time. */
   getServerOffsetMs(): number;
   setServerOffsetMs(offsetMs: number): void;
+  /** Lets touches and renders run between the steps of a long computation. */
+  waitForNextTask(): Promise<void>;
 }
 
 export function createClock(
@@ -16,5 +18,6 @@ export function createClock(
     setServerOffsetMs: offsetMs => {
       serverOffsetMs = offsetMs;
     },
+    waitForNextTask: () => new Promise(resolve => setTimeout(resolve, 0)),
   };
 }

@@ -28,7 +28,8 @@ export function createTestServices() {
   return {
     ...createFakeDeviceServices(),
     ...createBackendStubs(),
-    clock: createClock(),
+    // On fake timers, a test that awaits a download would never reach the next task.
+    clock: {...createClock(), waitForNextTask: async () => {}},
     crashReporter: {reportError: jest.fn()},
     OnlineMapView: null,
   };

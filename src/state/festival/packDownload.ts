@@ -3,39 +3,38 @@ import {
   canUpdateByDelta,
   hasPublishedRecordCounts,
 } from '../../../domain/festival/recordDelta';
-import {
-  type Festival,
-  type FestivalPack,
-  festivalRecordsSchema,
-} from '../../../domain/festival/schemas';
-import type {FestivalCatalog} from '../../services/festivalCatalog';
+import type {Festival, FestivalPack} from '../../../domain/festival/schemas';
+import type {Services} from '../../services/services';
+import {parseSnapshot} from './snapshotParser';
+
+type DownloadServices = Pick<Services, 'festivalCatalog' | 'clock'>;
 
 /** Downloads and validates a whole version. `onChunk` receives the number of chunks received so far. */
 export async function fetchSnapshot(
-  catalog: FestivalCatalog,
+  {festivalCatalog, clock}: DownloadServices,
   festival: Festival,
   onChunk?: (chunkCount: number) => void,
 ): Promise<FestivalPack> {
   const chunks: string[] = [];
   // One request at a time: on a weak connection, parallel requests would all reach their timeout.
   for (const chunkId of festival.snapshotChunkIds) {
-    chunks.push(await catalog.getSnapshotChunk(chunkId));
+    chunks.push(await festivalCatalog.getSnapshotChunk(chunkId));
     onChunk?.(chunks.length);
   }
   return {
     festival,
-    ...festivalRecordsSchema.parse(JSON.parse(chunks.join(''))),
+    ...(await parseSnapshot(chunks.join(''), clock)),
   };
 }
 
 /** Reads only the changed records when they give exactly the version `festival`, otherwise its snapshot. */
 export async function fetchUpdate(
-  catalog: FestivalCatalog,
+  services: DownloadServices,
   installed: FestivalPack,
   festival: Festival,
 ): Promise<FestivalPack> {
   if (canUpdateByDelta(installed.festival, festival)) {
-    const delta = await catalog.getRecordDelta(
+    const delta = await services.festivalCatalog.getRecordDelta(
       festival.id,
       installed.festival.lineupVersion,
     );
@@ -47,5 +46,5 @@ export async function fetchUpdate(
       return {festival, ...records};
     }
   }
-  return fetchSnapshot(catalog, festival);
+  return fetchSnapshot(services, festival);
 }

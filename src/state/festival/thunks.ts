@@ -82,7 +82,9 @@ export function refreshCatalog(): AppThunk<Promise<void>> {
 function downloadPack(
   festivalId: string,
 ): AppThunk<Promise<FestivalPack | null>> {
-  return async (dispatch, _getState, {festivalCatalog, crashReporter}) => {
+  return async (dispatch, _getState, services) => {
+    const {festivalCatalog, crashReporter} = services;
+
     function reportProgress(progress: number): void {
       dispatch(
         downloadChanged({festivalId, download: {status: 'running', progress}}),
@@ -98,7 +100,7 @@ function downloadPack(
       // The steps are the festival document, each chunk, and the write to storage.
       const stepCount = festival.snapshotChunkIds.length + 2;
       reportProgress(1 / stepCount);
-      return await fetchSnapshot(festivalCatalog, festival, chunkCount =>
+      return await fetchSnapshot(services, festival, chunkCount =>
         reportProgress((1 + chunkCount) / stepCount),
       );
     } catch (error) {

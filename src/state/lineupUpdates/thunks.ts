@@ -1,7 +1,10 @@
 import {nanoid} from '@reduxjs/toolkit';
 
 import {describeFavouriteChanges} from '../../../domain/festival/changeText';
-import {findLineupChanges} from '../../../domain/festival/lineupChanges';
+import {
+  findLineupChanges,
+  type LineupChange,
+} from '../../../domain/festival/lineupChanges';
 import {isSameVersion} from '../../../domain/festival/recordDelta';
 import type {FestivalPack} from '../../../domain/festival/schemas';
 import {ServiceError} from '../../services/serviceError';
@@ -64,10 +67,10 @@ const RESULT_TOASTS: Record<
 function activateUpdate(
   previousPack: FestivalPack,
   pack: FestivalPack,
+  changes: LineupChange[],
 ): AppThunk {
   return (dispatch, getState) => {
     const favouriteSetIds = selectFavouriteSetIds(getState());
-    const changes = findLineupChanges(previousPack, pack);
     const changedSetIds = new Set(changes.map(change => change.setId));
     const earlierChanges = selectLineupChanges(getState()).filter(
       change => !changedSetIds.has(change.setId),
@@ -103,7 +106,8 @@ function updatePack(
   installedPack: FestivalPack,
   checkId: string,
 ): AppThunk<Promise<CheckResult>> {
-  return async (dispatch, getState, {festivalCatalog, storage}) => {
+  return async (dispatch, getState, services) => {
+    const {festivalCatalog, storage, clock} = services;
     const festival = await festivalCatalog.getFestival(
       installedPack.festival.id,
     );
@@ -113,7 +117,9 @@ function updatePack(
     if (isSameVersion(installedPack.festival, festival)) {
       return 'current';
     }
-    const pack = await fetchUpdate(festivalCatalog, installedPack, festival);
+    const pack = await fetchUpdate(services, installedPack, festival);
+    const changes = findLineupChanges(installedPack, pack);
+    await clock.waitForNextTask();
     if (
       getState().lineupUpdates.activeCheckId !== checkId ||
       selectIsDeletionPending(getState())
@@ -123,7 +129,7 @@ function updatePack(
     await writePack(storage, pack);
     dispatch(festivalInstalled(festival));
     if (selectPack(getState()) === installedPack) {
-      dispatch(activateUpdate(installedPack, pack));
+      dispatch(activateUpdate(installedPack, pack, changes));
     }
     return 'updated';
   };

@@ -1,0 +1,42 @@
+import {z} from 'zod';
+
+import {
+  type FestivalRecords,
+  festivalRecordsSchema,
+  type RecordCollection,
+} from '../../../domain/festival/schemas';
+import type {Clock} from '../../services/clock';
+
+const BATCH_SIZE = 1000;
+const collectionSchema = z.array(z.unknown());
+
+/** Equivalent to `festivalRecordsSchema.parse`, in batches, so that the app stays responsive. */
+export async function parseSnapshot(
+  text: string,
+  clock: Clock,
+): Promise<FestivalRecords> {
+  async function parseCollection<Item>(
+    schema: z.ZodType<Item[]>,
+    value: unknown,
+  ): Promise<Item[]> {
+    const items = collectionSchema.parse(value);
+    const records: Item[] = [];
+    for (let index = 0; index < items.length; index += BATCH_SIZE) {
+      await clock.waitForNextTask();
+      records.push(...schema.parse(items.slice(index, index + BATCH_SIZE)));
+    }
+    return records;
+  }
+
+  const json: Record<RecordCollection, unknown> = JSON.parse(text);
+  const {shape} = festivalRecordsSchema;
+  return {
+    stages: await parseCollection(shape.stages, json.stages),
+    artists: await parseCollection(shape.artists, json.artists),
+    sets: await parseCollection(shape.sets, json.sets),
+    pathNodes: await parseCollection(shape.pathNodes, json.pathNodes),
+    pathEdges: await parseCollection(shape.pathEdges, json.pathEdges),
+    facilities: await parseCollection(shape.facilities, json.facilities),
+    areas: await parseCollection(shape.areas, json.areas),
+  };
+}
