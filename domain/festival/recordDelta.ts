@@ -1,4 +1,4 @@
-import {sortRecords} from './recordOrder';
+import {compareIds, compareSets, compareStages} from './recordOrder';
 import {
   type Festival,
   type FestivalRecords,
@@ -11,29 +11,45 @@ interface RecordChanges {
   deletedIds: Record<RecordCollection, string[]>;
 }
 
+/** Returns `installed` itself when nothing changed, so that its memoised indexes stay valid. */
 function mergeRecords<Item extends {id: string}>(
   installed: Item[],
   changed: Item[],
   deletedIds: string[],
+  compareItems: (first: Item, second: Item) => number = compareIds,
 ): Item[] {
   const replacedIds = new Set([
     ...deletedIds,
     ...changed.map(record => record.id),
   ]);
-  return [
-    ...installed.filter(record => !replacedIds.has(record.id)),
-    ...changed,
-  ];
+  if (replacedIds.size === 0) {
+    return installed;
+  }
+  return installed
+    .filter(record => !replacedIds.has(record.id))
+    .concat(changed)
+    .sort(compareItems);
 }
 
+/** Keeps the order of `sortRecords`. */
 export function applyRecordDelta(
   records: FestivalRecords,
   {changedRecords: changed, deletedIds}: RecordChanges,
 ): FestivalRecords {
-  return sortRecords({
-    stages: mergeRecords(records.stages, changed.stages, deletedIds.stages),
+  return {
+    stages: mergeRecords(
+      records.stages,
+      changed.stages,
+      deletedIds.stages,
+      compareStages,
+    ),
     artists: mergeRecords(records.artists, changed.artists, deletedIds.artists),
-    sets: mergeRecords(records.sets, changed.sets, deletedIds.sets),
+    sets: mergeRecords(
+      records.sets,
+      changed.sets,
+      deletedIds.sets,
+      compareSets,
+    ),
     pathNodes: mergeRecords(
       records.pathNodes,
       changed.pathNodes,
@@ -50,7 +66,7 @@ export function applyRecordDelta(
       deletedIds.facilities,
     ),
     areas: mergeRecords(records.areas, changed.areas, deletedIds.areas),
-  });
+  };
 }
 
 export function hasPublishedRecordCounts(

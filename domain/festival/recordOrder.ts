@@ -1,6 +1,6 @@
 import type {FestivalRecords, LineupSet, Stage} from './schemas';
 
-function compareIds(first: {id: string}, second: {id: string}): number {
+export function compareIds(first: {id: string}, second: {id: string}): number {
   if (first.id === second.id) {
     return 0;
   }
@@ -8,7 +8,7 @@ function compareIds(first: {id: string}, second: {id: string}): number {
 }
 
 /** Capacity descending; an unknown capacity sorts last. */
-function compareStages(first: Stage, second: Stage): number {
+export function compareStages(first: Stage, second: Stage): number {
   return (
     (second.capacity ?? -1) - (first.capacity ?? -1) ||
     compareIds(first, second)

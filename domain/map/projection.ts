@@ -1,7 +1,6 @@
 import type {LatLng} from '../geo/coordinates';
-import type {PlanarPoint} from '../routing/pathGraph';
+import {METRES_PER_DEGREE, type PlanarPoint} from '../routing/pathGraph';
 
-const METRES_PER_DEGREE = 111_195;
 /** The width of the world at zoom 0, in points. */
 const WORLD_WIDTH = 256;
 

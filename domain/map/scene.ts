@@ -1,4 +1,4 @@
-import type {AreaKind, FestivalPack} from '../festival/schemas';
+import type {AreaKind, Festival, FestivalRecords} from '../festival/schemas';
 import type {LatLng} from '../geo/coordinates';
 import type {PathGraph, PlanarPoint} from '../routing/pathGraph';
 import {type Box, getBoundingBox} from './box';
@@ -44,6 +44,13 @@ export interface MapScene {
   facilityIndex: FacilityIndex;
 }
 
+interface Grounds extends Pick<
+  FestivalRecords,
+  'stages' | 'areas' | 'facilities'
+> {
+  festival: Pick<Festival, 'bounds'>;
+}
+
 export function createShape(
   {projectPoint}: Projection,
   id: string,
@@ -55,29 +62,30 @@ export function createShape(
 
 /** Returns null for a festival without grounds data. */
 export function createMapScene(
-  pack: FestivalPack,
+  grounds: Grounds,
   pathGraph: PathGraph,
 ): MapScene | null {
-  if (!pack.festival.bounds) {
+  if (!grounds.festival.bounds) {
     return null;
   }
-  const {n, s, e, w} = pack.festival.bounds;
+  const {n, s, e, w} = grounds.festival.bounds;
   const projection = createProjection({lat: (n + s) / 2, lng: (e + w) / 2});
   const groundsBox = getBoundingBox([
     projection.projectPoint({lat: n, lng: w}),
     projection.projectPoint({lat: s, lng: e}),
   ]);
-  const stages = pack.stages.flatMap(({id, name, polygon, centroid}, rank) =>
-    centroid
-      ? {
-          ...createShape(projection, id, polygon),
-          name,
-          rank,
-          centre: projection.projectPoint(centroid),
-        }
-      : [],
+  const stages = grounds.stages.flatMap(
+    ({id, name, polygon, centroid}, rank) =>
+      centroid
+        ? {
+            ...createShape(projection, id, polygon),
+            name,
+            rank,
+            centre: projection.projectPoint(centroid),
+          }
+        : [],
   );
-  const areas = pack.areas.map(({id, kind, name, polygon}) => ({
+  const areas = grounds.areas.map(({id, kind, name, polygon}) => ({
     ...createShape(projection, id, polygon),
     kind,
     name,
@@ -96,6 +104,6 @@ export function createMapScene(
     paths: listPathLines(pathGraph).map((line, index) =>
       createShape(projection, `path-${index}`, line),
     ),
-    facilityIndex: createFacilityIndex(pack.facilities),
+    facilityIndex: createFacilityIndex(grounds.facilities),
   };
 }

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import type {PathEdge, PathNode} from '../festival/schemas';
 import type {LatLng} from '../geo/coordinates';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 
 /** Equirectangular coordinates in metres. */
 export interface PlanarPoint {

@@ -7,9 +7,12 @@ import {
   type LineupEntry,
 } from '../../../domain/festival/lineupEntry';
 import type {
+  Artist,
   Festival,
   FestivalPack,
+  FestivalRecords,
   LineupSet,
+  Stage,
 } from '../../../domain/festival/schemas';
 import {
   type FestivalPhase,
@@ -20,7 +23,15 @@ import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
 import type {DownloadState} from './slice';
 
-const NO_SETS: LineupSet[] = [];
+const NO_RECORDS: FestivalRecords = {
+  stages: [],
+  artists: [],
+  sets: [],
+  pathNodes: [],
+  pathEdges: [],
+  facilities: [],
+  areas: [],
+};
 
 /** Null before a festival is chosen and after account deletion; every selector must allow for that. */
 export function selectPack(state: RootState): FestivalPack | null {
@@ -35,13 +46,27 @@ export function selectFestivalId(state: RootState): string | null {
   return selectFestival(state)?.id ?? null;
 }
 
-/** In time order. */
-export function selectSets(state: RootState): LineupSet[] {
-  return selectPack(state)?.sets ?? NO_SETS;
+/** An update keeps the arrays that it does not change, so an index is memoised on those and not on the pack. */
+export function selectRecords(state: RootState): FestivalRecords {
+  return selectPack(state) ?? NO_RECORDS;
 }
 
-export const selectLineupIndex = createSelector([selectPack], pack =>
-  createLineupIndex(pack ?? {artists: [], stages: []}),
+export function selectArtists(state: RootState): Artist[] {
+  return selectRecords(state).artists;
+}
+
+export function selectStages(state: RootState): Stage[] {
+  return selectRecords(state).stages;
+}
+
+/** In time order. */
+export function selectSets(state: RootState): LineupSet[] {
+  return selectRecords(state).sets;
+}
+
+export const selectLineupIndex = createSelector(
+  [selectArtists, selectStages],
+  (artists, stages) => createLineupIndex({artists, stages}),
 );
 
 export const selectSetsById = createSelector([selectSets], sets =>

@@ -23,9 +23,10 @@ import {
 } from '../../../domain/lineup/setFilters';
 import {selectNowMinuteMs} from '../device/slice';
 import {
+  selectArtists,
   selectFestival,
   selectLineupIndex,
-  selectPack,
+  selectStages,
 } from '../festival/selectors';
 import {selectFriendsBySetId} from '../friendPlans/selectors';
 import type {RootState} from '../types';
@@ -112,13 +113,11 @@ export const selectNextMatchingDay = createLatestSelector(
     ) ?? null,
 );
 
-const selectGenres = createSelector([selectPack], pack =>
-  listGenres(pack?.artists ?? []),
-);
+const selectGenres = createSelector([selectArtists], listGenres);
 
 const selectAllSuggestions = createSelector(
-  [selectGenres, selectPack],
-  (genres, pack) => listFilterSuggestions(genres, pack?.stages ?? []),
+  [selectGenres, selectStages],
+  listFilterSuggestions,
 );
 
 export const selectFilterSuggestions = createLatestSelector(
@@ -137,10 +136,10 @@ export const selectGenreOptions = createSelector(
 );
 
 export const selectStageOptions = createSelector(
-  [selectPack, selectUnfilteredEntries, selectFilters, selectFriendsBySetId],
-  (pack, entries, filters, friendsBySetId) =>
+  [selectStages, selectUnfilteredEntries, selectFilters, selectFriendsBySetId],
+  (stages, entries, filters, friendsBySetId) =>
     listStageOptions(
-      pack?.stages ?? [],
+      stages,
       filterEntries(entries, {...filters, stageIds: []}, friendsBySetId),
       filters.stageIds,
     ),

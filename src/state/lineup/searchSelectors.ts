@@ -9,8 +9,8 @@ import {searchArtists} from '../../../domain/search/searchArtists';
 import {createSearchIndex} from '../../../domain/search/searchIndex';
 import {selectNowMinuteMs} from '../device/slice';
 import {
+  selectArtists,
   selectLineupIndex,
-  selectPack,
   selectSetsByArtistId,
 } from '../festival/selectors';
 import {selectFriendsBySetId} from '../friendPlans/selectors';
@@ -24,8 +24,9 @@ export function selectIsSearching(state: RootState): boolean {
   return selectLineupView(state) === 'list' && selectQuery(state).trim() !== '';
 }
 
-export const selectSearchIndex = createSelector([selectPack], pack =>
-  createSearchIndex(pack?.artists ?? []),
+export const selectSearchIndex = createSelector(
+  [selectArtists],
+  createSearchIndex,
 );
 
 const selectArtistMatches = createLatestSelector(
