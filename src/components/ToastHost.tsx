@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SECOND_MS} from '../../domain/time/units';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
-import {selectVisibleRouteName} from '../state/navigation/selectors';
+import {selectIsMapVisible} from '../state/map/selectors';
 import {dismissToast, selectToast} from '../state/toast/slice';
 import {radius, spacing, TAB_BAR_HEIGHT} from '../theme/metrics';
 import {useTheme} from '../theme/useTheme';
@@ -25,9 +25,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
-  const isMapVisible = useAppSelector(
-    state => selectVisibleRouteName(state) === 'Map',
-  );
+  const isMapVisible = useAppSelector(selectIsMapVisible);
 
   useEffect(() => {
     if (!toast) {

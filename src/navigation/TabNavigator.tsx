@@ -12,6 +12,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import type {RootScreenProps, TabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {usePendingNavigation} from './usePendingNavigation';
+import {usePreparedIndexes} from './usePreparedIndexes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -23,6 +24,7 @@ export function TabNavigator({
   navigation,
 }: RootScreenProps<'Tabs'>): ReactElement {
   usePendingNavigation(navigation);
+  usePreparedIndexes();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Lineup" component={LineupScreen} />

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useBackButton} from '../../hooks/useBackButton';
 import {IsInSheetContext} from '../../hooks/useSurfaceStyle';
+import {DeferredMount} from '../DeferredMount';
 import {SheetPanel, type SheetPanelProps} from './SheetPanel';
 
 interface SheetProps extends SheetPanelProps {
@@ -33,7 +34,9 @@ export function Sheet({
           aria-modal={isModal}
           onAccessibilityEscape={panelProps.onClose}
           style={[StyleSheet.absoluteFill, styles.layer]}>
-          <SheetPanel {...panelProps} isModal={isModal} />
+          <DeferredMount>
+            <SheetPanel {...panelProps} isModal={isModal} />
+          </DeferredMount>
         </View>
       </IsInSheetContext>
     </Portal>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {DeferredMount} from '../../components/DeferredMount';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {
@@ -49,21 +50,23 @@ export function LineupScreen(): ReactElement {
         }
       />
       {day ? (
-        <View key={festival.id} style={styles.content}>
-          {view === 'list' ? (
-            <ListView date={day.date} />
-          ) : (
-            <DaySelector date={day.date} />
-          )}
-          {view === 'timeline' && (
-            <TimelineView
-              key={day.date}
-              date={day.date}
-              onBrowseLineup={() => dispatch(viewSelected('list'))}
-            />
-          )}
-          {view === 'grid' && <GridView date={day.date} />}
-        </View>
+        <DeferredMount>
+          <View key={view} style={styles.content}>
+            {view === 'list' ? (
+              <ListView date={day.date} />
+            ) : (
+              <DaySelector date={day.date} />
+            )}
+            {view === 'timeline' && (
+              <TimelineView
+                key={day.date}
+                date={day.date}
+                onBrowseLineup={() => dispatch(viewSelected('list'))}
+              />
+            )}
+            {view === 'grid' && <GridView date={day.date} />}
+          </View>
+        </DeferredMount>
       ) : (
         <StateMessage
           icon="calendar-blank-outline"

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, startTransition, useEffect, useState} from 'react';
 
 import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
@@ -13,9 +13,16 @@ export function MapScreen(): ReactElement {
   const scene = useAppSelector(selectMapScene);
   // The camera is in scene coordinates, whose origin depends on the bounds.
   const sceneKey = JSON.stringify([festival.id, festival.bounds]);
+  // Unlike DeferredMount, a transition shows the overview without waiting for the tiles and markers.
+  const [isMapMounted, setIsMapMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMapMounted(true)), []);
   return (
     <>
-      {scene ? <GroundsMap key={sceneKey} scene={scene} /> : <NoGroundsView />}
+      {scene ? (
+        isMapMounted && <GroundsMap key={sceneKey} scene={scene} />
+      ) : (
+        <NoGroundsView />
+      )}
       <SelectionSheet />
       <MeetPinSheets />
     </>

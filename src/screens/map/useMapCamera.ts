@@ -11,9 +11,11 @@ import {
 } from '../../../domain/map/camera';
 import {frameGrounds, resolveCameraGoal} from '../../../domain/map/cameraGoal';
 import type {MapScene} from '../../../domain/map/scene';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAppDispatch} from '../../hooks/store';
+import {useSelectorWhile} from '../../hooks/useSelectorWhile';
 import type {SourcedCamera} from '../../services/mapView';
 import {selectCameraGoal} from '../../state/map/cameraSelectors';
+import {selectIsMapVisible} from '../../state/map/selectors';
 import {cameraFocusChanged, centreChanged} from '../../state/map/slice';
 
 const ZOOM_STEP = 2;
@@ -29,7 +31,11 @@ interface MapCamera {
 /** Keeps the store's camera focus in view, until the user moves the map. */
 export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
   const dispatch = useAppDispatch();
-  const goal = useAppSelector(selectCameraGoal, shallowEqual);
+  const goal = useSelectorWhile(
+    selectIsMapVisible,
+    selectCameraGoal,
+    shallowEqual,
+  );
   const [camera, setCamera] = useState<SourcedCamera>(() => ({
     ...frameGrounds(scene, viewport),
     source: 'app',

@@ -6,8 +6,9 @@ import {buildFriendMarkers} from '../../../domain/map/markers/friendMarkers';
 import type {MapMarker} from '../../../domain/map/markers/marker';
 import {layOutMarkers} from '../../../domain/map/markers/markerLayout';
 import type {MapScene} from '../../../domain/map/scene';
-import {useAppSelector} from '../../hooks/store';
+import {useSelectorWhile} from '../../hooks/useSelectorWhile';
 import {selectMarkerSources} from '../../state/map/markerSelectors';
+import {selectIsMapVisible} from '../../state/map/selectors';
 
 /** Inputs are deferred, so that mounting markers delays neither the first frame, a sheet nor the camera. */
 export function useMapMarkers(
@@ -16,7 +17,9 @@ export function useMapMarkers(
   {width, height}: Size,
 ): MapMarker[] {
   const camera = useDeferredValue<Camera | null>(latestCamera, null);
-  const sources = useDeferredValue(useAppSelector(selectMarkerSources));
+  const sources = useDeferredValue(
+    useSelectorWhile(selectIsMapVisible, selectMarkerSources),
+  );
   return useMemo(() => {
     if (!camera) {
       return [];

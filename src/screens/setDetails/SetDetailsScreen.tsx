@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {SetClashes} from '../../components/clash/SetClashes';
+import {DeferredMount} from '../../components/DeferredMount';
 import {FriendsGoing} from '../../components/friendPlans/FriendsGoing';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -38,11 +39,15 @@ export function SetDetailsScreen({
       />
       <ScreenScrollView key={setId}>
         <SetHeading entry={entry} />
-        <SetFacts entry={entry} />
-        <SetClashes setId={setId} />
-        <SetLinks entry={entry} />
-        <FriendsGoing setId={setId} />
-        <OtherSets entry={entry} />
+        <DeferredMount>
+          <>
+            <SetFacts entry={entry} />
+            <SetClashes setId={setId} />
+            <SetLinks entry={entry} />
+            <FriendsGoing setId={setId} />
+            <OtherSets entry={entry} />
+          </>
+        </DeferredMount>
       </ScreenScrollView>
     </Screen>
   );

@@ -3,14 +3,9 @@ import {
   getFestivalDate,
   getFestivalDay,
 } from '../../../domain/time/festivalCalendar';
-import {
-  selectFestival,
-  selectLineupEntry,
-  selectSetsByArtistId,
-} from '../festival/selectors';
+import {selectFestival, selectLineupEntry} from '../festival/selectors';
 import {showErrorToast, showToast} from '../toast/slice';
 import type {AppThunk} from '../types';
-import {selectSearchIndex} from './searchSelectors';
 import {daySelected} from './slice';
 
 export function showDay(date: string): AppThunk {
@@ -21,14 +16,6 @@ export function showDay(date: string): AppThunk {
       const expiresAt = getFestivalDay(festival, currentDate).end;
       dispatch(daySelected({date, expiresAt}));
     }
-  };
-}
-
-/** Builds the memoised indexes that a search reads, so that the first keystroke does not wait for them. */
-export function prepareSearch(): AppThunk {
-  return (_dispatch, getState) => {
-    selectSearchIndex(getState());
-    selectSetsByArtistId(getState());
   };
 }
 

@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 
 import type {MapMarker, PointMarker} from '../../../domain/map/markers/marker';
 import {shortenName} from '../../../domain/map/markers/markerText';
@@ -153,6 +153,8 @@ export const selectMarkerSources = createSelector(
     selectedFacility,
     highlightedKind,
   }),
+  // The default memoiser would keep the result of every clock tick.
+  {memoize: lruMemoize},
 );
 
 export const selectRouteShape = createSelector(

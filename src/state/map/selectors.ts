@@ -6,11 +6,16 @@ import type {SavedLocation} from '../../../domain/map/savedLocations';
 import {findRoute, type Route} from '../../../domain/routing/route';
 import {selectFestivalId} from '../festival/selectors';
 import {selectOwnPosition} from '../location/selectors';
+import {selectVisibleRouteName} from '../navigation/selectors';
 import type {RootState} from '../types';
 import {selectPathGraph} from './sceneSelectors';
 
 const MAX_WALK_DISTANCE_M = 8000;
 const NO_SAVED_LOCATIONS: SavedLocation[] = [];
+
+export function selectIsMapVisible(state: RootState): boolean {
+  return selectVisibleRouteName(state) === 'Map';
+}
 
 /** From the own position. Null without one, or when `point` is too far away to walk to. */
 export const selectRouteTo = createSelector(

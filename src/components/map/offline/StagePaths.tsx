@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 
 import type {StageShape} from '../../../../domain/map/scene';
@@ -16,7 +16,7 @@ interface StagePathsProps {
 }
 
 /** The first path hides the trees and paths under the stage's translucent fill. */
-export function StagePaths({
+export const StagePaths = memo(function StagePathsContent({
   stage,
   scale,
   isSelected,
@@ -44,4 +44,4 @@ export function StagePaths({
       />
     </>
   );
-}
+});

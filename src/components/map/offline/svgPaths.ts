@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import {type Box, expandBox, intersectsBox} from '../../../../domain/map/box';
 import type {Shape} from '../../../../domain/map/scene';
 import type {PlanarPoint} from '../../../../domain/routing/pathGraph';
@@ -17,9 +19,10 @@ export function formatPoint({x, y}: PlanarPoint): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-export function formatLine({points}: Shape): string {
-  return `M${points.map(formatPoint).join('L')}`;
-}
+/** Memoised, because a shape has the same path data in every tile and at every scale. */
+export const formatLine = weakMapMemoize(
+  ({points}: Shape): string => `M${points.map(formatPoint).join('L')}`,
+);
 
 export function formatPolygon(shape: Shape): string {
   return `${formatLine(shape)}Z`;

@@ -1,16 +1,18 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 import type {FilterOption} from '../../../../domain/lineup/filterOptions';
 import {formatCount, formatInteger} from '../../../../domain/text/textFormat';
 import {Chip} from '../../../components/Chip';
 
-interface FilterChipProps {
-  option: FilterOption;
+interface FilterChipProps extends FilterOption {
   onToggle(value: string): void;
 }
 
-export function FilterChip({
-  option: {value, label, setCount, isSelected},
+export const FilterChip = memo(function FilterChipContent({
+  value,
+  label,
+  setCount,
+  isSelected,
   onToggle,
 }: FilterChipProps): ReactElement {
   return (
@@ -22,4 +24,4 @@ export function FilterChip({
       onPress={() => onToggle(value)}
     />
   );
-}
+});

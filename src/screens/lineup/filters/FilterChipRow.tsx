@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {pickLeadingOptions} from '../../../../domain/lineup/filterOptions';
@@ -29,8 +29,12 @@ export function FilterChipRow(): ReactElement | null {
   const {stages} = useFestivalPack();
   const filters = useAppSelector(selectFilters);
   const genreOptions = pickLeadingOptions(
-    useAppSelector(selectGenreOptions),
+    useDeferredValue(useAppSelector(selectGenreOptions)),
     MAX_GENRE_CHIP_COUNT,
+  );
+  const toggleGenre = useCallback(
+    (genre: string) => dispatch(genreToggled(genre)),
+    [dispatch],
   );
   const hasFilters = countFilters(filters) > 0;
   if (genreOptions.length === 0 && !hasFilters) {
@@ -59,11 +63,7 @@ export function FilterChipRow(): ReactElement | null {
             />
           ))}
           {genreOptions.map(option => (
-            <FilterChip
-              key={option.value}
-              option={option}
-              onToggle={genre => dispatch(genreToggled(genre))}
-            />
+            <FilterChip key={option.value} {...option} onToggle={toggleGenre} />
           ))}
         </ChipRow>
       </View>

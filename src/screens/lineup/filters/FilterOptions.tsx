@@ -1,4 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {searchOptions} from '../../../../domain/lineup/filterOptions';
@@ -16,8 +21,16 @@ import {FilterSection, INITIAL_OPTION_COUNT} from './FilterSection';
 /** Every genre and stage, with a field that narrows them when there are many. */
 export function FilterOptions(): ReactElement {
   const dispatch = useAppDispatch();
-  const genreOptions = useAppSelector(selectGenreOptions);
-  const stageOptions = useAppSelector(selectStageOptions);
+  const genreOptions = useDeferredValue(useAppSelector(selectGenreOptions));
+  const stageOptions = useDeferredValue(useAppSelector(selectStageOptions));
+  const toggleGenre = useCallback(
+    (genre: string) => dispatch(genreToggled(genre)),
+    [dispatch],
+  );
+  const toggleStage = useCallback(
+    (stageId: string) => dispatch(stageToggled(stageId)),
+    [dispatch],
+  );
   const [query, setQuery] = useState('');
   const [fullHeight, setFullHeight] = useState(0);
 
@@ -43,12 +56,12 @@ export function FilterOptions(): ReactElement {
       <FilterSection
         title="Genres"
         options={matchingGenres}
-        onToggle={genre => dispatch(genreToggled(genre))}
+        onToggle={toggleGenre}
       />
       <FilterSection
         title="Stages"
         options={matchingStages}
-        onToggle={stageId => dispatch(stageToggled(stageId))}
+        onToggle={toggleStage}
       />
       {matchingGenres.length + matchingStages.length === 0 && (
         <AppText variant="caption">{`Nothing matches “${query.trim()}”.`}</AppText>

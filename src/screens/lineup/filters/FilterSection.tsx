@@ -40,7 +40,7 @@ export function FilterSection({
       />
       <ChipRow overflow="wrap">
         {shownOptions.map(option => (
-          <FilterChip key={option.value} option={option} onToggle={onToggle} />
+          <FilterChip key={option.value} {...option} onToggle={onToggle} />
         ))}
         {hiddenCount > 0 && (
           <Button

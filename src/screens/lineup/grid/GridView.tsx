@@ -2,6 +2,7 @@ import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {createGridLayout} from '../../../../domain/grid/gridLayout';
+import {DeferredMount} from '../../../components/DeferredMount';
 import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {selectNowMinuteMs} from '../../../state/device/slice';
@@ -41,12 +42,14 @@ export function GridView({date}: GridViewProps): ReactElement {
       {hasFilters && <FilterChipRow />}
       <View style={styles.grid}>
         {entries.length > 0 ? (
-          <ScheduleGrid
-            key={[date, ...stageIds].join()}
-            layout={layout}
-            scale={scale}
-            nowMs={nowMs}
-          />
+          <DeferredMount>
+            <ScheduleGrid
+              key={[date, ...stageIds].join()}
+              layout={layout}
+              scale={scale}
+              nowMs={nowMs}
+            />
+          </DeferredMount>
         ) : (
           <NoMatchingSets date={date} />
         )}

@@ -4,8 +4,6 @@ import {StyleSheet, View} from 'react-native';
 
 import type {DayList} from '../../../../domain/lineup/dayList';
 import type {ListRow} from '../../../../domain/lineup/listRows';
-import {useAppSelector} from '../../../hooks/store';
-import {selectDayList} from '../../../state/lineup/listSelectors';
 import {BackToNowButton, type NowPosition} from '../components/BackToNowButton';
 import {useScrollToNow} from '../components/useScrollToNow';
 import {NoMatchingSets} from '../filters/NoMatchingSets';
@@ -13,6 +11,7 @@ import {SetList} from './SetList';
 
 interface DaySetListProps {
   date: string;
+  dayList: DayList;
 }
 
 function getNowPosition(
@@ -29,8 +28,7 @@ function getNowPosition(
   return Math.max(...indexes) < nowIndex ? 'below' : 'visible';
 }
 
-export function DaySetList({date}: DaySetListProps): ReactElement {
-  const dayList = useAppSelector(selectDayList);
+export function DaySetList({date, dayList}: DaySetListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const [initialIndex] = useState(dayList.nowIndex);
   const [nowPosition, setNowPosition] = useState<NowPosition>('visible');

@@ -5,7 +5,9 @@ import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {StateMessage} from '../../../components/StateMessage';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
+import {useSelectorWhile} from '../../../hooks/useSelectorWhile';
 import {selectHiddenSetCount} from '../../../state/lineup/listSelectors';
+import {selectIsSearching} from '../../../state/lineup/searchSelectors';
 import {
   filtersCleared,
   queryChanged,
@@ -17,7 +19,7 @@ export function NoSearchResults(): ReactElement {
   const dispatch = useAppDispatch();
   const {festival} = useFestivalPack();
   const filters = useAppSelector(selectFilters);
-  const hiddenCount = useAppSelector(selectHiddenSetCount);
+  const hiddenCount = useSelectorWhile(selectIsSearching, selectHiddenSetCount);
   const {text, actionLabel} = describeHiddenSets(hiddenCount, filters);
   return (
     <ScreenScrollView>

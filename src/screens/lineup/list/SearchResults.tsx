@@ -3,7 +3,11 @@ import {type ReactElement, useLayoutEffect, useRef} from 'react';
 
 import type {ListRow} from '../../../../domain/lineup/listRows';
 import {useAppSelector} from '../../../hooks/store';
-import {selectSearchRows} from '../../../state/lineup/searchSelectors';
+import {useSelectorWhile} from '../../../hooks/useSelectorWhile';
+import {
+  selectIsSearching,
+  selectSearchRows,
+} from '../../../state/lineup/searchSelectors';
 import {selectFilters, selectQuery} from '../../../state/lineup/slice';
 import {NoSearchResults} from './NoSearchResults';
 import {SearchSummary} from './SearchSummary';
@@ -13,9 +17,10 @@ import {SetList} from './SetList';
 const NO_SCROLL_ANCHOR = {disabled: true};
 
 export function SearchResults(): ReactElement {
-  const query = useAppSelector(selectQuery);
+  // When the query is cleared, its results stay until the day's list is ready.
+  const query = useSelectorWhile(selectIsSearching, selectQuery);
+  const rows = useSelectorWhile(selectIsSearching, selectSearchRows);
   const filters = useAppSelector(selectFilters);
-  const rows = useAppSelector(selectSearchRows);
   const listRef = useRef<FlashListRef<ListRow>>(null);
 
   useLayoutEffect(() => {

@@ -3,15 +3,21 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatCount} from '../../../../domain/text/textFormat';
 import {AppText} from '../../../components/AppText';
-import {useAppSelector} from '../../../hooks/store';
+import {useSelectorWhile} from '../../../hooks/useSelectorWhile';
 import {selectShownSetCount} from '../../../state/lineup/listSelectors';
-import {selectHasOnlyCloseMatches} from '../../../state/lineup/searchSelectors';
+import {
+  selectHasOnlyCloseMatches,
+  selectIsSearching,
+} from '../../../state/lineup/searchSelectors';
 import {spacing} from '../../../theme/metrics';
 import {FilterSuggestions} from './FilterSuggestions';
 
 export function SearchSummary(): ReactElement {
-  const setCount = useAppSelector(selectShownSetCount);
-  const hasOnlyCloseMatches = useAppSelector(selectHasOnlyCloseMatches);
+  const setCount = useSelectorWhile(selectIsSearching, selectShownSetCount);
+  const hasOnlyCloseMatches = useSelectorWhile(
+    selectIsSearching,
+    selectHasOnlyCloseMatches,
+  );
   return (
     <View style={styles.summary}>
       <FilterSuggestions />

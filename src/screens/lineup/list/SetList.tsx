@@ -13,10 +13,8 @@ import {SetRow} from '../../../components/sets/SetRow';
 import {spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {BACK_TO_NOW_CLEARANCE} from '../components/BackToNowButton';
+import {useDrawDistance} from '../components/useDrawDistance';
 import {HiddenSetsNotice} from './HiddenSetsNotice';
-
-/** About two rows beyond each edge; every mounted row renders again on a keystroke. */
-const DRAW_DISTANCE = 180;
 
 interface SetListProps extends Pick<
   FlashListProps<ListRow>,
@@ -45,6 +43,7 @@ export function SetList({
   ...listProps
 }: SetListProps): ReactElement {
   const {colors} = useTheme();
+  const drawDistance = useDrawDistance();
   const renderRow = useCallback(
     ({item: row}: ListRenderItemInfo<ListRow>) => (
       <View style={styles.row}>
@@ -68,7 +67,7 @@ export function SetList({
     <FlashList
       {...listProps}
       data={rows}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}

@@ -17,6 +17,7 @@ import {
   selectTimelineRows,
 } from '../../../state/favourites/timelineSelectors';
 import {spacing} from '../../../theme/metrics';
+import {useDrawDistance} from '../components/useDrawDistance';
 import {FinishedSetsToggle} from './FinishedSetsToggle';
 import {TimelineRowView} from './TimelineRowView';
 import {type SheetRequest, TimelineSheet} from './TimelineSheet';
@@ -39,6 +40,7 @@ export function TimelineView({
   const nextVisit = useAppSelector(state => selectNextVisit(state, date));
   const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
   const nowMs = useAppSelector(selectNowMinuteMs);
+  const drawDistance = useDrawDistance();
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
 
@@ -93,6 +95,7 @@ export function TimelineView({
     <>
       <FlashList
         data={isExpanded ? rows : remainingRows}
+        drawDistance={drawDistance}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={({item}) => (

@@ -4,12 +4,14 @@ import type {MapMarker} from '../../../../domain/map/markers/marker';
 import {findMarkerAt} from '../../../../domain/map/markers/markerGeometry';
 import type {PlanarPoint} from '../../../../domain/routing/pathGraph';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useSelectorWhile} from '../../../hooks/useSelectorWhile';
 import type {MapViewProps} from '../../../services/mapView';
 import {
   selectAccuracyCircle,
   selectRouteShape,
 } from '../../../state/map/markerSelectors';
 import {selectSelectedStageId} from '../../../state/map/selectionSelectors';
+import {selectIsMapVisible} from '../../../state/map/selectors';
 import {
   activateMarker,
   longPressMap,
@@ -24,7 +26,7 @@ type MapCanvasProps = Pick<
   'scene' | 'viewport' | 'camera' | 'onCameraChange'
 >;
 
-/** Connects the chosen map view to the store. */
+/** Connects the chosen map view to the store. A hidden map does not draw new positions. */
 export const MapCanvas = memo(function MapCanvasContent(
   props: MapCanvasProps,
 ): ReactElement {
@@ -33,8 +35,11 @@ export const MapCanvas = memo(function MapCanvasContent(
   const dispatch = useAppDispatch();
   const {MapView, onError} = useMapView();
   const markers = useMapMarkers(scene, camera, viewport);
-  const route = useAppSelector(selectRouteShape);
-  const accuracyCircle = useAppSelector(selectAccuracyCircle);
+  const route = useSelectorWhile(selectIsMapVisible, selectRouteShape);
+  const accuracyCircle = useSelectorWhile(
+    selectIsMapVisible,
+    selectAccuracyCircle,
+  );
   const selectedStageId = useAppSelector(selectSelectedStageId);
   const onMarkerActivate = useCallback(
     (marker: MapMarker) => dispatch(activateMarker(marker)),
