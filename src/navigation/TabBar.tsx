@@ -29,10 +29,15 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {colors} = useTheme();
-  const requestCount = useAppSelector(
-    state => selectIncomingRequests(state).length,
-  );
+  const requestCount = useAppSelector(selectIncomingRequests).length;
   const selectedName = state.routes[state.index]?.name;
+
+  function handleTabPress(name: TabDefinition['name']): void {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({type: 'tabPress', target, canPreventDefault: true});
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -50,7 +55,7 @@ export function TabBar({
           tab={tab}
           requestCount={tab.name === 'Friends' ? requestCount : 0}
           isSelected={tab.name === selectedName}
-          onPress={() => navigation.navigate(tab.name)}
+          onPress={() => handleTabPress(tab.name)}
         />
       ))}
     </View>

@@ -46,6 +46,19 @@ test('scrolls back to now', async ({openPhone}) => {
   await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport();
 });
 
+test('scrolls to now when the open tab is pressed', async ({openPhone}) => {
+  const phone = await openPhone();
+  await scrollUntilVisible(getSetButton(phone.page, 'Nørrebro Øst'), {
+    deltaY: 300,
+  });
+
+  await phone.openTab('Lineup');
+
+  await expect(
+    phone.page.getByRole('heading', {name: 'On now'}),
+  ).toBeInViewport();
+});
+
 test('keeps the scroll offset after starring a set in its details', async ({
   openPhone,
 }) => {
