@@ -1,6 +1,13 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {type ReactElement, type ReactNode, useContext, useState} from 'react';
 import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import {
+  AccessibilityInfo,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -50,6 +57,12 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [text, changeText] = useTypedText(value, onChangeText);
 
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   const focusColor = color ?? colors.accent;
   const outlineColor = isFocused ? focusColor : colors.border;
   const characterCount = inputProps.maxLength !== undefined && (
@@ -84,11 +97,7 @@ export function TextField({
         {trailing ?? characterCount}
       </View>
       {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color={colors.danger}>
+        <AppText role="alert" variant="caption" color={colors.danger}>
           {error}
         </AppText>
       ) : null}

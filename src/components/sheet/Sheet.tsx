@@ -30,6 +30,7 @@ export function Sheet({
       <IsInSheetContext value>
         <View
           role="dialog"
+          collapsable={false}
           aria-label={label}
           aria-modal={isModal}
           onAccessibilityEscape={panelProps.onClose}

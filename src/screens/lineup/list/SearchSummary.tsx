@@ -21,7 +21,7 @@ export function SearchSummary(): ReactElement {
   return (
     <View style={styles.summary}>
       <FilterSuggestions />
-      <View aria-live="polite" style={styles.row}>
+      <View aria-live="polite" collapsable={false} style={styles.row}>
         {hasOnlyCloseMatches && (
           <AppText role="heading" variant="label">
             Close matches

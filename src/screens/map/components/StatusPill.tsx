@@ -37,7 +37,10 @@ export function StatusPill({
       {content}
     </Touchable>
   ) : (
-    <View aria-live="polite" style={[styles.pill, surfaceStyle]}>
+    <View
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.pill, surfaceStyle]}>
       {content}
     </View>
   );
