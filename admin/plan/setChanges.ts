@@ -1,6 +1,6 @@
 import type {FestivalRecords} from '../../domain/festival/schemas';
 import {listPublishedSets, type PublishedSet} from '../matching/publishedSets';
-import {isSameSlot} from '../records/buildSets';
+import {isSameSlot} from '../../domain/festival/setSlot';
 
 interface SetChange {
   before: PublishedSet;

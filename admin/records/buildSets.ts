@@ -1,4 +1,5 @@
 import type {LineupSet, SetSlot} from '../../domain/festival/schemas';
+import {isSameSlot} from '../../domain/festival/setSlot';
 import type {LineupEntry} from '../lineup/parseLineup';
 import {getNameKey, isPlaceholderName} from '../names';
 import {createHashId, findUnusedId} from '../recordIds';
@@ -11,14 +12,6 @@ export interface ListedSet {
 
 function getSlot({stageId, start, end}: SetSlot): SetSlot {
   return {stageId, start, end};
-}
-
-export function isSameSlot(first: SetSlot, second: SetSlot): boolean {
-  return (
-    first.stageId === second.stageId &&
-    first.start === second.start &&
-    first.end === second.end
-  );
 }
 
 function createSetId(entry: LineupEntry): string {

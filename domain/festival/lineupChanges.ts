@@ -7,6 +7,7 @@ import {
   type LineupEntry,
 } from './lineupEntry';
 import type {FestivalRecords, LineupSet} from './schemas';
+import {isSameSlot} from './setSlot';
 
 /** Holds names, since a later version may no longer contain the artist or the stage. */
 const setSummarySchema = z.object({
@@ -60,11 +61,7 @@ function getChangeKind(
   if (previous.status === 'cancelled') {
     return 'reinstated';
   }
-  if (
-    previous.start !== current.start ||
-    previous.end !== current.end ||
-    previous.stageId !== current.stageId
-  ) {
+  if (!isSameSlot(previous, current)) {
     return 'moved';
   }
   return previous.artistId === current.artistId ? null : 'renamed';

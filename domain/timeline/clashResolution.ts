@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {setSlotSchema} from '../festival/schemas';
+import {isSameSlot} from '../festival/setSlot';
 
 const resolvedSetSchema = setSlotSchema.extend({id: z.string()});
 type ResolvedSet = z.infer<typeof resolvedSetSchema>;
@@ -15,11 +16,9 @@ export const clashResolutionSchema = z.object({
 export type ClashResolution = z.infer<typeof clashResolutionSchema>;
 export type ClashChoice = ClashResolution['choice'];
 
-export function isSameSlot(left: ResolvedSet, right: ResolvedSet): boolean {
-  return (
-    left.id === right.id &&
-    left.start === right.start &&
-    left.end === right.end &&
-    left.stageId === right.stageId
-  );
+export function isSameSetAndSlot(
+  left: ResolvedSet,
+  right: ResolvedSet,
+): boolean {
+  return left.id === right.id && isSameSlot(left, right);
 }

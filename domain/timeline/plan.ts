@@ -10,7 +10,7 @@ import {
 import {roundToMinutes} from '../time/units';
 import {addVisits} from './attendance';
 import {mapClashes} from './clashes';
-import {type ClashResolution, isSameSlot} from './clashResolution';
+import {type ClashResolution, isSameSetAndSlot} from './clashResolution';
 import {hasAnyOverlap} from './intervals';
 import type {DatedEntry, Plan, PlanClash, PlanEntry} from './planModel';
 import {addTransfers} from './visits';
@@ -95,8 +95,8 @@ function applyResolutions(
       continue;
     }
     if (
-      isSameSlot(resolution.first, clash.first.set) &&
-      isSameSlot(resolution.second, clash.second.set)
+      isSameSetAndSlot(resolution.first, clash.first.set) &&
+      isSameSetAndSlot(resolution.second, clash.second.set)
     ) {
       clash.resolution = resolution;
       appliedResolutions.push(resolution);

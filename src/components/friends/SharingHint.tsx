@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {useAppSelector} from '../../hooks/store';
 import {selectWillRequestEnableSharing} from '../../state/sharing/selectors';
-import {AppText} from '../AppText';
-import {Icon} from '../Icon';
+import {IconCaption} from '../IconCaption';
 
 interface SharingHintProps {
   /** What the button beside the hint does, as the subject of a sentence. */
@@ -19,16 +17,9 @@ export function SharingHint({
     return null;
   }
   return (
-    <View style={styles.row}>
-      <Icon name="map-marker-radius-outline" size={16} />
-      <AppText variant="caption" style={styles.text}>
-        {`${actionText} turns on location sharing.`}
-      </AppText>
-    </View>
+    <IconCaption
+      icon="map-marker-radius-outline"
+      text={`${actionText} turns on location sharing.`}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  text: {flexShrink: 1},
-});

@@ -3,6 +3,7 @@ import {
   getFestivalDate,
   getFestivalDay,
 } from '../../../domain/time/festivalCalendar';
+import {shareText} from '../device/thunks';
 import {selectFestival, selectLineupEntry} from '../festival/selectors';
 import {showErrorToast, showToast} from '../toast/slice';
 import type {AppThunk} from '../types';
@@ -35,17 +36,17 @@ export function openStreamingLink(setId: string): AppThunk<Promise<void>> {
 }
 
 export function shareSet(setId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {share, crashReporter}) => {
+  return async (dispatch, getState) => {
     const festival = selectFestival(getState());
     const entry = selectLineupEntry(getState(), setId);
     if (!festival || !entry) {
       return;
     }
-    try {
-      await share.shareText(formatSharedSet(festival, entry));
-    } catch (error) {
-      crashReporter.reportError(error, 'shareSet');
-      dispatch(showErrorToast('Couldn’t share this set. Try again.'));
-    }
+    await dispatch(
+      shareText(
+        formatSharedSet(festival, entry),
+        'Couldn’t share this set. Try again.',
+      ),
+    );
   };
 }

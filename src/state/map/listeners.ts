@@ -3,16 +3,10 @@ import {selectLineupIndex} from '../festival/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectOwnPosition} from '../location/selectors';
 import {navigationRequested} from '../navigation/slice';
-import {selectPinDraftPoint} from '../pins/selectors';
 import {showToast, type ToastContent} from '../toast/slice';
 import type {RootState} from '../types';
 import {selectDestination} from './selectionSelectors';
-import {
-  cameraFocusChanged,
-  type Directions,
-  directionsEnded,
-  selectDirections,
-} from './slice';
+import {type Directions, directionsEnded, selectDirections} from './slice';
 
 interface DirectionsEnd {
   directions: Directions;
@@ -66,15 +60,7 @@ export function startMapListeners({
   services,
   dispatch,
   watchState,
-  runWhile,
 }: ListenerContext): void {
-  runWhile(
-    state => selectPinDraftPoint(state) !== null,
-    () => {
-      dispatch(cameraFocusChanged({kind: 'selection'}));
-    },
-  );
-
   watchState(selectDirectionsEnd, end => {
     if (!end) {
       return;

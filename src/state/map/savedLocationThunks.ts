@@ -4,7 +4,7 @@ import {
   type SavedLocation,
 } from '../../../domain/map/savedLocations';
 import {selectFestivalId} from '../festival/selectors';
-import {showToast} from '../toast/slice';
+import {showToast, showUndoToast} from '../toast/slice';
 import type {AppThunk} from '../types';
 import {selectSavedLocations} from './selectors';
 import {locationSaved, savedLocationRemoved, selectionChanged} from './slice';
@@ -45,10 +45,10 @@ export function removeSavedLocation(location: SavedLocation): AppThunk {
     dispatch(savedLocationRemoved({festivalId, location}));
     dispatch(selectionChanged(null));
     dispatch(
-      showToast({
-        message: `Removed ${location.name}`,
-        button: {label: 'Undo', action: locationSaved({festivalId, location})},
-      }),
+      showUndoToast(
+        `Removed ${location.name}`,
+        locationSaved({festivalId, location}),
+      ),
     );
   };
 }

@@ -16,7 +16,7 @@ import {pinDraftEdited} from '../../../state/pins/slice';
 import {discardPinDraft, submitPinDraft} from '../../../state/pins/thunks';
 import {useTheme} from '../../../theme/useTheme';
 import {MapSheet} from '../components/MapSheet';
-import {IconCaption} from './IconCaption';
+import {IconCaption} from '../../../components/IconCaption';
 import {MeetingTimePicker} from './MeetingTimePicker';
 import {NoteField} from './NoteField';
 import {usePointDescription} from './usePointDescription';

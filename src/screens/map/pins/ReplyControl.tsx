@@ -18,7 +18,7 @@ import {selectReminderTime} from '../../../state/pins/reminders';
 import {replyToPin} from '../../../state/pins/replies';
 import {selectOwnReply} from '../../../state/pins/slice';
 import {useTheme} from '../../../theme/useTheme';
-import {IconCaption} from './IconCaption';
+import {IconCaption} from '../../../components/IconCaption';
 
 const OPTIONS: SegmentOption<ReplyStatus>[] = [
   {value: 'enRoute', label: 'On my way'},

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import type {MapTarget} from '../../../services/navigationTarget';
 import {MapSheet} from '../components/MapSheet';
 import {WalkHereButton} from '../sheets/WalkHereButton';
-import {IconCaption} from './IconCaption';
+import {IconCaption} from '../../../components/IconCaption';
 import {MeetingCard} from './MeetingCard';
 import {PinHeader} from './PinHeader';
 

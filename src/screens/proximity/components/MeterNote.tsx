@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
+import {IconCaption} from '../../../components/IconCaption';
 import {spacing} from '../../../theme/metrics';
 
 interface MeterNoteProps {
@@ -13,15 +12,11 @@ interface MeterNoteProps {
 export function MeterNote({text}: MeterNoteProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Icon name="information-outline" size={20} />
-      <AppText variant="caption" style={styles.text}>
-        {text}
-      </AppText>
+      <IconCaption icon="information-outline" text={text} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: spacing.md, padding: spacing.md},
-  text: {flex: 1},
+  card: {padding: spacing.md},
 });

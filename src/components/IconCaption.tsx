@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon, type IconName} from '../../../components/Icon';
-import {spacing} from '../../../theme/metrics';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {spacing} from '../theme/metrics';
 
 interface IconCaptionProps {
   icon: IconName;
@@ -28,5 +28,5 @@ export function IconCaption({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
-  text: {flex: 1},
+  text: {flexShrink: 1},
 });
