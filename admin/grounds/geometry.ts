@@ -5,7 +5,7 @@ import type {Polygon, Position} from 'geojson';
 import {
   isInsidePolygon,
   type LatLng,
-  toPosition,
+  toGeoJsonPosition,
 } from '../../domain/geo/coordinates';
 import type {GroundsGeometry} from './groundsFeature';
 
@@ -36,7 +36,7 @@ export function toOpenRing(ring: readonly Position[]): LatLng[] {
 
 export function toPolygon(openRing: readonly LatLng[]): Polygon {
   const closedRing = [...openRing, ...openRing.slice(0, 1)];
-  return {type: 'Polygon', coordinates: [closedRing.map(toPosition)]};
+  return {type: 'Polygon', coordinates: [closedRing.map(toGeoJsonPosition)]};
 }
 
 export function listPoints({type, coordinates}: GroundsGeometry): LatLng[] {

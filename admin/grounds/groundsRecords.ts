@@ -8,7 +8,7 @@ import {
   facilityKindSchema,
   type FestivalRecords,
 } from '../../domain/festival/schemas';
-import {type Bounds, toPosition} from '../../domain/geo/coordinates';
+import {type Bounds, toGeoJsonPosition} from '../../domain/geo/coordinates';
 import {createHashId} from '../recordIds';
 import {findRingCentre, listLines, listPoints, listRings} from './geometry';
 import type {GroundsFeature} from './groundsFeature';
@@ -64,7 +64,7 @@ export function computeBounds(records: FestivalRecords): Bounds | null {
   }
   const [w, s, e, n] = bbox({
     type: 'MultiPoint',
-    coordinates: points.map(toPosition),
+    coordinates: points.map(toGeoJsonPosition),
   });
   return {n, s, e, w};
 }

@@ -5,7 +5,7 @@ import {groupByKey} from '../../domain/collections';
 import {
   getDistanceM,
   type LatLng,
-  toPosition,
+  toGeoJsonPosition,
 } from '../../domain/geo/coordinates';
 import {toLatLng} from './geometry';
 import {
@@ -69,7 +69,10 @@ function canSnap(vertex: SegmentPoint, target: SegmentPoint): boolean {
 }
 
 function projectPoint(point: LatLng, segment: PathSegment): SegmentPoint {
-  const nearest = nearestPointOnLine(toLineString(segment), toPosition(point));
+  const nearest = nearestPointOnLine(
+    toLineString(segment),
+    toGeoJsonPosition(point),
+  );
   return {segment, point: toLatLng(nearest.geometry.coordinates)};
 }
 

@@ -1,11 +1,13 @@
-import {toPosition} from '../../domain/geo/coordinates';
+import {toGeoJsonPosition} from '../../domain/geo/coordinates';
 import {buildPoint} from '../../tests/support/festivalBuilders';
 import {toLatLng} from './geometry';
 import {findPathComponents} from './pathComponents';
 import {buildPathNetwork} from './pathNetwork';
 
 function buildPath(...offsets) {
-  return offsets.map(offset => toLatLng(toPosition(buildPoint(...offset))));
+  return offsets.map(offset =>
+    toLatLng(toGeoJsonPosition(buildPoint(...offset))),
+  );
 }
 
 function listEdgeLengths(...paths) {

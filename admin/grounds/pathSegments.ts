@@ -5,7 +5,7 @@ import type {LineString} from 'geojson';
 import {
   getDistanceM,
   type LatLng,
-  toPosition,
+  toGeoJsonPosition,
 } from '../../domain/geo/coordinates';
 import {isSamePoint, toLatLng} from './geometry';
 
@@ -28,7 +28,10 @@ export interface SegmentIndex {
 }
 
 export function toLineString({from, to}: Segment): LineString {
-  return {type: 'LineString', coordinates: [toPosition(from), toPosition(to)]};
+  return {
+    type: 'LineString',
+    coordinates: [toGeoJsonPosition(from), toGeoJsonPosition(to)],
+  };
 }
 
 /** Joins consecutive points, omitting segments of zero length. */
@@ -53,7 +56,7 @@ export function listPathSegments(
 }
 
 function movePoint(point: LatLng, distanceM: number, bearing: number): LatLng {
-  const {geometry} = destination(toPosition(point), distanceM, bearing, {
+  const {geometry} = destination(toGeoJsonPosition(point), distanceM, bearing, {
     units: 'meters',
   });
   return toLatLng(geometry.coordinates);

@@ -2,7 +2,7 @@ import {area} from '@turf/area';
 import {circle} from '@turf/circle';
 
 import type {Stage} from '../../domain/festival/schemas';
-import {toPosition} from '../../domain/geo/coordinates';
+import {toGeoJsonPosition} from '../../domain/geo/coordinates';
 import {
   findRingCentre,
   listPoints,
@@ -37,7 +37,7 @@ export function buildStageOutline(
   if (!centre) {
     return {polygon: [], centroid: null};
   }
-  const outline = circle(toPosition(centre), getRadiusM(capacity), {
+  const outline = circle(toGeoJsonPosition(centre), getRadiusM(capacity), {
     steps: CIRCLE_VERTEX_COUNT,
     units: 'meters',
   });

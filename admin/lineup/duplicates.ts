@@ -1,8 +1,8 @@
 import {PublisherError} from '../errors';
 import {getNameKey} from '../names';
-import type {LineupEntry} from './parseLineup';
+import type {SourceEntry} from './parseLineup';
 
-function mergeEntries(first: LineupEntry, second: LineupEntry): LineupEntry {
+function mergeEntries(first: SourceEntry, second: SourceEntry): SourceEntry {
   return {
     ...first,
     sourceId: first.sourceId ?? second.sourceId,
@@ -14,9 +14,9 @@ function mergeEntries(first: LineupEntry, second: LineupEntry): LineupEntry {
 
 /** Rows with the same artist, stage and times are one set. */
 export function mergeDuplicates(
-  entries: readonly LineupEntry[],
-): LineupEntry[] {
-  const entriesByKey = new Map<string, LineupEntry>();
+  entries: readonly SourceEntry[],
+): SourceEntry[] {
+  const entriesByKey = new Map<string, SourceEntry>();
   for (const entry of entries) {
     const {artistName, stageId, start, end} = entry;
     const key = [getNameKey(artistName), stageId, start, end].join(' ');
@@ -26,7 +26,7 @@ export function mergeDuplicates(
   return [...entriesByKey.values()];
 }
 
-export function assertUniqueSourceIds(entries: readonly LineupEntry[]): void {
+export function assertUniqueSourceIds(entries: readonly SourceEntry[]): void {
   const locationsById = new Map<string, string>();
   for (const {sourceId, location} of entries) {
     if (sourceId === undefined) {

@@ -16,7 +16,7 @@ import {parseEndTime, parseStartTime, type TimeContext} from './setTimes';
 import {splitTimeCells} from './timeCells';
 
 /** A valid row. */
-export interface LineupEntry extends SetSlot {
+export interface SourceEntry extends SetSlot {
   location: string;
   sourceId?: string;
   artistName: string;
@@ -35,7 +35,7 @@ export interface InvalidRow {
 }
 
 export interface Lineup {
-  entries: LineupEntry[];
+  entries: SourceEntry[];
   invalidRows: InvalidRow[];
   duplicateRowCount: number;
 }
@@ -43,7 +43,7 @@ export interface Lineup {
 function parseRow(
   {location, cells, structureError}: LineupRow,
   context: TimeContext,
-): LineupEntry | InvalidRow {
+): SourceEntry | InvalidRow {
   if (structureError) {
     return {location, cause: structureError, cells};
   }
@@ -80,7 +80,7 @@ export function parseLineup(
     rows.map(row => splitTimeCells(row.cells).dateText),
     config,
   );
-  const validRows: LineupEntry[] = [];
+  const validRows: SourceEntry[] = [];
   const invalidRows: InvalidRow[] = [];
   for (const row of rows) {
     const result = parseRow(row, {config, resolveDate, location: row.location});

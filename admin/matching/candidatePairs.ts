@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 
 import {groupByKey} from '../../domain/collections';
-import type {LineupEntry} from '../lineup/parseLineup';
+import type {SourceEntry} from '../lineup/parseLineup';
 import type {MatchRule} from './matchRules';
 import type {PublishedSet} from './publishedSets';
 
@@ -10,13 +10,13 @@ const MAX_CANDIDATE_COUNT = 64;
 
 interface CandidatePair {
   published: PublishedSet;
-  entry: LineupEntry;
+  entry: SourceEntry;
   cost: number;
 }
 
 function createCandidateLookup(
   sets: readonly PublishedSet[],
-): (entry: LineupEntry) => readonly PublishedSet[] {
+): (entry: SourceEntry) => readonly PublishedSet[] {
   if (sets.length <= MAX_CANDIDATE_COUNT) {
     return () => sets;
   }
@@ -35,7 +35,7 @@ function createCandidateLookup(
 export function listCandidatePairs(
   rule: MatchRule,
   publishedSets: Iterable<PublishedSet>,
-  entries: Iterable<LineupEntry>,
+  entries: Iterable<SourceEntry>,
 ): CandidatePair[] {
   const entriesByKey = groupByKey(entries, rule.getKey);
   entriesByKey.delete(undefined);

@@ -1,5 +1,5 @@
 import type {FestivalRecords, LineupSet} from '../../domain/festival/schemas';
-import type {Lineup, LineupEntry} from '../lineup/parseLineup';
+import type {Lineup, SourceEntry} from '../lineup/parseLineup';
 import {listCandidatePairs} from './candidatePairs';
 import {APPROXIMATE_RULES, EXACT_RULES, type MatchRule} from './matchRules';
 import {listPublishedSets, type PublishedSet} from './publishedSets';
@@ -13,7 +13,7 @@ import {
 
 /** Every published set is in exactly one of the three. */
 interface SetMatching {
-  matches: Map<LineupEntry, LineupSet>;
+  matches: Map<SourceEntry, LineupSet>;
   /** Sets whose row is invalid. */
   skippedSets: PublishedSet[];
   /** Sets without a row. */
@@ -28,7 +28,7 @@ export function matchSets(
   const unmatchedSets = new Set(listPublishedSets(publishedRecords));
   const unmatchedEntries = new Set(lineup.entries);
   const unmatchedInvalidRows = new Set(lineup.invalidRows);
-  const matches = new Map<LineupEntry, LineupSet>();
+  const matches = new Map<SourceEntry, LineupSet>();
   const skippedSets: PublishedSet[] = [];
 
   function matchEntries(rule: MatchRule): void {

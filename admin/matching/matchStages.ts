@@ -1,6 +1,6 @@
 import {groupByKey} from '../../domain/collections';
 import type {FestivalRecords, Stage} from '../../domain/festival/schemas';
-import type {Lineup, LineupEntry} from '../lineup/parseLineup';
+import type {Lineup, SourceEntry} from '../lineup/parseLineup';
 import {getNameKey} from '../names';
 import {createStageId, findUnusedId} from '../recordIds';
 import type {ComparableSet} from './matchRules';
@@ -15,7 +15,7 @@ function getPerformanceKey({artistName, start}: ComparableSet): string {
 function isRenamedStage(
   stage: Stage,
   stageSets: readonly ComparableSet[],
-  entries: readonly LineupEntry[],
+  entries: readonly SourceEntry[],
 ): boolean {
   const newName = entries[0]?.stageName ?? '';
   if (getNameSimilarity(stage.name, newName) < MIN_NAME_SIMILARITY) {

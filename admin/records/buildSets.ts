@@ -1,12 +1,12 @@
 import type {LineupSet, SetSlot} from '../../domain/festival/schemas';
 import {isSameSlot} from '../../domain/festival/setSlot';
-import type {LineupEntry} from '../lineup/parseLineup';
+import type {SourceEntry} from '../lineup/parseLineup';
 import {getNameKey, isPlaceholderName} from '../names';
 import {createHashId, findUnusedId} from '../recordIds';
 
 /** A set that the lineup file lists, with its row. */
 export interface ListedSet {
-  entry: LineupEntry;
+  entry: SourceEntry;
   set: LineupSet;
 }
 
@@ -14,7 +14,7 @@ function getSlot({stageId, start, end}: SetSlot): SetSlot {
   return {stageId, start, end};
 }
 
-function createSetId(entry: LineupEntry): string {
+function createSetId(entry: SourceEntry): string {
   return entry.sourceId
     ? createHashId(entry.sourceId)
     : createHashId(getNameKey(entry.artistName), getSlot(entry));
@@ -29,7 +29,7 @@ function createArtistId(artistName: string, setId: string): string {
 
 function buildSet(
   id: string,
-  entry: LineupEntry,
+  entry: SourceEntry,
   publishedSet: LineupSet | undefined,
 ): LineupSet {
   const previousSlot =
@@ -48,8 +48,8 @@ function buildSet(
 }
 
 export function buildSets(
-  entries: readonly LineupEntry[],
-  matches: ReadonlyMap<LineupEntry, LineupSet>,
+  entries: readonly SourceEntry[],
+  matches: ReadonlyMap<SourceEntry, LineupSet>,
   publishedSets: readonly LineupSet[],
 ): ListedSet[] {
   const usedIds = new Set(publishedSets.map(set => set.id));

@@ -1,7 +1,7 @@
 import {groupByKey} from '../../domain/collections';
 import type {Stage} from '../../domain/festival/schemas';
 import {buildStageOutline} from '../grounds/stageOutline';
-import type {LineupEntry} from '../lineup/parseLineup';
+import type {SourceEntry} from '../lineup/parseLineup';
 import {findMostCommon, getNameKey} from '../names';
 import type {FestivalConfig, StageConfig} from '../source/festivalConfig';
 import type {FestivalSource} from '../source/readFestivalSource';
@@ -17,7 +17,7 @@ function findMainStage(
   return stageConfigs.find(stage => stage.isMainStage) ?? largestStage;
 }
 
-export function listNamedStages(entries: readonly LineupEntry[]): NamedStage[] {
+export function listNamedStages(entries: readonly SourceEntry[]): NamedStage[] {
   const entriesByStageId = groupByKey(entries, entry => entry.stageId);
   return [...entriesByStageId].map(([id, stageEntries]) => ({
     id,

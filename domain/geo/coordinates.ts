@@ -17,13 +17,15 @@ export const boundsSchema = z.object({
 export type Bounds = z.infer<typeof boundsSchema>;
 
 /** Converts to GeoJSON axis order. */
-export function toPosition({lat, lng}: LatLng): [number, number] {
+export function toGeoJsonPosition({lat, lng}: LatLng): [number, number] {
   return [lng, lat];
 }
 
 /** Haversine distance. */
 export function getDistanceM(from: LatLng, to: LatLng): number {
-  return distance(toPosition(from), toPosition(to), {units: 'meters'});
+  return distance(toGeoJsonPosition(from), toGeoJsonPosition(to), {
+    units: 'meters',
+  });
 }
 
 /** `polygon` is an open ring: its first vertex is not repeated at the end. */
@@ -34,8 +36,10 @@ export function isInsidePolygon(
   if (polygon.length < 3) {
     return false;
   }
-  const closedRing = [...polygon, ...polygon.slice(0, 1)].map(toPosition);
-  return booleanPointInPolygon(toPosition(point), {
+  const closedRing = [...polygon, ...polygon.slice(0, 1)].map(
+    toGeoJsonPosition,
+  );
+  return booleanPointInPolygon(toGeoJsonPosition(point), {
     type: 'Polygon',
     coordinates: [closedRing],
   });

@@ -1,6 +1,6 @@
 import {bearing} from '@turf/bearing';
 
-import {type LatLng, toPosition} from '../geo/coordinates';
+import {type LatLng, toGeoJsonPosition} from '../geo/coordinates';
 
 const COMPASS_DIRECTIONS = [
   'north',
@@ -15,6 +15,8 @@ const COMPASS_DIRECTIONS = [
 
 export function getCompassDirection(from: LatLng, to: LatLng): string {
   // The bearing is from -180 to 180, and a negative index counts from the end.
-  const index = Math.round(bearing(toPosition(from), toPosition(to)) / 45);
+  const index = Math.round(
+    bearing(toGeoJsonPosition(from), toGeoJsonPosition(to)) / 45,
+  );
   return COMPASS_DIRECTIONS.at(index) ?? 'north';
 }

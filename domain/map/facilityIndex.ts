@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 import {groupByKey} from '../collections';
 import type {Facility, FacilityKind} from '../festival/schemas';
-import {toPosition} from '../geo/coordinates';
+import {toGeoJsonPosition} from '../geo/coordinates';
 
 /** With an `extent` of one tile, `radius` is in points. */
 const CLUSTER_OPTIONS = {minZoom: 13, maxZoom: 17, radius: 40, extent: 256};
@@ -19,7 +19,7 @@ export function createFacilityIndex(
       group.map(facility => ({
         type: 'Feature',
         properties: facility,
-        geometry: {type: 'Point', coordinates: toPosition(facility)},
+        geometry: {type: 'Point', coordinates: toGeoJsonPosition(facility)},
       })),
     );
     index.set(kind, clusters);

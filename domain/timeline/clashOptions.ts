@@ -37,7 +37,7 @@ export function listRelatedClashes(
   return choice === 'split'
     ? []
     : clash[choice].clashes.filter(
-        other => other !== clash && other.isUndecided,
+        other => other !== clash && other.isUnresolved,
       );
 }
 
@@ -56,7 +56,7 @@ function createResolution(
 function addImpliedResolutions(plan: Plan): Plan {
   const isRankedAbove = createPriorityCheck(plan.resolutions);
   const impliedResolutions = plan.clashes
-    .filter(clash => clash.isUndecided && !clash.isReopened)
+    .filter(clash => clash.isUnresolved && !clash.isReopened)
     .flatMap(clash => {
       const {first, second} = clash;
       if (isRankedAbove(first.set.id, second.set.id)) {

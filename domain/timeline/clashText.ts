@@ -33,7 +33,7 @@ export function describeClashStatus(clash: PlanClash): string | null {
   if (choice) {
     return `You chose ${clash[choice].artist.name}`;
   }
-  if (!clash.isUndecided) {
+  if (!clash.isUnresolved) {
     return 'Settled by your other choices';
   }
   return clash.isReopened ? 'A set has moved' : null;

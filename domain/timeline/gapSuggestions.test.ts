@@ -3,16 +3,16 @@ import {buildNamedSet, buildPackOfSets} from '../../tests/support/planBuilders';
 import {createLineupIndex, getLineupEntry} from '../festival/lineupEntry';
 import {findGapSuggestions} from './gapSuggestions';
 
-const STARRED_SETS = [
+const FAVOURITE_SETS = [
   buildNamedSet('A', '19:00-20:00'),
   buildNamedSet('Z', '22:00-23:00'),
 ];
 
 /** The gap runs from 20:00 to 22:00, at Meridian on both ends. */
 function findSuggestedIds(sets, {genres = {}, now = '19:00'} = {}) {
-  const pack = buildPackOfSets([...STARRED_SETS, ...sets], genres);
+  const pack = buildPackOfSets([...FAVOURITE_SETS, ...sets], genres);
   const index = createLineupIndex(pack);
-  const favourites = STARRED_SETS.map(set => getLineupEntry(index, set));
+  const favourites = FAVOURITE_SETS.map(set => getLineupEntry(index, set));
   const [origin, destination] = favourites;
   const {wholeSets, partialSets} = findGapSuggestions({
     gap: {

@@ -37,14 +37,14 @@ function rankEntries(
   entries: LineupEntry[],
   favourites: readonly LineupEntry[],
 ): LineupEntry[] {
-  const starredGenres = groupByKey(
+  const favouriteGenres = groupByKey(
     favourites.flatMap(({artist}) => artist.genres),
     genre => genre,
   );
   const getGenreScore = ({artist}: LineupEntry): number =>
     Math.max(
       0,
-      ...artist.genres.map(genre => starredGenres.get(genre)?.length ?? 0),
+      ...artist.genres.map(genre => favouriteGenres.get(genre)?.length ?? 0),
     );
   return entries.sort(
     (left, right) =>

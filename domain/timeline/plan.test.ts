@@ -19,8 +19,10 @@ const SIMULTANEOUS_SETS = [
   buildNamedSet('C', '20:00-21:00', 'glade'),
 ];
 
-function listUndecidedIds(plan) {
-  return plan.clashes.filter(clash => clash.isUndecided).map(clash => clash.id);
+function listUnresolvedIds(plan) {
+  return plan.clashes
+    .filter(clash => clash.isUnresolved)
+    .map(clash => clash.id);
 }
 
 describe('a clash of two sets', () => {
@@ -72,7 +74,7 @@ describe('a clash of three sets', () => {
       'A/C': 'first',
     });
 
-    expect(listUndecidedIds(plan)).toEqual([]);
+    expect(listUnresolvedIds(plan)).toEqual([]);
   });
 
   it('still needs a decision between two preferred sets', () => {
@@ -81,7 +83,7 @@ describe('a clash of three sets', () => {
       'B/C': 'second',
     });
 
-    expect(listUndecidedIds(plan)).toEqual(['A/C']);
+    expect(listUnresolvedIds(plan)).toEqual(['A/C']);
   });
 
   it('prefers A to C after A over B and B over C', () => {
@@ -153,7 +155,7 @@ describe('a decided clash after a lineup update', () => {
     );
 
     expect(plan.clashes).toMatchObject([
-      {resolution: null, isUndecided: true, isReopened: true},
+      {resolution: null, isUnresolved: true, isReopened: true},
     ]);
   });
 

@@ -54,7 +54,7 @@ function addClash(
     overlapMinutes: roundToMinutes(overlapEnd - second.set.start),
     overlapEnd,
     resolution: null,
-    isUndecided: true,
+    isUnresolved: true,
     isReopened: false,
   };
   first.clashes.push(clash);
@@ -118,7 +118,7 @@ export function buildPlan(
   const visits = addVisits(entries);
   addTransfers(visits);
   for (const clash of clashes) {
-    clash.isUndecided =
+    clash.isUnresolved =
       !clash.resolution &&
       hasAnyOverlap(clash.first.visits, clash.second.visits);
   }
@@ -126,7 +126,7 @@ export function buildPlan(
 }
 
 export function needsResolution(clash: PlanClash, nowMs: number): boolean {
-  return clash.isUndecided && nowMs < clash.overlapEnd;
+  return clash.isUnresolved && nowMs < clash.overlapEnd;
 }
 
 export function includesSet(plan: Plan, setId: string): boolean {

@@ -32,7 +32,7 @@ export interface PlanClash {
   overlapEnd: number;
   resolution: ClashResolution | null;
   /** True while visits of the two sets overlap. Resolving other clashes can also end that. */
-  isUndecided: boolean;
+  isUnresolved: boolean;
   /** True when a set has moved since the user resolved this clash. */
   isReopened: boolean;
 }
@@ -51,5 +51,5 @@ export interface Transfer {
   /** Null when either stage has no location. */
   walk: Walk | null;
   /** Negative when the user arrives late. */
-  spareMinutes: number;
+  slackMinutes: number;
 }

@@ -46,7 +46,7 @@ function buildRandomPlan([slotValues, optionIndexes]) {
     }),
   );
   for (const optionIndex of optionIndexes) {
-    const clash = plan.clashes.find(({isUndecided}) => isUndecided);
+    const clash = plan.clashes.find(({isUnresolved}) => isUnresolved);
     if (clash) {
       const options = listClashOptions(plan, clash);
       plan = buildPlan(
@@ -58,13 +58,13 @@ function buildRandomPlan([slotValues, optionIndexes]) {
   return plan;
 }
 
-const partlyDecidedPlans = fc
+const partlyResolvedPlans = fc
   .tuple(slots, fc.array(fc.nat(5), {maxLength: 20}))
   .map(buildRandomPlan);
-const decidedPlans = fc
+const resolvedPlans = fc
   .tuple(slots, fc.array(fc.nat(5), {minLength: 60, maxLength: 60}))
   .map(buildRandomPlan)
-  .filter(plan => plan.clashes.every(clash => !clash.isUndecided));
+  .filter(plan => plan.clashes.every(clash => !clash.isUnresolved));
 
 function assertForAll(plans, assertPlan) {
   fc.assert(fc.property(plans, assertPlan), {seed: 20270626, numRuns: 200});
@@ -72,7 +72,7 @@ function assertForAll(plans, assertPlan) {
 
 describe('any plan', () => {
   it('can be walked once no clash is undecided', () => {
-    assertForAll(decidedPlans, plan => {
+    assertForAll(resolvedPlans, plan => {
       const visits = plan.visits.filter(isReachable);
       visits.slice(1).forEach((visit, index) => {
         const origin = visits[index];
@@ -84,7 +84,7 @@ describe('any plan', () => {
   });
 
   it('keeps every visit inside its set', () => {
-    assertForAll(partlyDecidedPlans, plan => {
+    assertForAll(partlyResolvedPlans, plan => {
       expect(
         plan.visits.filter(
           ({entry, start, end}) =>
@@ -95,15 +95,15 @@ describe('any plan', () => {
   });
 
   it('never reports a clash with a resolution as undecided', () => {
-    assertForAll(partlyDecidedPlans, plan => {
+    assertForAll(partlyResolvedPlans, plan => {
       expect(
-        plan.clashes.filter(clash => clash.resolution && clash.isUndecided),
+        plan.clashes.filter(clash => clash.resolution && clash.isUnresolved),
       ).toEqual([]);
     });
   });
 
   it('has one timeline bar for each clash', () => {
-    assertForAll(partlyDecidedPlans, plan => {
+    assertForAll(partlyResolvedPlans, plan => {
       const rows = buildTimelineRows(plan, SATURDAY, []);
 
       expect(rows.flatMap(row => row.clash?.id ?? []).sort()).toEqual(
@@ -113,7 +113,7 @@ describe('any plan', () => {
   });
 
   it('lists its walks in time order', () => {
-    assertForAll(partlyDecidedPlans, plan => {
+    assertForAll(partlyResolvedPlans, plan => {
       const times = buildTimelineRows(plan, SATURDAY, [])
         .filter(row => row.kind === 'transfer')
         .map(row => row.visit.start);
@@ -123,7 +123,7 @@ describe('any plan', () => {
   });
 
   it('has a unique key for each timeline row', () => {
-    assertForAll(partlyDecidedPlans, plan => {
+    assertForAll(partlyResolvedPlans, plan => {
       const keys = buildTimelineRows(plan, SATURDAY, []).map(row => row.key);
 
       expect(keys).toEqual([...new Set(keys)]);

@@ -30,18 +30,18 @@ export function describeTransfer(
   if (!visit.transfer?.walk) {
     return null;
   }
-  const {origin, walk, spareMinutes} = visit.transfer;
-  const spareText =
-    spareMinutes === 0
+  const {origin, walk, slackMinutes} = visit.transfer;
+  const slackText =
+    slackMinutes === 0
       ? 'no time to spare'
-      : `${formatDuration(spareMinutes)} to spare`;
+      : `${formatDuration(slackMinutes)} to spare`;
   const isAfterGap = visit.start - origin.end >= MIN_GAP_MS;
   if (origin.entry.stage.id === visit.entry.stage.id) {
     return isAfterGap
       ? `Back at ${visit.entry.stage.name}`
       : joinDetails([
           `Stay at ${visit.entry.stage.name}`,
-          spareMinutes > 0 && spareText,
+          slackMinutes > 0 && slackText,
         ]);
   }
 
@@ -51,16 +51,16 @@ export function describeTransfer(
   if (!isReachable(visit)) {
     return `${walkText} · it ends before you arrive`;
   }
-  if (spareMinutes < 0) {
+  if (slackMinutes < 0) {
     return visit.start === visit.entry.set.start
-      ? `${walkText} · you’ll miss the first ${formatDuration(-spareMinutes)}`
+      ? `${walkText} · you’ll miss the first ${formatDuration(-slackMinutes)}`
       : `${walkText} · you’ll arrive at ${formatClockTime(festival, visit.arrivalTime)}`;
   }
   const isPartOfClash =
     origin.end < origin.entry.set.end || visit.start > visit.entry.set.start;
   return isAfterGap || isPartOfClash
     ? `${walkText} · leave by ${formatClockTime(festival, getDepartureTime(visit, walk))}`
-    : `${walkText} · ${spareText}`;
+    : `${walkText} · ${slackText}`;
 }
 
 /** "Leave at 20:41", "Join at 20:49" or "20:49–21:10". Null for a visit that covers its whole set. */
@@ -101,13 +101,13 @@ export function describeDayTotals(
     (total, {transfer}) => total + (transfer?.walk?.minutes ?? 0),
     0,
   );
-  const hasUndecidedClash = plan.clashes.some(
-    ({isUndecided, second}) => isUndecided && second.date === date,
+  const hasUnresolvedClash = plan.clashes.some(
+    ({isUnresolved, second}) => isUnresolved && second.date === date,
   );
   return {
     setText: formatCount(setCount, 'set'),
     walkText:
-      walkMinutes > 0 && !hasUndecidedClash
+      walkMinutes > 0 && !hasUnresolvedClash
         ? `${formatDuration(walkMinutes)} on foot`
         : null,
   };
@@ -122,7 +122,7 @@ export function formatDayPlan(
   const lines = listDayVisits(plan, date).map(
     ({entry: {set, artist, stage, clashes}, arrivalTime, end}) => {
       const clashingNames = clashes
-        .filter(clash => clash.isUndecided)
+        .filter(clash => clash.isUnresolved)
         .map(clash => getOtherEntry(clash, set.id).artist.name);
       return joinDetails([
         `${formatTimeRange(festival, {start: arrivalTime, end})} ${artist.name}`,

@@ -9,8 +9,8 @@ import {findReplacement} from './swaps';
 const SET_A = buildNamedSet('A', '20:00-21:00');
 const SET_B = buildNamedSet('B', '20:30-21:30', 'foundry');
 
-function findReplacementId(otherSets, starredSets = []) {
-  const plan = buildTestPlan([SET_A, SET_B, ...starredSets]);
+function findReplacementId(otherSets, favouriteSets = []) {
+  const plan = buildTestPlan([SET_A, SET_B, ...favouriteSets]);
   const candidates = buildPlanEntries([SET_A, ...otherSets]);
   return findReplacement(plan, plan.entries[0], candidates, parseTime('19:00'))
     ?.set.id;
@@ -27,12 +27,12 @@ describe('findReplacement', () => {
   });
 
   it('prefers a set that is already starred', () => {
-    const starredSet = buildNamedSet('A3', '23:00-23:45');
+    const favouriteSet = buildNamedSet('A3', '23:00-23:45');
 
     expect(
       findReplacementId(
-        [buildNamedSet('A2', '21:38-22:30'), starredSet],
-        [starredSet],
+        [buildNamedSet('A2', '21:38-22:30'), favouriteSet],
+        [favouriteSet],
       ),
     ).toBe('A3');
   });

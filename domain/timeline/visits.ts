@@ -30,9 +30,9 @@ function createTransfer(origin: Visit, {entry, start}: Visit): Transfer | null {
   }
   const walk = getWalkBetweenStages(origin.entry.stage, entry.stage);
   // While a clash is undecided, the time at which the user leaves `origin` is unknown.
-  const spareMinutes =
+  const slackMinutes =
     availableMs < 0 ? 0 : roundToMinutes(availableMs) - (walk?.minutes ?? 0);
-  return {origin, walk, spareMinutes};
+  return {origin, walk, slackMinutes};
 }
 
 /** Sets the `transfer` and `arrivalTime` of `visits`, which must be in time order. */
@@ -46,8 +46,8 @@ export function addTransfers(visits: readonly Visit[]): void {
         ? lastEndingVisit.transfer?.origin
         : lastEndingVisit;
     visit.transfer = origin ? createTransfer(origin, visit) : null;
-    if (visit.transfer && visit.transfer.spareMinutes < 0) {
-      const delayMs = -visit.transfer.spareMinutes * MINUTE_MS;
+    if (visit.transfer && visit.transfer.slackMinutes < 0) {
+      const delayMs = -visit.transfer.slackMinutes * MINUTE_MS;
       visit.arrivalTime = Math.min(start + delayMs, end);
     }
     if (

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {openAlexAndMina, turnSharingOn} from './support/friendsScreen';
+import {openAlexAndMina, enableSharing} from './support/friendsScreen';
 import {makeFriends} from './support/makeFriends';
 
 test('acceptance 11: a deleted account leaves its friend’s screens and returns to First launch', async ({
@@ -7,7 +7,7 @@ test('acceptance 11: a deleted account leaves its friend’s screens and returns
 }) => {
   const [owner, friend] = await openAlexAndMina(openPhone);
   await makeFriends(owner, friend);
-  await turnSharingOn(owner);
+  await enableSharing(owner);
   await owner.openTab('Map');
   await owner.page
     .getByRole('button', {name: 'Meet Here', exact: true})

@@ -1,6 +1,6 @@
 import {readDocument} from './support/emulatorDocuments';
 import {expect, test} from './support/fixtures';
-import {turnSharingOn} from './support/friendsScreen';
+import {enableSharing} from './support/friendsScreen';
 
 async function visitFiveStages(phone) {
   for (const stageName of [
@@ -33,7 +33,7 @@ test('the server awards Explorer from the reported totals', async ({
 }) => {
   const phone = await openPhone();
   const {uid} = await phone.getAccount();
-  await turnSharingOn(phone);
+  await enableSharing(phone);
 
   await visitFiveStages(phone);
 

@@ -3,7 +3,7 @@ import {
   openPairing,
   openProximity,
   pressButton,
-  tapPhones,
+  startPairing,
   waitUntilKeysStored,
 } from './support/bluetoothScreens';
 import {queryDocuments} from './support/emulatorDocuments';
@@ -36,7 +36,7 @@ test.describe('Tap phones', () => {
   }
 
   test('makes two users friends once both confirm', async () => {
-    await tapPhones(alex, mina);
+    await startPairing(alex, mina);
 
     await sendFirstConfirmation(alex);
     await pressButton(mina, 'Confirm');
@@ -48,7 +48,7 @@ test.describe('Tap phones', () => {
   });
 
   test('links nobody when only one user confirms', async () => {
-    await tapPhones(alex, mina);
+    await startPairing(alex, mina);
     await sendFirstConfirmation(alex);
 
     await pressButton(mina, 'Cancel');

@@ -25,7 +25,7 @@ test('Settings switches to the lineup of another festival', async ({
   await phone.openTab('Settings');
 
   await phone.page.getByRole('button', {name: 'Festival, Harrowfield'}).click();
-  await phone.pickFestival('Costa Sonora');
+  await phone.selectFestival('Costa Sonora');
 
   await expect(phone.page.getByText('Thu 8')).toBeVisible();
 });

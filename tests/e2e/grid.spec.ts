@@ -3,7 +3,7 @@ import {
   getSetButton,
   scrollUntilVisible,
   showLineupView,
-  starFromDetails,
+  addFavouriteFromDetails,
 } from './support/lineupScreen';
 
 async function openGrid(openPhone) {
@@ -86,7 +86,7 @@ test('keeps both scroll offsets after starring a set in its details', async ({
   await cell.click({trial: true});
   const expectedBox = await cell.boundingBox();
 
-  await starFromDetails(cell);
+  await addFavouriteFromDetails(cell);
 
   await expect.poll(() => cell.boundingBox()).toEqual(expectedBox);
 });

@@ -2,15 +2,15 @@ import {expect, test} from './support/fixtures';
 import {
   getSetButton,
   scrollUntilVisible,
-  searchActs,
-  starFromDetails,
+  enterSearchQuery,
+  addFavouriteFromDetails,
 } from './support/lineupScreen';
 
 test('lists a known act in airplane mode', async ({openPhone}) => {
   const phone = await openPhone();
   await phone.setConnection('offline');
 
-  await searchActs(phone.page, 'norrebro');
+  await enterSearchQuery(phone.page, 'norrebro');
 
   await expect(getSetButton(phone.page, 'Nørrebro Øst')).toHaveAccessibleName(
     'Nørrebro Øst, Foundry, Sat 20:30–21:30',
@@ -25,7 +25,7 @@ for (const connection of ['offline', 'hanging'] as const) {
     await phone.setConnection(connection);
     await phone.relaunchApp();
 
-    await searchActs(phone.page, 'norrebro');
+    await enterSearchQuery(phone.page, 'norrebro');
 
     await expect(getSetButton(phone.page, 'Nørrebro Øst')).toBeInViewport();
   });
@@ -68,7 +68,7 @@ test('keeps the scroll offset after starring a set in its details', async ({
   await row.click({trial: true});
   const expectedBox = await row.boundingBox();
 
-  await starFromDetails(row);
+  await addFavouriteFromDetails(row);
 
   await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 });

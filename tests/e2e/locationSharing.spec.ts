@@ -4,7 +4,7 @@ import {
   readStoredFix,
   openAlexAndMina,
   sendFriendRequest,
-  turnSharingOn,
+  enableSharing,
 } from './support/friendsScreen';
 import {makeFriends} from './support/makeFriends';
 import {getMarker} from './support/mapScreen';
@@ -48,7 +48,7 @@ test('turning sharing off removes the avatar and the stored fix', async ({
 }) => {
   const [alex, mina] = await openAlexAndMina(openPhone);
   await makeFriends(alex, mina);
-  await turnSharingOn(alex);
+  await enableSharing(alex);
   await mina.openTab('Map');
   await expect(getMarker(mina, /^Alex, /)).toBeVisible();
 
@@ -62,7 +62,7 @@ test('after leaving the festival, the server refuses a late fix', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
-  await turnSharingOn(phone);
+  await enableSharing(phone);
   const lateFix = await readStoredFix(phone);
   await phone.setPosition({lat: 51.5, lng: -0.12});
   await expect.poll(() => readStoredFix(phone)).toBeNull();
@@ -83,7 +83,7 @@ test('a friend who enters the own stage twice causes one notification', async ({
 }) => {
   const [alex, mina] = await openAlexAndMina(openPhone);
   await makeFriends(alex, mina);
-  await Promise.all([turnSharingOn(alex), turnSharingOn(mina)]);
+  await Promise.all([enableSharing(alex), enableSharing(mina)]);
   await moveToStageAndUpload(alex, 'Foundry');
   await moveToStageAndUpload(mina, 'Foundry');
   await expect

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {getSetButton, searchActs} from './support/lineupScreen';
+import {getSetButton, enterSearchQuery} from './support/lineupScreen';
 import {
   getMap,
   getMarker,
@@ -53,7 +53,7 @@ test.describe('at 18:48 on Saturday', () => {
 
 test('Show on map opens the stage of a set', async ({openPhone}) => {
   const phone = await openPhone();
-  await searchActs(phone.page, 'June Atlas');
+  await enterSearchQuery(phone.page, 'June Atlas');
   await getSetButton(phone.page, 'June Atlas').first().click();
 
   await pressButton(phone, /Show on map/);

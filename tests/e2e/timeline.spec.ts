@@ -2,9 +2,9 @@ import {readDocument} from './support/emulatorDocuments';
 import {expect, test} from './support/fixtures';
 import {makeFriends} from './support/makeFriends';
 import type {Phone} from './support/phone';
-import {openTimeline, starTodaysSets} from './support/starSets';
+import {openTimeline, addFavouritesForToday} from './support/addFavourites';
 
-async function starFromSearch({page}: Phone, artistName: string) {
+async function addFavouriteFromSearch({page}: Phone, artistName: string) {
   await page.getByRole('textbox', {name: 'Search acts'}).fill(artistName);
   await page
     .getByRole('checkbox', {name: `Star ${artistName}`})
@@ -18,8 +18,8 @@ test('sets at 20:00–21:00 and 20:30–21:30 get a 30-minute clash bar', async 
   const phone = await openPhone();
   await phone.setConnection('offline');
 
-  await starFromSearch(phone, 'Velvet Harbour');
-  await starFromSearch(phone, 'Nørrebro Øst');
+  await addFavouriteFromSearch(phone, 'Velvet Harbour');
+  await addFavouriteFromSearch(phone, 'Nørrebro Øst');
   await phone.page.getByRole('radio', {name: 'Timeline'}).click();
 
   await expect(phone.page.getByText('30 min clash')).toBeInViewport();
@@ -43,7 +43,7 @@ test('a split decided in the sheet moves the reminder', async ({openPhone}) => {
 
 test('pressing a reminder opens its set', async ({openPhone}) => {
   const phone = await openPhone();
-  await starTodaysSets(phone, ['Kid Orchid']);
+  await addFavouritesForToday(phone, ['Kid Orchid']);
   await expect.poll(phone.getScheduledNotifications).toHaveLength(1);
   await phone.page.evaluate(() => {
     const {notifications} = window.preview.device;
@@ -65,7 +65,7 @@ test('a star made offline survives a relaunch and reaches the server on reconnec
   const phone = await openPhone();
   const {uid} = await phone.getAccount();
   await phone.setConnection('offline');
-  await starFromSearch(phone, 'Kid Orchid');
+  await addFavouriteFromSearch(phone, 'Kid Orchid');
   await phone.relaunchApp();
 
   await phone.setConnection('online');
@@ -85,7 +85,7 @@ test('a friend’s star shows only while the friend shares their starred sets', 
   const friendPhone = await openPhone({displayName: 'Mina'});
   await makeFriends(phone, friendPhone);
   await openTimeline(phone, ['Kid Orchid']);
-  await starTodaysSets(friendPhone, ['Kid Orchid']);
+  await addFavouritesForToday(friendPhone, ['Kid Orchid']);
   await friendPhone.openTab('Settings');
   const sharingSwitch = friendPhone.page.getByRole('switch', {
     name: /^Show friends my starred sets/,

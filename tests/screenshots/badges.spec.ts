@@ -1,6 +1,6 @@
 import {captureScreen} from '../e2e/support/captureScreen';
 import {test} from '../e2e/support/fixtures';
-import {openAlexAndMina, turnSharingOn} from '../e2e/support/friendsScreen';
+import {openAlexAndMina, enableSharing} from '../e2e/support/friendsScreen';
 import {makeFriends} from '../e2e/support/makeFriends';
 
 function reportTotals({page}, totals) {
@@ -28,7 +28,7 @@ test('badges with progress', async ({openPhone}) => {
   await makeFriends(phone, friend);
   await reportTotals(friend, {distanceM: 12_100, mainStageMinutes: 40});
   await reportTotals(phone, {distanceM: 7400, mainStageMinutes: 95});
-  await turnSharingOn(phone);
+  await enableSharing(phone);
   await phone.openTab('Badges');
   for (const {name} of (await phone.getFestivalPack()).stages.slice(0, 5)) {
     await phone.moveToStage(name);

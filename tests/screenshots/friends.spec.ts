@@ -6,7 +6,7 @@ import {expect, test} from '../e2e/support/fixtures';
 import {
   enterFriendCode,
   getSharingSwitch,
-  turnSharingOn,
+  enableSharing,
 } from '../e2e/support/friendsScreen';
 import {pressButton} from '../e2e/support/mapScreen';
 import type {Phone} from '../e2e/support/phone';
@@ -58,7 +58,7 @@ async function addThreeFriends(phone: Phone) {
   const {stages} = await phone.getFestivalPack();
   const foundry = stages.find(({name}) => name === 'Foundry');
   const {centroid} = stages.find(({name}) => name === 'Big Top');
-  await turnSharingOn(phone);
+  await enableSharing(phone);
   await addFriend(phone, 'Priya', {
     ...centroid,
     at: Date.now() - 14 * MINUTE_MS,
@@ -71,7 +71,7 @@ test('Friends before the first sign-in', async ({launchPhone}) => {
   const phone = await launchPhone();
   await phone.page.route('**/createUser', () => {});
   await phone.enterDisplayName('Alex');
-  await phone.pickFestival('Harrowfield');
+  await phone.selectFestival('Harrowfield');
   await phone.setConnection('offline');
   await phone.openTab('Friends');
   await captureScreen(phone, 'friends-no-account');

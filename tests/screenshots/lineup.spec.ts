@@ -3,7 +3,7 @@ import {captureScreen} from '../e2e/support/captureScreen';
 import {test} from '../e2e/support/fixtures';
 import {
   getSetButton,
-  searchActs,
+  enterSearchQuery,
   showLineupView,
 } from '../e2e/support/lineupScreen';
 
@@ -13,13 +13,13 @@ async function openPhoneWithClash(openPhone) {
   const phone = await openPhone();
   const {page} = phone;
   for (const actName of ['Velvet Harbour', 'Nørrebro Øst', 'Paper Lanterns']) {
-    await searchActs(page, actName);
+    await enterSearchQuery(page, actName);
     await page
       .getByRole('checkbox', {name: `Star ${actName}`})
       .first()
       .click();
   }
-  await searchActs(page, '');
+  await enterSearchQuery(page, '');
   await page.getByRole('textbox').blur();
   await page.getByRole('status').waitFor({state: 'hidden'});
   return phone;
@@ -41,13 +41,13 @@ test('search', async ({openPhone}) => {
   const phone = await openPhone();
   await toggleChip(phone.page, 'Indie');
 
-  await searchActs(phone.page, 'velvt');
+  await enterSearchQuery(phone.page, 'velvt');
   await captureScreen(phone, 'lineup-search');
 
-  await searchActs(phone.page, 'norrebro');
+  await enterSearchQuery(phone.page, 'norrebro');
   await captureScreen(phone, 'lineup-search-hidden');
 
-  await searchActs(phone.page, 'zzqxw');
+  await enterSearchQuery(phone.page, 'zzqxw');
   await captureScreen(phone, 'lineup-search-empty');
 });
 
@@ -76,12 +76,12 @@ test('grid', async ({openPhone}) => {
 test('set details', async ({openPhone}) => {
   const phone = await openPhoneWithClash(openPhone);
   const {page} = phone;
-  await searchActs(page, 'Velvet Harbour');
+  await enterSearchQuery(page, 'Velvet Harbour');
   await getSetButton(page, 'Velvet Harbour').first().click();
   await captureScreen(phone, 'set-details');
 
   await page.getByRole('button', {name: 'Back', exact: true}).click();
-  await searchActs(page, 'Saint Marlowe');
+  await enterSearchQuery(page, 'Saint Marlowe');
   await getSetButton(page, 'Saint Marlowe').first().click();
   await captureScreen(phone, 'set-details-cancelled');
 

@@ -2,7 +2,7 @@ import {cpSync, rmSync} from 'node:fs';
 
 import {captureScreen} from '../e2e/support/captureScreen';
 import {test} from '../e2e/support/fixtures';
-import {turnSharingOn} from '../e2e/support/friendsScreen';
+import {enableSharing} from '../e2e/support/friendsScreen';
 import {makeFriends} from '../e2e/support/makeFriends';
 import {
   getMap,
@@ -65,7 +65,7 @@ test('friends', async ({openPhone}) => {
     const friendPhone = await openPhone({displayName});
     await makeFriends(friendPhone, phone);
     await friendPhone.moveToStage(stageName);
-    await turnSharingOn(friendPhone);
+    await enableSharing(friendPhone);
   }
   await openMap(phone);
   await getMarker(phone, /^Priya/).waitFor();

@@ -1,7 +1,10 @@
 import {captureScreen} from '../e2e/support/captureScreen';
 import {expect, test} from '../e2e/support/fixtures';
 import {makeFriends} from '../e2e/support/makeFriends';
-import {openTimeline, starTodaysSets} from '../e2e/support/starSets';
+import {
+  openTimeline,
+  addFavouritesForToday,
+} from '../e2e/support/addFavourites';
 
 const EVENING_ARTISTS = [
   'Paper Lanterns',
@@ -65,7 +68,7 @@ test('three overlapping sets, with a friend’s plan and a swap', async ({
   const phone = await openPhone();
   const friendPhone = await openPhone({displayName: 'Mina'});
   await makeFriends(phone, friendPhone);
-  await starTodaysSets(friendPhone, ['Velvet Harbour']);
+  await addFavouritesForToday(friendPhone, ['Velvet Harbour']);
   await friendPhone.openTab('Settings');
   await friendPhone.page
     .getByRole('switch', {name: /^Show friends my starred sets/})

@@ -10,7 +10,7 @@ import {
   parseFestivalConfig,
 } from '../../admin/source/festivalConfig';
 import type {FestivalSource} from '../../admin/source/readFestivalSource';
-import {toPosition} from '../../domain/geo/coordinates';
+import {toGeoJsonPosition} from '../../domain/geo/coordinates';
 import {buildPoint} from './festivalBuilders';
 
 /** Metres east and north of the centre of the grounds. */
@@ -38,7 +38,7 @@ const FESTIVAL_CONFIG = parseFestivalConfig(FESTIVAL_JSON, 'festival.json');
 const temporaryDirectories: string[] = [];
 
 function buildPositions(offsets: Offset[]) {
-  return offsets.map(offset => toPosition(buildPoint(...offset)));
+  return offsets.map(offset => toGeoJsonPosition(buildPoint(...offset)));
 }
 
 export function buildFeature(kind: string, name: string, geometry: unknown) {

@@ -31,7 +31,7 @@ export function listSetLabels() {
 }
 
 /** The artists of the mounted rows or cells. Sorted, because a list recycles its rows in any order. */
-export function listActNames() {
+export function listArtistNames() {
   return listSetLabels()
     .map(label => label.split(',')[0])
     .sort();

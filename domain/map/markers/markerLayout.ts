@@ -35,7 +35,7 @@ export interface MarkerLayoutInput {
 /** Adds the first of `candidates` that is `spacing` clear of every earlier marker. */
 type PlaceMarker = (candidates: readonly MapMarker[], spacing: number) => void;
 
-function placeStages(
+function layOutStages(
   {
     scene,
     camera,
@@ -64,7 +64,7 @@ function placeStages(
   }
 }
 
-function placeFacilities(
+function layOutFacilities(
   {scene, camera, size, highlightedKind}: MarkerLayoutInput,
   placeMarker: PlaceMarker,
 ): void {
@@ -113,8 +113,8 @@ export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
     }
   };
 
-  placeStages(input, placeMarker);
-  placeFacilities(input, placeMarker);
+  layOutStages(input, placeMarker);
+  layOutFacilities(input, placeMarker);
   const renderBox = getRenderBox(camera, size);
   for (const area of scene.areas) {
     // A campsite is often both an area and a facility of the same name.

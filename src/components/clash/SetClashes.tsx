@@ -31,7 +31,7 @@ export function SetClashes({setId}: SetClashesProps): ReactElement {
         return (
           <Card key={clash.id} tintColor={color}>
             <ListRow
-              icon={clash.isUndecided ? 'alert' : 'check-circle-outline'}
+              icon={clash.isUnresolved ? 'alert' : 'check-circle-outline'}
               color={color}
               title={`Clashes with ${artist.name}`}
               subtitle={joinDetails([

@@ -8,7 +8,7 @@ import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {StarButton} from '../StarButton';
+import {FavouriteButton} from '../FavouriteButton';
 import {Tag} from '../Tag';
 import {Tile} from '../Tile';
 import {Touchable} from '../Touchable';
@@ -79,7 +79,7 @@ export function SetCard({
             )}
           </View>
         </Touchable>
-        <StarButton setId={set.id} artistName={artist.name} />
+        <FavouriteButton setId={set.id} artistName={artist.name} />
       </View>
       {phase === 'playing' && (
         <View style={styles.progress}>

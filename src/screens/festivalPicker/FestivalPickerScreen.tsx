@@ -37,7 +37,7 @@ export function FestivalPickerScreen({
     [dispatch],
   );
 
-  function pickFestival(festivalId: string): void {
+  function handleFestivalPress(festivalId: string): void {
     if (festivalId === activeFestivalId) {
       navigation.goBack();
     } else {
@@ -59,7 +59,7 @@ export function FestivalPickerScreen({
             key={festival.id}
             festival={festival}
             artworkIndex={index}
-            onPress={() => pickFestival(festival.id)}
+            onPress={() => handleFestivalPress(festival.id)}
           />
         ))}
       </ScreenScrollView>

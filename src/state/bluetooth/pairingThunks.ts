@@ -31,10 +31,10 @@ export function confirmPairing(peer: Friend): AppThunk<Promise<void>> {
     // A refusal deletes the link, which the live query can report first as a cancellation.
     function isResultAwaited(): boolean {
       const step = selectPairingStep(getState());
-      const isUndecided =
+      const isUnresolved =
         step.kind === 'awaitingPeer' ||
         (step.kind === 'confirmationFailed' && step.reason === 'peerCancelled');
-      return isUndecided && step.peer.uid === peer.uid;
+      return isUnresolved && step.peer.uid === peer.uid;
     }
 
     dispatch(pairingStepChanged({kind: 'awaitingPeer', peer}));

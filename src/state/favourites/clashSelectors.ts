@@ -30,7 +30,7 @@ export function selectClashMinutes(
 }
 
 /** A clash across the day boundary marks both dates. One that is over marks none. */
-export const selectDatesWithUndecidedClashes = createSelector(
+export const selectDatesWithUnresolvedClashes = createSelector(
   [selectPlan, selectNowMinuteMs],
   (plan, nowMs): string[] => [
     ...new Set(
@@ -42,7 +42,7 @@ export const selectDatesWithUndecidedClashes = createSelector(
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-export const selectUndecidedClashes = createSelector(
+export const selectUnresolvedClashes = createSelector(
   [selectPlan, selectNowMinuteMs, (_state: RootState, date: string) => date],
   (plan, nowMs, date): PlanClash[] =>
     plan.clashes.filter(

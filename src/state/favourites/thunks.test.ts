@@ -14,7 +14,7 @@ import {selectLineupEntry} from '../festival/selectors';
 import {selectToast} from '../toast/slice';
 import {
   selectClashMinutes,
-  selectDatesWithUndecidedClashes,
+  selectDatesWithUnresolvedClashes,
 } from './clashSelectors';
 import {selectFavouriteSetIds} from './selectors';
 import {
@@ -69,7 +69,7 @@ describe('toggleFavourite', () => {
 
     await pressToastButton({store});
 
-    expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([]);
+    expect(selectDatesWithUnresolvedClashes(store.getState())).toEqual([]);
   });
 });
 
@@ -116,7 +116,7 @@ describe('clash selectors', () => {
   it('marks a date that has an undecided clash', async () => {
     const {store} = await launchWithFavourites('A', 'B');
 
-    expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([
+    expect(selectDatesWithUnresolvedClashes(store.getState())).toEqual([
       '2027-06-26',
     ]);
   });
@@ -126,7 +126,7 @@ describe('clash selectors', () => {
 
     await advanceTime(2 * HOUR_MS);
 
-    expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([]);
+    expect(selectDatesWithUnresolvedClashes(store.getState())).toEqual([]);
   });
 
   it('keeps a clash resolution after a relaunch', async () => {
@@ -135,7 +135,7 @@ describe('clash selectors', () => {
 
     const {store} = await relaunchApp(app);
 
-    expect(selectDatesWithUndecidedClashes(store.getState())).toEqual([]);
+    expect(selectDatesWithUnresolvedClashes(store.getState())).toEqual([]);
   });
 });
 

@@ -24,7 +24,7 @@ import {
 } from '../festival/selectors';
 import {selectActivePins} from '../pins/selectors';
 import type {RootState} from '../types';
-import {selectUndecidedClashes} from './clashSelectors';
+import {selectUnresolvedClashes} from './clashSelectors';
 import {selectPlan} from './selectors';
 import {selectAreSkippedSetsHidden} from './slice';
 
@@ -51,7 +51,7 @@ export const selectTimelineRows = createSelector(
     selectAllRows,
     (state: RootState, date: string) =>
       selectAreSkippedSetsHidden(state) &&
-      selectUndecidedClashes(state, date).length === 0,
+      selectUnresolvedClashes(state, date).length === 0,
   ],
   (rows, isFiltered) => (isFiltered ? removeSkippedRows(rows) : rows),
 );

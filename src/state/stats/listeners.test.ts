@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 /** The first reading at the stage arrives after 15 s. */
-async function stayAtMainStage(minutes) {
+async function advanceTimeAtMainStage(minutes) {
   setGpsPoint(app, buildPoint(0, 0));
   await advanceTime(15_000 + minutes * MINUTE_MS);
 }
@@ -36,22 +36,22 @@ function getMainStageMinutes({store}) {
 }
 
 it('keeps the totals over a relaunch', async () => {
-  await stayAtMainStage(3);
+  await advanceTimeAtMainStage(3);
 
   expect(getMainStageMinutes(await relaunchApp(app))).toBe(3);
 });
 
 it('keeps counting after the clock is corrected backwards', async () => {
-  await stayAtMainStage(3);
+  await advanceTimeAtMainStage(3);
 
   app.store.dispatch(serverOffsetMeasured(-20 * MINUTE_MS));
-  await stayAtMainStage(2);
+  await advanceTimeAtMainStage(2);
 
   expect(getMainStageMinutes(app)).toBe(5);
 });
 
 it('starts from zero at another festival', async () => {
-  await stayAtMainStage(3);
+  await advanceTimeAtMainStage(3);
 
   await openRemoteFestival(app);
 
@@ -59,7 +59,7 @@ it('starts from zero at another festival', async () => {
 });
 
 it('reports nothing while sharing is off', async () => {
-  await stayAtMainStage(15);
+  await advanceTimeAtMainStage(15);
 
   expect(reportStats).not.toHaveBeenCalled();
 });
@@ -67,7 +67,7 @@ it('reports nothing while sharing is off', async () => {
 it('earns a badge once while offline', async () => {
   app.services.network.setValue(false);
 
-  await stayAtMainStage(185);
+  await advanceTimeAtMainStage(185);
 
   expect(selectOwnStats(app.store.getState()).unseenKinds).toEqual([
     'mainstage_devotee',
@@ -95,7 +95,7 @@ describe('with sharing on', () => {
 
   it('sends one report of the totals after time offline', async () => {
     app.services.network.setValue(false);
-    await stayAtMainStage(45);
+    await advanceTimeAtMainStage(45);
 
     app.services.network.setValue(true);
     await advanceTime();
@@ -109,14 +109,14 @@ describe('with sharing on', () => {
   });
 
   it('reports at most every 10 minutes', async () => {
-    await stayAtMainStage(25);
+    await advanceTimeAtMainStage(25);
 
     expect(reportStats).toHaveBeenCalledTimes(3);
   });
 
   it('discards a response that arrives after account deletion', async () => {
     const finishReport = deferNextCall(reportStats);
-    await stayAtMainStage(0);
+    await advanceTimeAtMainStage(0);
     app.store.dispatch(deletionRequested());
     await advanceTime();
 
@@ -131,7 +131,7 @@ describe('with sharing on', () => {
       badges: [],
     });
 
-    await stayAtMainStage(0);
+    await advanceTimeAtMainStage(0);
 
     expect(getMainStageMinutes(app)).toBe(90);
   });

@@ -16,7 +16,7 @@ export async function openPairing(phone: Phone) {
 }
 
 /** Resolves once both phones ask for a confirmation. */
-export async function tapPhones(first: Phone, second: Phone) {
+export async function startPairing(first: Phone, second: Phone) {
   await openPairing(first);
   await openPairing(second);
   await first.setBluetoothDistance(0.1);

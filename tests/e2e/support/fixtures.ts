@@ -53,7 +53,7 @@ export const test = base.extend<Fixtures>({
     provide(async (options = {}) => {
       const phone = await launchPhone(options);
       await phone.enterDisplayName(options.displayName ?? 'Alex');
-      await phone.pickFestival(options.festivalName ?? 'Harrowfield');
+      await phone.selectFestival(options.festivalName ?? 'Harrowfield');
       await phone.getAccount();
       return phone;
     }),

@@ -28,7 +28,7 @@ export async function readStoredFix(phone: Phone) {
 }
 
 /** Resolves once the server has stored a fix. */
-export async function turnSharingOn(phone: Phone) {
+export async function enableSharing(phone: Phone) {
   await phone.openTab('Friends');
   await getSharingSwitch(phone).click();
   await expect.poll(() => readStoredFix(phone)).not.toBeNull();

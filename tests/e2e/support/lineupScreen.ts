@@ -1,6 +1,6 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 
-export function searchActs(page: Page, query: string) {
+export function enterSearchQuery(page: Page, query: string) {
   return page.getByRole('textbox', {name: 'Search acts'}).fill(query);
 }
 
@@ -26,7 +26,7 @@ export async function scrollUntilVisible(
   }).toPass({intervals: [0]});
 }
 
-export async function starFromDetails(setButton: Locator) {
+export async function addFavouriteFromDetails(setButton: Locator) {
   const page = setButton.page();
   await setButton.click();
   await page.getByRole('button', {name: 'Star set'}).click();

@@ -48,7 +48,7 @@ export class Phone {
     await this.page.getByRole('button', {name: 'Continue'}).click();
   }
 
-  async pickFestival(festivalName: string) {
+  async selectFestival(festivalName: string) {
     await this.page
       .getByRole('button', {name: new RegExp(`^${festivalName}`)})
       .click();

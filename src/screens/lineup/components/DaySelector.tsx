@@ -5,7 +5,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {formatDate} from '../../../../domain/time/timeFormat';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {selectDatesWithUndecidedClashes} from '../../../state/favourites/clashSelectors';
+import {selectDatesWithUnresolvedClashes} from '../../../state/favourites/clashSelectors';
 import {selectLineupDays} from '../../../state/lineup/daySelectors';
 import {showDay} from '../../../state/lineup/thunks';
 import {spacing} from '../../../theme/metrics';
@@ -20,7 +20,7 @@ export function DaySelector({date}: DaySelectorProps): ReactElement {
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const days = useAppSelector(selectLineupDays);
-  const clashDates = useAppSelector(selectDatesWithUndecidedClashes);
+  const clashDates = useAppSelector(selectDatesWithUnresolvedClashes);
   const scrollViewRef = useRef<ScrollView>(null);
   const previousDateRef = useRef(date);
   const frame = useSafeAreaFrame();

@@ -5,7 +5,7 @@ import {
   SUNDAY,
 } from '../../../../tests/support/lineupBuilders';
 import {
-  listActNames,
+  listArtistNames,
   pressControl,
   renderLineup,
 } from '../../../../tests/support/renderLineup';
@@ -23,7 +23,7 @@ it('lists the sets of any selected genre', async () => {
   await pressControl('checkbox', 'Indie, 1 set');
   await pressControl('checkbox', 'Techno, 1 set');
 
-  expect(listActNames()).toEqual(['Mara Volt', 'Velvet Harbour']);
+  expect(listArtistNames()).toEqual(['Mara Volt', 'Velvet Harbour']);
 });
 
 it('clears every genre in one tap', async () => {
@@ -33,7 +33,11 @@ it('clears every genre in one tap', async () => {
 
   await pressControl('button', 'Clear all filters');
 
-  expect(listActNames()).toEqual(['Mara Volt', 'Odd Hours', 'Velvet Harbour']);
+  expect(listArtistNames()).toEqual([
+    'Mara Volt',
+    'Odd Hours',
+    'Velvet Harbour',
+  ]);
 });
 
 it('leads from a day without the genre to a day that has it', async () => {
@@ -43,7 +47,7 @@ it('leads from a day without the genre to a day that has it', async () => {
 
   await pressControl('button', 'Show Saturday 26');
 
-  expect(listActNames()).toEqual(['Velvet Harbour']);
+  expect(listArtistNames()).toEqual(['Velvet Harbour']);
 });
 
 it('shows no chips for a lineup without genres', async () => {

@@ -2,7 +2,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {buildLineupPack} from '../../../../tests/support/lineupBuilders';
 import {
-  listActNames,
+  listArtistNames,
   pressControl,
   renderLineup,
 } from '../../../../tests/support/renderLineup';
@@ -30,7 +30,7 @@ it('filters the list by stage', async () => {
   await pressControl('checkbox', 'Foundry, 1 set');
   await pressControl('button', 'Show 1 set');
 
-  expect(listActNames()).toEqual(['Odd Hours']);
+  expect(listArtistNames()).toEqual(['Odd Hours']);
 });
 
 it('filters the list to the sets that friends starred', async () => {
@@ -39,7 +39,7 @@ it('filters the list to the sets that friends starred', async () => {
   await pressControl('switch', 'Only sets my friends starred');
   await pressControl('button', 'Show 1 set');
 
-  expect(listActNames()).toEqual(['Odd Hours']);
+  expect(listArtistNames()).toEqual(['Odd Hours']);
 });
 
 it('disables the friends filter while no friend has shared a star', async () => {

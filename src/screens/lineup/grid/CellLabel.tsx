@@ -24,7 +24,7 @@ interface CellLabelProps {
   height: number;
 }
 
-/** The name, the times and the marks of a set. A short cell drops the times and puts the marks beside the name. */
+/** The name, the times and the status icons of a set. A short cell drops the times and puts the status icons beside the name. */
 export function CellLabel({
   name,
   timeText,
@@ -34,16 +34,16 @@ export function CellLabel({
   height,
 }: CellLabelProps): ReactElement {
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT);
-  const marks = (isFavourite || tags.length > 0) && (
-    <View style={styles.marks}>
+  const statusIcons = (isFavourite || tags.length > 0) && (
+    <View style={styles.statusIcons}>
       {isFavourite && <Icon name="star" size={14} color={nameColor} />}
       {tags.map(({kind, icon, color}) => (
         <Icon key={kind} name={icon} size={14} color={iconColor ?? color} />
       ))}
     </View>
   );
-  const hasMarksLine = marks !== false && lineCount >= 4;
-  const nameLineCount = lineCount - (hasMarksLine ? 2 : 1);
+  const hasIconLine = statusIcons !== false && lineCount >= 4;
+  const nameLineCount = lineCount - (hasIconLine ? 2 : 1);
   const paddingTop = Math.min(VERTICAL_PADDING, (height - LINE_HEIGHT) / 2);
   return (
     <View style={[styles.label, {paddingTop}]}>
@@ -60,7 +60,7 @@ export function CellLabel({
           style={styles.name}>
           {name}
         </AppText>
-        {!hasMarksLine && marks}
+        {!hasIconLine && statusIcons}
       </View>
       {lineCount >= 2 && (
         <AppText
@@ -72,7 +72,7 @@ export function CellLabel({
           {timeText}
         </AppText>
       )}
-      {hasMarksLine && marks}
+      {hasIconLine && statusIcons}
     </View>
   );
 }
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   nameRow: {flexDirection: 'row', alignItems: 'flex-start'},
   name: {flex: 1, fontSize: 13, lineHeight: LINE_HEIGHT},
   time: {fontSize: 12, lineHeight: LINE_HEIGHT},
-  marks: {flexDirection: 'row', gap: 2, paddingTop: 1},
+  statusIcons: {flexDirection: 'row', gap: 2, paddingTop: 1},
 });

@@ -14,7 +14,7 @@ import {
   renderWithProviders,
 } from '../../../../tests/support/renderApp';
 import {
-  listActNames,
+  listArtistNames,
   listSetLabels,
   pressControl,
   renderLineup,
@@ -86,7 +86,7 @@ describe('cells', () => {
     await pressControl('checkbox', 'Foundry, 1 set');
     await pressControl('button', 'Show 1 set');
 
-    expect(listActNames()).toEqual(['Odd Hours']);
+    expect(listArtistNames()).toEqual(['Odd Hours']);
   });
 
   it.each(['Short Set', 'Next Set', 'Overlapping Set'])(
@@ -170,7 +170,7 @@ describe('on a day of 1,200 sets', () => {
     await scrollGrid('grid-stages', {x: 3000, y: 0});
     await scrollGrid('grid-times', {x: 0, y: 0});
 
-    expect(listActNames()).toContain('Act 24-0');
+    expect(listArtistNames()).toContain('Act 24-0');
   });
 
   it('renders once in 20 frames of scrolling', async () => {

@@ -79,7 +79,7 @@ export function ScheduleGrid({
   }
   useScrollToNow(nowPosition === 'visible', scrollToNow);
 
-  function openAtNow(): void {
+  function scrollToInitialOffset(): void {
     if (!hasOpenedRef.current) {
       hasOpenedRef.current = true;
       verticalScrollRef.current?.scrollTo({y: openingY, animated: false});
@@ -99,7 +99,7 @@ export function ScheduleGrid({
         ref={verticalScrollRef}
         testID="grid-times"
         onScroll={scrollHandlers.handleVerticalScroll}
-        onContentSizeChange={openAtNow}
+        onContentSizeChange={scrollToInitialOffset}
         onLayout={({nativeEvent}) =>
           updateViewport({
             width: nativeEvent.layout.width - axisWidth,

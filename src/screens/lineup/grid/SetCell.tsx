@@ -41,7 +41,7 @@ export const SetCell = memo(function SetCellContent({
   const isDimmed = useAppSelector(state => !selectMatchesFilters(state, entry));
 
   const timeText = formatTimeRange(festival, set);
-  const spokenParts = [
+  const labelParts = [
     artist.name,
     stage.name,
     timeText,
@@ -76,7 +76,7 @@ export const SetCell = memo(function SetCellContent({
   const {background: backgroundColor} = theme.colors;
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={openDetails}
       onLongPress={openLink}
       style={[styles.cell, {left: x, top: y, width, height, backgroundColor}]}>

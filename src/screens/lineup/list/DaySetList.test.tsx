@@ -11,7 +11,7 @@ import {
 } from '../../../../tests/support/lineupBuilders';
 import {advanceRenderedTime} from '../../../../tests/support/renderApp';
 import {
-  listActNames,
+  listArtistNames,
   listSetLabels,
   pressControl,
   renderLineup,
@@ -38,7 +38,7 @@ describe('days', () => {
 
     await pressControl('radio', 'Sun 27');
 
-    expect(listActNames()).toEqual(['Late Buses']);
+    expect(listArtistNames()).toEqual(['Late Buses']);
   });
 
   it('returns from another day to the current one', async () => {
@@ -160,7 +160,7 @@ describe('on a day of 1,200 sets', () => {
     return screen.getAllByText(/^Act /).map(title => title.props);
   }
 
-  function listRenderedActs(previousProps) {
+  function listRenderedArtistNames(previousProps) {
     return listTitleProps()
       .filter(props => !previousProps.includes(props))
       .map(props => props.children)
@@ -186,7 +186,10 @@ describe('on a day of 1,200 sets', () => {
 
     await pressControl('checkbox', 'Star Act 2-14');
 
-    expect(listRenderedActs(previousProps)).toEqual(['Act 0-14', 'Act 2-14']);
+    expect(listRenderedArtistNames(previousProps)).toEqual([
+      'Act 0-14',
+      'Act 2-14',
+    ]);
   });
 
   it('renders no row again when a minute passes', async () => {
@@ -196,6 +199,6 @@ describe('on a day of 1,200 sets', () => {
 
     await advanceRenderedTime(60_000);
 
-    expect(listRenderedActs(previousProps)).toEqual([]);
+    expect(listRenderedArtistNames(previousProps)).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import {
   SUNDAY,
 } from '../../../../tests/support/lineupBuilders';
 import {
-  listActNames,
+  listArtistNames,
   listSetLabels,
   pressControl,
   renderLineup,
@@ -75,7 +75,7 @@ it('returns to the day when the search is cleared', async () => {
 
   await pressControl('button', 'Clear search');
 
-  expect(listActNames()).toEqual([
+  expect(listArtistNames()).toEqual([
     'Auntie Velvet',
     'Velvet Harbour',
     'Velvet Volt',
@@ -100,7 +100,7 @@ it.each([
 
   await pressControl('button', chipLabel);
 
-  expect(listActNames()).toEqual(['Velvet Volt']);
+  expect(listArtistNames()).toEqual(['Velvet Volt']);
 });
 
 describe('with a genre selected', () => {
@@ -126,7 +126,7 @@ describe('with a genre selected', () => {
 
     await pressControl('button', 'Clear genres');
 
-    expect(listActNames()).toEqual([
+    expect(listArtistNames()).toEqual([
       'Auntie Velvet',
       'Velvet Harbour',
       'Velvet Volt',

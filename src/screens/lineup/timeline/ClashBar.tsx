@@ -28,10 +28,10 @@ export function ClashBar({
   const isUrgent = useAppSelector(state =>
     needsResolution(clash, selectNowMinuteMs(state)),
   );
-  const {first, second, overlapMinutes, isUndecided} = clash;
+  const {first, second, overlapMinutes, isUnresolved} = clash;
   const status = describeClashStatus(clash);
   const color = isUrgent ? colors.textOnFill : colors.textMuted;
-  const actionLabel = isUndecided ? 'Decide' : 'Change';
+  const actionLabel = isUnresolved ? 'Decide' : 'Change';
 
   return (
     <Touchable
@@ -44,7 +44,7 @@ export function ClashBar({
         isUrgent && {backgroundColor: colors.danger},
       ]}>
       <Icon
-        name={isUndecided ? 'alert' : 'check-circle-outline'}
+        name={isUnresolved ? 'alert' : 'check-circle-outline'}
         size={18}
         color={color}
       />

@@ -12,7 +12,7 @@ import {FriendAvatarRow} from '../../../components/friendPlans/FriendAvatarRow';
 import {SetProgress} from '../../../components/sets/SetProgress';
 import {useSetActions} from '../../../components/sets/useSetActions';
 import {useSetPhase} from '../../../components/sets/useSetPhase';
-import {StarButton} from '../../../components/StarButton';
+import {FavouriteButton} from '../../../components/FavouriteButton';
 import {Tag} from '../../../components/Tag';
 import {Touchable} from '../../../components/Touchable';
 import {useAppSelector} from '../../../hooks/store';
@@ -36,9 +36,9 @@ export function TimelineSetCard({entry}: TimelineSetCardProps): ReactElement {
   const tags = usePlanTags(set, visits);
   const friends = useAppSelector(state => selectFriendsGoing(state, set.id));
   const isAttended = visits.length > 0;
-  const hasUndecidedClash = clashes.some(clash => clash.isUndecided);
+  const hasUnresolvedClash = clashes.some(clash => clash.isUnresolved);
   const replacement = useAppSelector(state =>
-    hasUndecidedClash || !isAttended ? selectReplacement(state, entry) : null,
+    hasUnresolvedClash || !isAttended ? selectReplacement(state, entry) : null,
   );
 
   const isMuted = !isAttended || isOverOrCancelled(phase);
@@ -90,7 +90,7 @@ export function TimelineSetCard({entry}: TimelineSetCardProps): ReactElement {
           )}
           <FriendAvatarRow friends={friends} />
         </Touchable>
-        <StarButton setId={set.id} artistName={artist.name} />
+        <FavouriteButton setId={set.id} artistName={artist.name} />
       </View>
       {phase === 'playing' && isAttended && (
         <View style={styles.progress}>

@@ -3,14 +3,14 @@ import {type ReactElement, useEffect} from 'react';
 import type {Gap} from '../../../../domain/timeline/gapSuggestions';
 import {ClashSheet} from '../../../components/clash/ClashSheet';
 import {useAppSelector} from '../../../hooks/store';
-import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
+import {selectUnresolvedClashes} from '../../../state/favourites/clashSelectors';
 import {selectPlan} from '../../../state/favourites/selectors';
 import {GapSheet} from './GapSheet';
 
 export type SheetRequest =
   | {kind: 'gap'; gap: Gap}
   | {kind: 'clash'; clashId: string}
-  | {kind: 'undecidedClashes'};
+  | {kind: 'unresolvedClashes'};
 
 interface TimelineSheetProps {
   request: SheetRequest;
@@ -24,13 +24,13 @@ export function TimelineSheet({
   onClose,
 }: TimelineSheetProps): ReactElement | null {
   const plan = useAppSelector(selectPlan);
-  const undecidedClashes = useAppSelector(state =>
-    selectUndecidedClashes(state, date),
+  const unresolvedClashes = useAppSelector(state =>
+    selectUnresolvedClashes(state, date),
   );
   const clashes =
     request.kind === 'clash'
       ? plan.clashes.filter(({id}) => id === request.clashId)
-      : undecidedClashes;
+      : unresolvedClashes;
   const [clash] = clashes;
   const isFinished = request.kind !== 'gap' && !clash;
 

@@ -9,7 +9,7 @@ import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {selectUndecidedClashes} from '../../../state/favourites/clashSelectors';
+import {selectUnresolvedClashes} from '../../../state/favourites/clashSelectors';
 import {selectPlan} from '../../../state/favourites/selectors';
 import {
   selectAreSkippedSetsHidden,
@@ -31,8 +31,8 @@ export function TimelineToolbar({
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const plan = useAppSelector(selectPlan);
-  const undecidedCount = useAppSelector(
-    state => selectUndecidedClashes(state, date).length,
+  const unresolvedCount = useAppSelector(
+    state => selectUnresolvedClashes(state, date).length,
   );
   const areSkippedSetsHidden = useAppSelector(selectAreSkippedSetsHidden);
   const totals = describeDayTotals(plan, date);
@@ -50,7 +50,7 @@ export function TimelineToolbar({
           <AppText variant="caption">{totals.walkText}</AppText>
         )}
       </View>
-      {undecidedCount === 0 && hasSkippedSet && (
+      {unresolvedCount === 0 && hasSkippedSet && (
         <Chip
           role="checkbox"
           label="Hide skipped"
@@ -58,9 +58,9 @@ export function TimelineToolbar({
           onPress={() => dispatch(skippedSetsToggled())}
         />
       )}
-      {undecidedCount > 0 && (
+      {unresolvedCount > 0 && (
         <Button
-          label={`Decide ${formatCount(undecidedCount, 'clash', 'clashes')}`}
+          label={`Decide ${formatCount(unresolvedCount, 'clash', 'clashes')}`}
 
           variant="tinted"
           size="compact"

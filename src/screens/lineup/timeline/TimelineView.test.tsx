@@ -27,13 +27,13 @@ const PACK = buildPackOfSets([
   buildNamedSet('Odd again', '23:00-23:45', 'meridian', {artistId: 'Odd'}),
 ]);
 
-async function renderTimeline(starredSetIds, options = {}) {
+async function renderTimeline(favouriteSetIds, options = {}) {
   const app = await launchAppAtFestival({
     pack: PACK,
     friends: [MINA],
     ...options,
   });
-  starredSetIds.forEach(setId => app.store.dispatch(toggleFavourite(setId)));
+  favouriteSetIds.forEach(setId => app.store.dispatch(toggleFavourite(setId)));
   const onBrowseLineup = jest.fn();
   await renderWithProviders(
     <TimelineView date="2027-06-26" onBrowseLineup={onBrowseLineup} />,

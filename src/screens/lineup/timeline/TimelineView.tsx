@@ -79,7 +79,7 @@ export function TimelineView({
       <TimelineToolbar
         date={date}
 
-        onDecideClashes={() => setSheetRequest({kind: 'undecidedClashes'})}
+        onDecideClashes={() => setSheetRequest({kind: 'unresolvedClashes'})}
       />
       {finishedCount > 0 && (
         <FinishedSetsToggle

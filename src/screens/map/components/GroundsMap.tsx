@@ -31,7 +31,7 @@ export function GroundsMap({scene}: GroundsMapProps): ReactElement {
     scene,
     viewport,
   );
-  const hasRoom =
+  const hasHeightForControls =
     !isSheetOpen ||
     viewport.height - viewport.bottomInset >= MIN_HEIGHT_FOR_CONTROLS;
 
@@ -40,14 +40,14 @@ export function GroundsMap({scene}: GroundsMapProps): ReactElement {
       onLayout={onMapLayout}
       style={[styles.map, {backgroundColor: colors.background}]}>
       <View onLayout={onHeaderLayout} style={styles.overlay}>
-        <MapHeader hasChips={hasRoom && !hasDraft} />
+        <MapHeader hasChips={hasHeightForControls && !hasDraft} />
       </View>
       <View
         style={[
           styles.overlay,
           isSheetOpen && {marginBottom: viewport.bottomInset},
         ]}>
-        {(!isSheetOpen || (hasDraft && hasRoom)) && (
+        {(!isSheetOpen || (hasDraft && hasHeightForControls)) && (
           <MapControls
             scale={camera.scale}
             onZoomIn={zoomIn}

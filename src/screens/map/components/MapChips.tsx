@@ -33,10 +33,10 @@ export function MapChips(): ReactElement {
       />
       {FACILITY_CHIPS.filter(({kind}) => facilitiesByKind.has(kind)).map(
         ({kind, label}) => (
-          // A selected chip is translucent, so it needs a backing over the map.
+          // A selected chip is translucent, so it needs a background over the map.
           <View
             key={kind}
-            style={[styles.backing, {backgroundColor: colors.surface}]}>
+            style={[styles.background, {backgroundColor: colors.surface}]}>
             <Chip
               icon={FACILITY_ICONS[kind]}
               label={label}
@@ -58,5 +58,5 @@ export function MapChips(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backing: {borderRadius: radius.pill},
+  background: {borderRadius: radius.pill},
 });

@@ -14,7 +14,7 @@ import {
 } from '../../../../domain/time/units';
 import {AppText} from '../../../components/AppText';
 import {ProgressBar} from '../../../components/ProgressBar';
-import {StarButton} from '../../../components/StarButton';
+import {FavouriteButton} from '../../../components/FavouriteButton';
 import {Touchable} from '../../../components/Touchable';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
@@ -60,7 +60,7 @@ export function StageSetRow({
           </AppText>
           <AppText variant="caption">{timeText}</AppText>
         </Touchable>
-        <StarButton setId={set.id} artistName={artist.name} />
+        <FavouriteButton setId={set.id} artistName={artist.name} />
       </View>
       {isPlaying && (
         <View style={styles.progress}>

@@ -76,7 +76,7 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-describe('initialisation', () => {
+describe('initialization', () => {
   it('mounts no native map until init resolves', async () => {
     YamapInstance.init.mockReturnValueOnce(new Promise(() => {}));
 

@@ -6,26 +6,26 @@ import {YandexMap} from './YandexMap';
 
 const LOCALE = 'en_US';
 
-/** MapKit accepts a locale only before it is initialised. */
-async function initialiseMapKit(apiKey: string): Promise<void> {
+/** MapKit accepts a locale only before it is initialized. */
+async function initializeMapKit(apiKey: string): Promise<void> {
   await YamapInstance.setLocale(LOCALE);
   await YamapInstance.init(apiKey);
 }
 
 /** MapKit starts when the view first mounts, because Android also runs the app with no UI. */
 export function createYandexMapView(apiKey: string): MapViewComponent {
-  let initialisation: Promise<void> | null = null;
+  let initialization: Promise<void> | null = null;
 
   return function YandexMapView(props: MapViewProps): ReactElement | null {
     const {onError} = props;
-    const [isInitialised, setIsInitialised] = useState(false);
+    const [isInitialized, setIsInitialized] = useState(false);
 
     useEffect(() => {
-      initialisation ??= initialiseMapKit(apiKey);
-      initialisation.then(() => setIsInitialised(true), onError);
+      initialization ??= initializeMapKit(apiKey);
+      initialization.then(() => setIsInitialized(true), onError);
     }, [onError]);
 
     // Mounting the native map before `init` has resolved crashes the app.
-    return isInitialised ? <YandexMap {...props} /> : null;
+    return isInitialized ? <YandexMap {...props} /> : null;
   };
 }

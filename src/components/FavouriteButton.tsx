@@ -8,13 +8,16 @@ import {useTheme} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-interface StarButtonProps {
+interface FavouriteButtonProps {
   setId: string;
   artistName: string;
 }
 
 /** Place it beside a row's own pressable area, not inside it, so that screen readers reach both. */
-export function StarButton({setId, artistName}: StarButtonProps): ReactElement {
+export function FavouriteButton({
+  setId,
+  artistName,
+}: FavouriteButtonProps): ReactElement {
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(state => selectIsFavourite(state, setId));

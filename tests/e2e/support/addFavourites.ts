@@ -3,7 +3,10 @@ import {favouritesChanged} from '../../../src/state/favourites/slice';
 import type {Phone} from './phone';
 
 /** Stars the sets that `artistNames` play on the current programme day, without the list. */
-export async function starTodaysSets(phone: Phone, artistNames: string[]) {
+export async function addFavouritesForToday(
+  phone: Phone,
+  artistNames: string[],
+) {
   const {festival, artists, sets} = await phone.getFestivalPack();
   const nowMs = Date.now();
   const today = getFestivalDate(festival, nowMs);
@@ -29,7 +32,10 @@ export async function starTodaysSets(phone: Phone, artistNames: string[]) {
   );
 }
 
-export async function openTimeline(phone: Phone, starredArtistNames: string[]) {
-  await starTodaysSets(phone, starredArtistNames);
+export async function openTimeline(
+  phone: Phone,
+  favouriteArtistNames: string[],
+) {
+  await addFavouritesForToday(phone, favouriteArtistNames);
   await phone.page.getByRole('radio', {name: 'Timeline'}).click();
 }
