@@ -114,6 +114,19 @@ describe('friends', () => {
     expect(screen.getByText('2 friends here')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['18:50', 'Mina · 10 min', '#111624'],
+    ['18:49', 'Mina · 11 min', '#555E70'],
+  ])('labels a fix from %s as "%s" in %s', async (time, label, color) => {
+    const app = await renderMap({friends: [MINA]});
+
+    await act(() => showFriendFixes(app, [{at: parseTime(time)}]));
+
+    expect(screen.getByText(label, {includeHiddenElements: true})).toHaveStyle({
+      color,
+    });
+  });
+
   it('says when positions were last updated while offline', async () => {
     const app = await renderMap({friends: [MINA]});
     await act(() =>
