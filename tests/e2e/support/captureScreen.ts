@@ -7,11 +7,10 @@ import type {Phone} from './phone';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const MAX_SCREENSHOT_ATTEMPTS = 5;
-// Each list ends with the default, so that a test continues as it began.
-const VIEWPORTS = [
-  {width: 320, height: 693},
-  {width: 390, height: 844},
-];
+const DEFAULT_VIEWPORT = {width: 390, height: 844};
+// The default comes first, because a resize rewraps rows and so shifts a list's scroll position.
+const VIEWPORTS = [DEFAULT_VIEWPORT, {width: 320, height: 693}];
+// Ends with the default, so that a test continues as it began.
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** Repeats until two screenshots are equal. The limit allows for a looping animation. */
@@ -57,4 +56,5 @@ export async function captureScreen({page}: Phone, name: string) {
         .toEqual([]);
     }
   }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 }
