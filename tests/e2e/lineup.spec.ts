@@ -72,3 +72,15 @@ test('keeps the scroll offset after starring a set in its details', async ({
 
   await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 });
+
+test('keeps the search field focused when the list scrolls without a drag', async ({
+  openPhone,
+}) => {
+  const {page} = await openPhone();
+  const searchField = page.getByRole('textbox', {name: 'Search acts'});
+  await searchField.focus();
+
+  await scrollUntilVisible(getSetButton(page, 'Nørrebro Øst'), {deltaY: 300});
+
+  await expect(searchField).toBeFocused();
+});

@@ -5,7 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import {type ReactElement, type Ref, useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {ListRow} from '../../../../domain/lineup/listRows';
 import {SectionDivider} from '../../../components/SectionDivider';
@@ -72,7 +72,7 @@ export function SetList({
       keyExtractor={getRowKey}
       getItemType={getRowKind}
       ListFooterComponent={HiddenSetsNotice}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
