@@ -25,11 +25,14 @@ const EMULATOR_SCRIPT = [
 /** Drops the debug line that every function call logs, which would scroll the address out of view. */
 function createFilteredOutput(): PassThrough {
   const stream = new PassThrough();
-  createInterface({input: stream}).on('line', line => {
+  const lines = createInterface({input: stream});
+  lines.on('line', line => {
     if (!line.includes('"severity":"DEBUG"')) {
       console.log(line);
     }
   });
+  // Ctrl-C reaches each process twice, so the Firebase CLI would warn about processes that do exit.
+  process.once('SIGINT', () => lines.removeAllListeners('line'));
   return stream;
 }
 
