@@ -57,4 +57,6 @@ export async function captureScreen({page}: Phone, name: string) {
     }
   }
   await page.setViewportSize(DEFAULT_VIEWPORT);
+  // Waits for the layout, so that the test's next click finds its target at rest.
+  await takeStableScreenshot(page);
 }
