@@ -45,3 +45,15 @@ it('delivers a URL that is opened while the app runs', async () => {
 
   expect(listener.mock.calls).toEqual([['pennant://later']]);
 });
+
+it('delivers the launch URL once when it first arrives as an event', async () => {
+  Linking.getInitialURL.mockResolvedValue('pennant://launch');
+  const listener = jest.fn();
+  createLinkService().onIncomingUrl(listener);
+  const [, onUrl] = Linking.addEventListener.mock.lastCall;
+
+  onUrl({url: 'pennant://launch'});
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([['pennant://launch']]);
+});
