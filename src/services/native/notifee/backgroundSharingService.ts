@@ -4,10 +4,14 @@ import notifee, {
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 
+import {SECOND_MS} from '../../../../domain/time/units';
 import type {BackgroundSharingService} from '../../deviceServices';
 import {buildAndroidOptions, createChannel} from './androidChannels';
 
 export const STOP_SHARING_ACTION_ID = 'stopSharing';
+
+/** Lets the request that deletes the stored fix finish: `fetch` settles through a timer. */
+const STOP_GRACE_PERIOD_MS = 30 * SECOND_MS;
 
 const SHARING_NOTIFICATION: Notification = {
   id: 'sharing',
@@ -31,13 +35,16 @@ export function createBackgroundSharingService(
   onStopRequested: BackgroundSharingService['onStopRequested'],
 ): BackgroundSharingService {
   let isSessionActive = false;
-  let finishTask: (() => void) | null = null;
+  let notifySessionStopped: (() => void) | null = null;
 
   // Android runs JavaScript timers in the background only while this task is pending.
   notifee.registerForegroundService(async () => {
     if (isSessionActive) {
       await new Promise<void>(resolve => {
-        finishTask = resolve;
+        notifySessionStopped = resolve;
+      });
+      await new Promise<void>(resolve => {
+        setTimeout(resolve, STOP_GRACE_PERIOD_MS);
       });
     }
   });
@@ -57,7 +64,7 @@ export function createBackgroundSharingService(
     },
     stopSession: async () => {
       isSessionActive = false;
-      finishTask?.();
+      notifySessionStopped?.();
       await notifee.stopForegroundService();
     },
     onStopRequested,

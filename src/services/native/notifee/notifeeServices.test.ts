@@ -209,20 +209,20 @@ describe('background sharing', () => {
     expect(nativeModule.displayNotification).not.toHaveBeenCalled();
   });
 
-  it('keeps the service task pending until the session stops', async () => {
+  it.each([
+    ['keeps the service task pending', 29_999, 0],
+    ['finishes the service task', 30_000, 1],
+  ])('%s %d ms after a stop', async (_name, elapsedMs, expectedCallCount) => {
     const {backgroundSharing, runTask} = launchApp();
-    const events = [];
+    const onTaskFinished = jest.fn();
     await backgroundSharing.startSession();
-    const task = runTask(FOREGROUND_SERVICE_TASK, {}).then(() =>
-      events.push('taskFinished'),
-    );
-    await flushPromises();
+    runTask(FOREGROUND_SERVICE_TASK, {}).then(onTaskFinished);
+    await jest.advanceTimersByTimeAsync(60_000);
 
-    events.push('stopSession');
     await backgroundSharing.stopSession();
-    await task;
+    await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(events).toEqual(['stopSession', 'taskFinished']);
+    expect(onTaskFinished).toHaveBeenCalledTimes(expectedCallCount);
   });
 
   it('reports a press on Stop sharing from the background', async () => {
