@@ -91,6 +91,8 @@ export function YandexMap({
       <YandexGrounds scene={scene} selectedStageId={selectedStageId} />
       {route && (
         <Polyline
+          // iOS ignores a change of `gapLength` to 0, so a solid route needs a new polyline.
+          key={route.isEstimate ? 'dottedRoute' : 'solidRoute'}
           points={route.points.map(point => toYandexPoint(projection, point))}
           strokeColor={colors.accent}
           strokeWidth={ROUTE_WIDTH}

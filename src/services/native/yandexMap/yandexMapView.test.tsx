@@ -141,6 +141,16 @@ describe('overlays', () => {
 
     expect(listElements('Marker')[0] === firstInstance).toBe(isSameInstance);
   });
+
+  it('replace a dotted route that becomes solid', async () => {
+    const {points} = scene.paths[0];
+    const {updateProps} = await renderMap({route: {points, isEstimate: true}});
+    const dottedInstance = listElements('Polyline').at(-1);
+
+    updateProps({route: {points, isEstimate: false}});
+
+    expect(listElements('Polyline').at(-1) === dottedInstance).toBe(false);
+  });
 });
 
 describe('camera', () => {
