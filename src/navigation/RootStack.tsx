@@ -10,6 +10,7 @@ import {PrivacyScreen} from '../screens/privacy/PrivacyScreen';
 import {ProximityScreen} from '../screens/proximity/ProximityScreen';
 import {SetDetailsScreen} from '../screens/setDetails/SetDetailsScreen';
 import type {AppPhase} from '../state/navigation/selectors';
+import {useTheme} from '../theme/useTheme';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -20,8 +21,9 @@ interface RootStackProps {
 }
 
 export function RootStack({phase}: RootStackProps): ReactElement {
+  const statusBarStyle = useTheme().isDark ? 'light' : 'dark';
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false, statusBarStyle}}>
       {phase === 'firstLaunch' && (
         <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
       )}

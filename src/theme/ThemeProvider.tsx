@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {useColorScheme} from 'react-native';
 
 import {useAppSelector} from '../hooks/store';
 import {selectSettings} from '../state/settings/slice';
@@ -17,7 +17,6 @@ export function ThemeProvider({children}: ThemeProviderProps): ReactElement {
     (appearance === 'system' ? systemScheme : appearance) !== 'light';
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </ThemeContext>
   );
