@@ -165,10 +165,11 @@ service cloud.firestore {
             || isNumberBetween(data.meetAt, data.createdAt - getClockToleranceMs(), data.expiresAt));
       }
 
-      allow read: if isCaller(uid) || isCallerIn(resource.data.readerUids);
+      allow list: if request.auth.uid in resource.data.readerUids;
+      allow get: if isCaller(uid) || isCallerIn(resource.data.readerUids);
       allow create, update: if isCaller(uid)
         && request.resource.data.ownerUid == uid
-        && (isValidTombstone(request.resource.data) || isValidPin(request.resource.data))
+        && (isValidPin(request.resource.data) || isValidTombstone(request.resource.data))
         && hasCurrentRevision(request.resource.data)
         && hasCurrentReaders(request.resource.data);
     }

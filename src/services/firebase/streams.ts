@@ -111,8 +111,9 @@ export function createStreams(firestore: Firestore): Streams {
     watchFriendFixes: createQueryWatch(locationFixSchema, uid =>
       querySharedWith(uid, 'fixes'),
     ),
+    // A tombstone does not match the schema, so the query needs no second filter.
     watchFriendPins: createQueryWatch(meetPinSchema, uid =>
-      query(querySharedWith(uid, 'pins'), where('isDeleted', '==', false)),
+      querySharedWith(uid, 'pins'),
     ),
     watchFriendReplies: createQueryWatch(pinReplySchema, uid =>
       querySharedWith(uid, 'pinReplies'),

@@ -109,6 +109,16 @@ describe('a pin', () => {
     ).toMatchObject({senderUid: alex.uid, pinId: 'pin-1'});
   });
 
+  it("leaves a friend's list when it is removed", async () => {
+    await alex.pins.uploadPin(alex, buildPinOf(alex.uid, Date.now()), 1);
+    const pins = recordSubscription(mina.pins.watchFriendPins, mina.uid);
+    await pins.waitForValue(isNonEmpty);
+
+    await alex.pins.uploadPin(alex, null, 2);
+
+    expect(await pins.waitForValue(value => !isNonEmpty(value))).toEqual([]);
+  });
+
   it('leaves a tombstone without coordinates when it is removed', async () => {
     await alex.pins.uploadPin(alex, buildPinOf(alex.uid, Date.now()), 1);
 
