@@ -1,6 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // Must be first, to see the original source.
+    'babel-plugin-react-compiler',
     // zod's ES module build uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

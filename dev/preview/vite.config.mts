@@ -1,12 +1,13 @@
 import {defineConfig} from 'vite';
 
-import {PREVIEW_HOST, PREVIEW_PORT} from './server/previewAddress.mts';
-import {createRelayPlugin} from './server/relayPlugin.mts';
 import {
+  createReactCompilerPlugin,
   createWorkletsPlugin,
   LIBRARY_SOURCE_PATH,
   PROJECT_SOURCE_PATH,
-} from './server/workletsPlugin.mts';
+} from './server/babelPlugins.mts';
+import {PREVIEW_HOST, PREVIEW_PORT} from './server/previewAddress.mts';
+import {createRelayPlugin} from './server/relayPlugin.mts';
 
 // The `.web.js` files are the libraries' own browser implementations.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -21,6 +22,7 @@ export default defineConfig(({mode}) => {
     clearScreen: false,
     define,
     plugins: [
+      createReactCompilerPlugin(),
       createWorkletsPlugin([PROJECT_SOURCE_PATH, LIBRARY_SOURCE_PATH]),
       createRelayPlugin(),
     ],
