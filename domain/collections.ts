@@ -25,3 +25,23 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+/** Merges two sorted lists in linear time. Sorting their concatenation is far slower on Hermes. */
+export function mergeSorted<Item extends object>(
+  first: readonly Item[],
+  second: readonly Item[],
+  compareItems: (left: Item, right: Item) => number,
+): Item[] {
+  const merged: Item[] = [];
+  let secondIndex = 0;
+  for (const item of first) {
+    let other = second[secondIndex];
+    while (other && compareItems(other, item) < 0) {
+      merged.push(other);
+      secondIndex += 1;
+      other = second[secondIndex];
+    }
+    merged.push(item);
+  }
+  return merged.concat(second.slice(secondIndex));
+}

@@ -85,7 +85,7 @@ function describeNewClashes(
     });
 }
 
-interface LineupUpdate {
+export interface LineupUpdate {
   previousPack: FestivalPack;
   pack: FestivalPack;
   changes: LineupChange[];

@@ -2,10 +2,11 @@ import {z} from 'zod';
 
 import {groupByKey, indexById} from '../collections';
 import {
-  createLineupIndex,
+  createPartialIndex,
   getLineupEntry,
   type LineupEntry,
 } from './lineupEntry';
+import {compareSets} from './recordOrder';
 import type {FestivalRecords, LineupSet} from './schemas';
 import {isSameSlot} from './setSlot';
 
@@ -73,18 +74,50 @@ function coversMostOfSlot(candidate: SetSummary, slot: SetSummary): boolean {
   return overlapMs > (slot.end - slot.start) / 2;
 }
 
+/** Drops the set objects that both lists hold, which after a delta update is nearly all of them. */
+function removeSharedSets(
+  previousSets: readonly LineupSet[],
+  currentSets: readonly LineupSet[],
+): [LineupSet[], LineupSet[]] {
+  const previousOnly: LineupSet[] = [];
+  const currentOnly: LineupSet[] = [];
+  let index = 0;
+  for (const set of currentSets) {
+    let previousSet = previousSets[index];
+    while (
+      previousSet &&
+      previousSet !== set &&
+      compareSets(previousSet, set) <= 0
+    ) {
+      previousOnly.push(previousSet);
+      index += 1;
+      previousSet = previousSets[index];
+    }
+    if (previousSet === set) {
+      index += 1;
+    } else {
+      currentOnly.push(set);
+    }
+  }
+  return [previousOnly.concat(previousSets.slice(index)), currentOnly];
+}
+
 /** Compares two versions of a festival. The result is in time order. */
 export function findLineupChanges(
   previousRecords: FestivalRecords,
   currentRecords: FestivalRecords,
 ): LineupChange[] {
-  const previousIndex = createLineupIndex(previousRecords);
-  const currentIndex = createLineupIndex(currentRecords);
-  const previousSetsById = indexById(previousRecords.sets);
-  const currentSetsById = indexById(currentRecords.sets);
+  const [previousSets, currentSets] = removeSharedSets(
+    previousRecords.sets,
+    currentRecords.sets,
+  );
+  const previousIndex = createPartialIndex(previousRecords, previousSets);
+  const currentIndex = createPartialIndex(currentRecords, currentSets);
+  const previousSetsById = indexById(previousSets);
+  const currentSetsById = indexById(currentSets);
   const changes: LineupChange[] = [];
 
-  for (const set of currentRecords.sets.filter(isPlaying)) {
+  for (const set of currentSets.filter(isPlaying)) {
     const previousSet = previousSetsById.get(set.id);
     const kind = getChangeKind(previousSet, set);
     if (kind) {
@@ -100,7 +133,7 @@ export function findLineupChanges(
     changes.map(change => change.current),
     slot => slot.stageName,
   );
-  for (const set of previousRecords.sets) {
+  for (const set of previousSets) {
     if (isPlaying(set) && !isPlaying(currentSetsById.get(set.id))) {
       const previous = summarizeEntry(getLineupEntry(previousIndex, set));
       const replacement = newSlotsByStageName

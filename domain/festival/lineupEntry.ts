@@ -27,6 +27,18 @@ export function createLineupIndex({
   };
 }
 
+/** An index that resolves only `sets`. For a few sets, it is much cheaper than the whole one. */
+export function createPartialIndex(
+  {artists, stages}: FestivalRecords,
+  sets: readonly LineupSet[],
+): LineupIndex {
+  const artistIds = new Set(sets.map(set => set.artistId));
+  return createLineupIndex({
+    artists: artists.filter(artist => artistIds.has(artist.id)),
+    stages,
+  });
+}
+
 export function getLineupEntry(
   index: LineupIndex,
   set: LineupSet,

@@ -1,3 +1,4 @@
+import {mergeSorted} from '../collections';
 import {compareIds, compareSets, compareStages} from './recordOrder';
 import {
   type Festival,
@@ -25,10 +26,11 @@ function mergeRecords<Item extends {id: string}>(
   if (replacedIds.size === 0) {
     return installed;
   }
-  return installed
-    .filter(record => !replacedIds.has(record.id))
-    .concat(changed)
-    .sort(compareItems);
+  return mergeSorted(
+    installed.filter(record => !replacedIds.has(record.id)),
+    [...changed].sort(compareItems),
+    compareItems,
+  );
 }
 
 /** Keeps the order of `sortRecords`. */

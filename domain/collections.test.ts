@@ -1,0 +1,22 @@
+import fc from 'fast-check';
+
+import {mergeSorted} from './collections';
+
+function compareValues(first, second) {
+  return first.value - second.value;
+}
+
+it('merges two sorted lists as a stable sort of their concatenation does', () => {
+  const sortedList = fc
+    .array(fc.record({value: fc.nat(20), id: fc.nat()}))
+    .map(items => items.sort(compareValues));
+
+  fc.assert(
+    fc.property(sortedList, sortedList, (first, second) => {
+      expect(mergeSorted(first, second, compareValues)).toEqual(
+        [...first, ...second].sort(compareValues),
+      );
+    }),
+    {seed: 1},
+  );
+});
