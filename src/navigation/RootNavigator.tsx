@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useDeferredValue, useMemo} from 'react';
 
 import {OverlayHost} from '../components/OverlayHost';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
@@ -17,12 +17,14 @@ import {useTheme} from '../theme/useTheme';
 import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
 
-export function RootNavigator(): ReactElement | null {
+function PhaseNavigator(): ReactElement {
   const {colors, isDark} = useTheme();
   const {display} = useServices();
   const dispatch = useAppDispatch();
-  const isLaunched = useAppSelector(selectIsLaunched);
-  const phase = useAppSelector(selectAppPhase);
+  const latestPhase = useAppSelector(selectAppPhase);
+  const deferredPhase = useDeferredValue(latestPhase);
+  // The tabs mount in a background render, but must unmount at once: they cannot render without a festival.
+  const phase = latestPhase === 'festival' ? deferredPhase : latestPhase;
   const festivalId = useAppSelector(selectFestivalId);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
 
@@ -43,13 +45,10 @@ export function RootNavigator(): ReactElement | null {
     display.hideSplash();
   }
 
-  if (!isLaunched) {
-    return null;
-  }
   // The key discards the history, scroll offsets and open sheets of the previous phase or festival.
   return (
     <NavigationContainer
-      key={`${phase}/${festivalId}`}
+      key={phase === 'festival' ? festivalId : phase}
       ref={navigationRef}
       theme={navigationTheme}
       onReady={handleReady}
@@ -59,4 +58,9 @@ export function RootNavigator(): ReactElement | null {
       </OverlayHost>
     </NavigationContainer>
   );
+}
+
+export function RootNavigator(): ReactElement | null {
+  const isLaunched = useAppSelector(selectIsLaunched);
+  return isLaunched ? <PhaseNavigator /> : null;
 }

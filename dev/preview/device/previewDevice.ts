@@ -72,7 +72,8 @@ export function createPreviewDevice(
     enterFestival: pack => {
       if (pack.festival.id !== festivalId.getValue()) {
         festivalId.setValue(pack.festival.id);
-        location.jumpToPoint(getStartPoint(pack));
+        // A phone reports its position in a task of its own.
+        setTimeout(() => location.jumpToPoint(getStartPoint(pack)));
       }
     },
   };

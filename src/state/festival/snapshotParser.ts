@@ -7,7 +7,7 @@ import {
 } from '../../../domain/festival/schemas';
 import type {Clock} from '../../services/clock';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 const collectionSchema = z.array(z.unknown());
 
 /** Equivalent to `festivalRecordsSchema.parse`, in batches, so that the app stays responsive. */
@@ -28,6 +28,7 @@ export async function parseSnapshot(
     return records;
   }
 
+  await clock.waitForNextTask();
   const json: Record<RecordCollection, unknown> = JSON.parse(text);
   const {shape} = festivalRecordsSchema;
   return {

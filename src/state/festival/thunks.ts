@@ -120,11 +120,12 @@ function downloadPack(
 function installFestival(
   festivalId: string,
 ): AppThunk<Promise<FestivalPack | null>> {
-  return async (dispatch, _getState, {storage}) => {
+  return async (dispatch, _getState, {storage, clock}) => {
     const pack = await dispatch(downloadPack(festivalId));
     if (!pack) {
       return null;
     }
+    await clock.waitForNextTask();
     try {
       await writePack(storage, pack);
     } catch {
@@ -137,6 +138,7 @@ function installFestival(
       return null;
     }
     dispatch(festivalInstalled(pack.festival));
+    await clock.waitForNextTask();
     return pack;
   };
 }

@@ -1,10 +1,10 @@
 import {nanoid} from '@reduxjs/toolkit';
 
-import {describeFavouriteChanges} from '../../../domain/festival/changeText';
 import {
-  findLineupChanges,
-  type LineupChange,
-} from '../../../domain/festival/lineupChanges';
+  describeFavouriteChanges,
+  type LineupUpdate,
+} from '../../../domain/festival/changeText';
+import {findLineupChanges} from '../../../domain/festival/lineupChanges';
 import {isSameVersion} from '../../../domain/festival/recordDelta';
 import type {FestivalPack} from '../../../domain/festival/schemas';
 import {ServiceError} from '../../services/serviceError';
@@ -64,11 +64,7 @@ const RESULT_TOASTS: Record<
   },
 };
 
-function activateUpdate(
-  previousPack: FestivalPack,
-  pack: FestivalPack,
-  changes: LineupChange[],
-): AppThunk {
+function recordChanges({pack, changes}: LineupUpdate): AppThunk {
   return (dispatch, getState) => {
     const favouriteSetIds = selectFavouriteSetIds(getState());
     const changedSetIds = new Set(changes.map(change => change.setId));
@@ -79,26 +75,47 @@ function activateUpdate(
       (change, index) =>
         index < MAX_OTHER_CHANGE_COUNT || favouriteSetIds.has(change.setId),
     );
-    dispatch(packLoaded(pack));
     dispatch(
       changesRecorded({festivalId: pack.festival.id, changes: retainedChanges}),
     );
+  };
+}
 
+function notifyFavouriteChanges(update: LineupUpdate): AppThunk {
+  return (dispatch, getState) => {
     const text = describeFavouriteChanges(
-      {previousPack, pack, changes},
-      favouriteSetIds,
+      update,
+      selectFavouriteSetIds(getState()),
     );
     if (text) {
-      const id = `lineup:${pack.festival.id}:${pack.festival.lineupVersion}`;
+      const {id, lineupVersion} = update.pack.festival;
       dispatch(
         showNotification({
           ...text,
-          id,
+          id: `lineup:${id}:${lineupVersion}`,
           channel: 'lineup',
           target: {screen: 'LineupChanges'},
         }),
       );
     }
+  };
+}
+
+/** Does nothing once the user has switched to another festival. */
+function activateUpdate(update: LineupUpdate): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {clock}) => {
+    const isPreviousPackActive = (): boolean =>
+      selectPack(getState()) === update.previousPack;
+    if (isPreviousPackActive()) {
+      dispatch(recordChanges(update));
+      dispatch(notifyFavouriteChanges(update));
+    }
+    // Every screen and index follows the new pack, so it gets a task of its own.
+    await clock.waitForNextTask();
+    if (isPreviousPackActive()) {
+      dispatch(packLoaded(update.pack));
+    }
+    await clock.waitForNextTask();
   };
 }
 
@@ -128,9 +145,9 @@ function updatePack(
     }
     await writePack(storage, pack);
     dispatch(festivalInstalled(festival));
-    if (selectPack(getState()) === installedPack) {
-      dispatch(activateUpdate(installedPack, pack, changes));
-    }
+    await dispatch(
+      activateUpdate({previousPack: installedPack, pack, changes}),
+    );
     return 'updated';
   };
 }
