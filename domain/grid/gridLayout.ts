@@ -23,6 +23,7 @@ export interface Rectangle {
 }
 
 export interface GridCell extends Rectangle {
+  key: string;
   entry: LineupEntry;
 }
 
@@ -95,6 +96,7 @@ function layOutCells(
   const cells = lanes.map(({item, laneIndex, laneCount}) => {
     const y = getTimeY(axis, item.start);
     return {
+      key: item.entry.set.id,
       entry: item.entry,
       x: x + (laneIndex * width) / laneCount,
       y,

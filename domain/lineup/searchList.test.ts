@@ -15,7 +15,7 @@ function listLabels(rows, bestName = '') {
     matchRank: entry.artist.name === bestName ? 0 : 1,
   }));
   const days = listFestivalDays(buildFestival());
-  return buildSearchRows(entries, days, parseTime('12:00')).map(row =>
+  return buildSearchRows('query', entries, days, parseTime('12:00')).map(row =>
     row.kind === 'heading' ? row.label : row.entry.artist.name,
   );
 }

@@ -45,6 +45,7 @@ function compareRelevance(first: SearchEntry, second: SearchEntry): number {
  * over come last.
  */
 export function buildSearchRows(
+  query: string,
   entries: readonly SearchEntry[],
   days: readonly FestivalDay[],
   nowMs: number,
@@ -63,6 +64,7 @@ export function buildSearchRows(
         label: formatDate(day.date, 'EEEE d'),
         isOnNow: false,
         entries: dayEntries,
+        query,
         bestRank: bestEntry.matchRank,
         isOver: day.end <= nowMs,
       };
@@ -72,5 +74,5 @@ export function buildSearchRows(
         first.bestRank - second.bestRank ||
         Number(first.isOver) - Number(second.isOver),
     );
-  return flattenSections('search', sections);
+  return flattenSections(query, sections);
 }

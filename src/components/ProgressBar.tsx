@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {radius} from '../theme/metrics';
 import {useTheme} from '../theme/useTheme';
@@ -10,12 +10,14 @@ interface ProgressBarProps {
   color: string;
   /** Omit it when nearby text states the same value; the bar is then hidden from screen readers. */
   label?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function ProgressBar({
   progress,
   color,
   label,
+  style,
 }: ProgressBarProps): ReactElement {
   const {colors} = useTheme();
   const percent = Math.round(progress * 100);
@@ -27,7 +29,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, {backgroundColor: colors.track}]}>
+      style={[styles.bar, {backgroundColor: colors.track}, style]}>
       <View
         style={[styles.bar, {width: `${percent}%`, backgroundColor: color}]}
       />

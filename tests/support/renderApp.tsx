@@ -5,13 +5,17 @@ import {act, render} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {AppProviders} from '../../src/AppProviders';
 import {OverlayHost} from '../../src/components/OverlayHost';
+import {installFakeFrames, renderPendingFrames} from './fakeFrames';
 import {advanceTime} from './testApp';
 
 const Stack = createNativeStackNavigator();
 
-/** `advanceTime` for a rendered app. */
-export function advanceRenderedTime(durationMs = 0) {
-  return act(() => advanceTime(durationMs));
+beforeEach(installFakeFrames);
+
+/** `advanceTime` for a rendered app. It also completes incremental renders. */
+export async function advanceRenderedTime(durationMs = 0) {
+  await act(() => advanceTime(durationMs));
+  await renderPendingFrames();
 }
 
 /** Renders the whole app on the store and services of `launchApp` or `launchAppAtFestival`. */

@@ -81,11 +81,7 @@ export function SetCard({
         </Touchable>
         <FavouriteButton setId={set.id} artistName={artist.name} />
       </View>
-      {phase === 'playing' && (
-        <View style={styles.progress}>
-          <SetProgress set={set} />
-        </View>
-      )}
+      {phase === 'playing' && <SetProgress set={set} style={styles.progress} />}
     </Card>
   );
 }
@@ -103,5 +99,5 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1, gap: 1},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs},
-  progress: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
+  progress: {marginHorizontal: spacing.md, marginBottom: spacing.md},
 });

@@ -32,15 +32,19 @@ export function SetDetailsScreen({
   return (
     <Screen
       gradientColor={getCategoricalColor(entry.stageRank)}
-      footer={<SetFooter entry={entry} />}>
+      footer={
+        <DeferredMount>
+          <SetFooter entry={entry} />
+        </DeferredMount>
+      }>
       <TopBar
         onBack={navigation.goBack}
         onShare={() => dispatch(shareSet(setId))}
       />
       <ScreenScrollView key={setId}>
-        <SetHeading entry={entry} />
         <DeferredMount>
           <>
+            <SetHeading entry={entry} />
             <SetFacts entry={entry} />
             <SetClashes setId={setId} />
             <SetLinks entry={entry} />

@@ -46,14 +46,16 @@ export const selectSearchEntries = createSelector(
 
 export const selectSearchRows = createLatestSelector(
   [
+    selectQuery,
     selectSearchEntries,
     selectFilters,
     selectFriendsBySetId,
     selectLineupDays,
     selectNowMinuteMs,
   ],
-  (entries, filters, friendsBySetId, days, nowMs) =>
+  (query, entries, filters, friendsBySetId, days, nowMs) =>
     buildSearchRows(
+      query,
       filterEntries(entries, filters, friendsBySetId),
       days,
       nowMs,

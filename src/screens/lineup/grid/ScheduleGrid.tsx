@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue, useRef} from 'react';
+import {type ReactElement, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import {
   listWindowColumns,
 } from '../../../../domain/grid/gridWindow';
 import {containsTime} from '../../../../domain/time/units';
+import {useIncrementalItems} from '../../../hooks/useIncrementalItems';
 import {spacing} from '../../../theme/metrics';
 import {
   BACK_TO_NOW_CLEARANCE,
@@ -31,6 +32,7 @@ import {useGridScroll} from './useGridScroll';
 
 /** The part of the screen that the cells fill, until it is measured. */
 const ESTIMATED_HEIGHT_FRACTION = 0.6;
+const CELLS_PER_FRAME = 5;
 
 interface ScheduleGridProps {
   layout: GridLayout;
@@ -68,10 +70,11 @@ export function ScheduleGrid({
       width: frame.width - axisWidth,
       height: initialHeight,
     });
-  const gridWindow = getGridWindow(layout, viewport);
-  // The axes appear at once, and the first cells follow in a render that a touch can interrupt.
-  const areCellsMounted = useDeferredValue(true, false);
-  const cells = areCellsMounted ? listWindowCells(layout, gridWindow) : [];
+  const windowCells = useMemo(
+    () => listWindowCells(layout, getGridWindow(layout, viewport)),
+    [layout, viewport],
+  );
+  const cells = useIncrementalItems(windowCells, CELLS_PER_FRAME);
   const nowPosition = getNowPosition(nowY, viewport);
 
   function scrollToNow(): void {
@@ -89,7 +92,7 @@ export function ScheduleGrid({
   return (
     <View style={styles.grid}>
       <StageHeaderRow
-        columns={listWindowColumns(layout, gridWindow)}
+        columns={listWindowColumns(layout, getGridWindow(layout, viewport))}
         contentWidth={width}
         scale={scale}
         scrollX={scrollX}
@@ -118,7 +121,7 @@ export function ScheduleGrid({
             <View style={{width: width + spacing.md, height}}>
               {cells.map(cell => (
                 <SetCell
-                  key={cell.entry.set.id}
+                  key={cell.key}
                   cell={cell}
                   scale={scale}
                   scrollX={scrollX}

@@ -155,15 +155,15 @@ describe('rows', () => {
 });
 
 describe('on a day of 1,200 sets', () => {
-  /** A row that renders again gives its title a new props object. */
-  function listTitleProps() {
-    return screen.getAllByText(/^Act /).map(title => title.props);
+  /** A row that renders again has a new props object. */
+  function listRowProps() {
+    return screen.getAllByLabelText(/^Act /).map(row => row.props);
   }
 
   function listRenderedArtistNames(previousProps) {
-    return listTitleProps()
+    return listRowProps()
       .filter(props => !previousProps.includes(props))
-      .map(props => props.children)
+      .map(props => props.accessibilityLabel.split(',')[0])
       .sort();
   }
 
@@ -176,13 +176,13 @@ describe('on a day of 1,200 sets', () => {
   it('mounts fewer than 40 rows', async () => {
     await renderLineup(buildBusyDayPack());
 
-    expect(listTitleProps().length).toBeLessThan(40);
+    expect(listRowProps().length).toBeLessThan(40);
   });
 
   it('renders only the two clashing rows again when a set is starred', async () => {
     await renderLineup(buildBusyDayPack());
     await pressControl('checkbox', 'Star Act 0-14');
-    const previousProps = listTitleProps();
+    const previousProps = listRowProps();
 
     await pressControl('checkbox', 'Star Act 2-14');
 
@@ -195,7 +195,7 @@ describe('on a day of 1,200 sets', () => {
   it('renders no row again when a minute passes', async () => {
     await renderLineup(buildBusyDayPack());
     await advanceRenderedTime(1000);
-    const previousProps = listTitleProps();
+    const previousProps = listRowProps();
 
     await advanceRenderedTime(60_000);
 

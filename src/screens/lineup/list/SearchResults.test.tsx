@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {renderPendingFrames} from '../../../../tests/support/fakeFrames';
 import {
   buildLineupPack,
   SUNDAY,
@@ -19,14 +20,15 @@ const PACK = buildLineupPack([
   {name: 'Late Buses', genres: ['Soul'], date: SUNDAY},
 ]);
 
-function typeQuery(query) {
+async function typeQuery(query) {
   fireEvent.changeText(screen.getByLabelText('Search acts'), query);
+  await renderPendingFrames();
 }
 
-it('lists a match on another day without a delay', async () => {
+it('lists a match on another day without a debounce', async () => {
   await renderLineup(PACK);
 
-  typeQuery('buses');
+  await typeQuery('buses');
 
   expect(listSetLabels()).toEqual(['Late Buses, Meridian, Sun 20:00–21:00']);
 });
@@ -34,7 +36,7 @@ it('lists a match on another day without a delay', async () => {
 it('puts a match under the heading of its day', async () => {
   await renderLineup(PACK);
 
-  typeQuery('buses');
+  await typeQuery('buses');
 
   expect(screen.getByRole('heading', {name: 'Sunday 27'})).toBeOnTheScreen();
 });
@@ -42,7 +44,7 @@ it('puts a match under the heading of its day', async () => {
 it('highlights the matching part of the name', async () => {
   await renderLineup(PACK);
 
-  typeQuery('bus');
+  await typeQuery('bus');
 
   expect(screen.getByText('Bus')).toHaveStyle({color: '#2853C6'});
 });
@@ -55,23 +57,32 @@ it.each([
   async (query, expectedCount) => {
     await renderLineup(PACK);
 
-    typeQuery(query);
+    await typeQuery(query);
 
     expect(screen.queryAllByText('Close matches')).toHaveLength(expectedCount);
   },
 );
 
+it('leaves no row of the previous query', async () => {
+  await renderLineup(PACK);
+  await typeQuery('velvet');
+
+  await typeQuery('buses');
+
+  expect(listArtistNames()).toEqual(['Late Buses']);
+});
+
 it('says so when no act matches', async () => {
   await renderLineup(PACK);
 
-  typeQuery('zzqxw');
+  await typeQuery('zzqxw');
 
   expect(screen.getByText('No acts found')).toBeOnTheScreen();
 });
 
 it('returns to the day when the search is cleared', async () => {
   await renderLineup(PACK);
-  typeQuery('buses');
+  await typeQuery('buses');
 
   await pressControl('button', 'Clear search');
 
@@ -84,7 +95,7 @@ it('returns to the day when the search is cleared', async () => {
 
 it('stars a search result', async () => {
   const {store} = await renderLineup(PACK);
-  typeQuery('buses');
+  await typeQuery('buses');
 
   await pressControl('checkbox', 'Star Late Buses');
 
@@ -96,7 +107,7 @@ it.each([
   ['foundry', 'Sets at Foundry'],
 ])('turns the query "%s" into a filter', async (query, chipLabel) => {
   await renderLineup(PACK);
-  typeQuery(query);
+  await typeQuery(query);
 
   await pressControl('button', chipLabel);
 
@@ -109,20 +120,20 @@ describe('with a genre selected', () => {
     await pressControl('checkbox', /^Indie/);
   });
 
-  it('counts the matches that the genre hides', () => {
-    typeQuery('velvet');
+  it('counts the matches that the genre hides', async () => {
+    await typeQuery('velvet');
 
     expect(screen.getByText('2 more in other genres')).toBeOnTheScreen();
   });
 
-  it('counts a hidden match when it is the only one', () => {
-    typeQuery('buses');
+  it('counts a hidden match when it is the only one', async () => {
+    await typeQuery('buses');
 
     expect(screen.getByText('1 more in other genres')).toBeOnTheScreen();
   });
 
   it('shows the hidden matches in one tap', async () => {
-    typeQuery('velvet');
+    await typeQuery('velvet');
 
     await pressControl('button', 'Clear genres');
 

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -17,7 +16,7 @@ import {
   selectTimelineRows,
 } from '../../../state/favourites/timelineSelectors';
 import {spacing} from '../../../theme/metrics';
-import {useDrawDistance} from '../components/useDrawDistance';
+import {IncrementalList} from '../components/IncrementalList';
 import {FinishedSetsToggle} from './FinishedSetsToggle';
 import {TimelineRowView} from './TimelineRowView';
 import {type SheetRequest, TimelineSheet} from './TimelineSheet';
@@ -40,7 +39,6 @@ export function TimelineView({
   const nextVisit = useAppSelector(state => selectNextVisit(state, date));
   const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
   const nowMs = useAppSelector(selectNowMinuteMs);
-  const drawDistance = useDrawDistance();
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
 
@@ -78,7 +76,6 @@ export function TimelineView({
       )}
       <TimelineToolbar
         date={date}
-
         onDecideClashes={() => setSheetRequest({kind: 'unresolvedClashes'})}
       />
       {finishedCount > 0 && (
@@ -93,9 +90,8 @@ export function TimelineView({
 
   return (
     <>
-      <FlashList
+      <IncrementalList
         data={isExpanded ? rows : remainingRows}
-        drawDistance={drawDistance}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={({item}) => (

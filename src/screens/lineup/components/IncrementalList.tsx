@@ -1,0 +1,39 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {ReactElement, Ref} from 'react';
+
+import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
+
+/** The first step mounts the empty list, and each later one about one row. */
+const VIEWPORT_STEPS = [
+  {style: {maxHeight: 0}, drawDistance: 0, data: []},
+  ...[10, 100, 200, 300, 400, 500].map(maxHeight => ({
+    style: {maxHeight},
+    drawDistance: 0,
+  })),
+  ...[0, 20, 70, 120, 180].map(drawDistance => ({drawDistance})),
+];
+
+interface IncrementalListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'drawDistance' | 'style'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** FlashList fills its viewport in one task, so the viewport of a new list grows frame by frame. */
+export function IncrementalList<Item>(
+  props: IncrementalListProps<Item>,
+): ReactElement | null {
+  const stepCount = useIncrementalValue(
+    VIEWPORT_STEPS.length,
+    0,
+    count => count + 1,
+  );
+  const viewport = VIEWPORT_STEPS[stepCount - 1];
+  // The first frame is left to the unmounting of the previous list.
+  return viewport ? <FlashList {...props} {...viewport} /> : null;
+}
