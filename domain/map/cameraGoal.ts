@@ -1,10 +1,12 @@
 import type {LatLng} from '../geo/coordinates';
+import type {PlanarPoint} from '../routing/pathGraph';
 import {getBoxCentre} from './box';
 import {
   type Camera,
   centrePoint,
   focusPoint,
   framePoints,
+  getVisibleCentre,
   revealPoint,
   type Viewport,
 } from './camera';
@@ -12,6 +14,9 @@ import type {MapScene} from './scene';
 
 /** Below this scale a route preview would show too little of its destination. */
 const MIN_PREVIEW_SCALE = 0.3;
+/** A route keeps the current scale while it fills this much of its frame. The padding holds the excess. */
+const MIN_ROUTE_FILL_FRACTION = 0.8;
+const MAX_ROUTE_FILL_FRACTION = 1.08;
 
 export type CameraGoal =
   | {kind: 'grounds'}
@@ -37,6 +42,20 @@ export function frameGrounds(
   );
 }
 
+/** Every change of scale draws the map again, so a step along the route only pans. */
+function frameRoute(
+  routePoints: readonly PlanarPoint[],
+  camera: Camera,
+  viewport: Viewport,
+): Camera {
+  const fitCamera = framePoints(routePoints, viewport);
+  const fillFraction = camera.scale / fitCamera.scale;
+  return fillFraction >= MIN_ROUTE_FILL_FRACTION &&
+    fillFraction <= MAX_ROUTE_FILL_FRACTION
+    ? centrePoint(getVisibleCentre(fitCamera, viewport), camera.scale, viewport)
+    : fitCamera;
+}
+
 /** The camera that meets `goal`, starting from `camera`. */
 export function resolveCameraGoal(
   scene: MapScene,
@@ -58,10 +77,11 @@ export function resolveCameraGoal(
         goal.minScale,
       );
     case 'route':
-      return framePoints(goal.routePoints.map(projectPoint), viewport);
+      return frameRoute(goal.routePoints.map(projectPoint), camera, viewport);
     case 'routePreview': {
-      const routeCamera = framePoints(
+      const routeCamera = frameRoute(
         goal.routePoints.map(projectPoint),
+        camera,
         viewport,
       );
       return routeCamera.scale >= MIN_PREVIEW_SCALE

@@ -43,10 +43,10 @@ it('mounts at most 24 tiles at any scale', () => {
 it('keeps a tile unchanged during a pan', () => {
   const findOriginTile = x =>
     listVisibleTiles({x, y: 0, scale: 2}, VIEWPORT).find(
-      tile => tile.key === '0:0',
+      tile => tile.key === '2:0:0',
     );
   const expected = {
-    key: '0:0',
+    key: '2:0:0',
     scale: 2,
     minX: 0,
     minY: 0,
@@ -55,6 +55,14 @@ it('keeps a tile unchanged during a pan', () => {
   };
 
   expect([findOriginTile(0), findOriginTile(90)]).toEqual([expected, expected]);
+});
+
+it('lists the tile under the camera first', () => {
+  const camera = {x: 700, y: -300, scale: 2};
+
+  const [firstTile] = listVisibleTiles(camera, VIEWPORT);
+
+  expect(containsPoint(firstTile, camera)).toBe(true);
 });
 
 it('draws the overview of large grounds 512 points wide', () => {

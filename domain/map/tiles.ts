@@ -1,4 +1,4 @@
-import {type Box, expandBox, getBoxSize, type Size} from './box';
+import {type Box, expandBox, getBoxCentre, getBoxSize, type Size} from './box';
 import {type Camera, getRenderBox} from './camera';
 
 const TILE_SIZE = 256;
@@ -8,12 +8,15 @@ const OVERVIEW_SIZE = 512;
 const OVERVIEW_MARGIN_M = 150;
 
 /** A part of the scene, drawn at `scale` points per metre. */
-export interface MapTile extends Box {
-  key: string;
+export interface TileArea extends Box {
   scale: number;
 }
 
-/** Tiles are drawn at the camera's exact scale. Panning keeps the tiles that stay in view. */
+interface MapTile extends TileArea {
+  key: string;
+}
+
+/** At the camera's exact scale, the nearest to its centre first. Panning keeps the tiles that stay in view. */
 export function listVisibleTiles(camera: Camera, size: Size): MapTile[] {
   const {scale} = camera;
   const {minX, minY, maxX, maxY} = getRenderBox(camera, size);
@@ -27,7 +30,7 @@ export function listVisibleTiles(camera: Camera, size: Size): MapTile[] {
       column += 1
     ) {
       tiles.push({
-        key: `${column}:${row}`,
+        key: `${scale}:${column}:${row}`,
         scale,
         minX: column * sideM,
         minY: row * sideM,
@@ -36,16 +39,21 @@ export function listVisibleTiles(camera: Camera, size: Size): MapTile[] {
       });
     }
   }
-  return tiles;
+  const getCameraDistanceM = (tile: MapTile): number => {
+    const {x, y} = getBoxCentre(tile);
+    return Math.hypot(x - camera.x, y - camera.y);
+  };
+  return tiles.sort(
+    (first, second) => getCameraDistanceM(first) - getCameraDistanceM(second),
+  );
 }
 
 /** The whole grounds at a low resolution. It shows wherever a gesture outruns the other tiles. */
-export function getOverviewTile(groundsBox: Box): MapTile {
+export function getOverviewTile(groundsBox: Box): TileArea {
   const box = expandBox(groundsBox, OVERVIEW_MARGIN_M);
   const {width, height} = getBoxSize(box);
   return {
     ...box,
-    key: 'overview',
     scale: OVERVIEW_SIZE / Math.max(width, height),
   };
 }

@@ -56,13 +56,13 @@ body {
 }
 
 /* react-native-safe-area-context reads the insets from the padding of this element. */
-body > [style*='safe-area-inset-top'] {
+body > div:not([id]):empty {
   padding-top: var(--inset-top) !important;
   padding-bottom: var(--inset-bottom) !important;
 }
 
 /* A covered screen keeps its layout, as on a phone. At zero height, FlashList mounts every row and loses its offset. */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true']:has(> * [role='tablist']) {
   display: flex !important;
   visibility: hidden;
 }
@@ -70,4 +70,9 @@ body > [style*='safe-area-inset-top'] {
 /* Unlike a phone, a browser scrolls a box with hidden overflow, which would displace a sheet. */
 [role='dialog'] > div {
   overflow: clip !important;
+}
+
+/* A phone draws each tile of the map into a bitmap once. A browser would draw it again on every frame. */
+[aria-label='Map of the grounds'] svg {
+  will-change: transform;
 }

@@ -11,12 +11,7 @@ interface StageStyle {
   strokeWidth: number;
 }
 
-export function getStageStyle(
-  theme: Theme,
-  rank: number,
-  isSelected: boolean,
-): StageStyle {
-  const color = theme.getCategoricalColor(rank);
+export function getStageStyle(color: string, isSelected: boolean): StageStyle {
   return {
     fillColor: applyOpacity(color, isSelected ? 0.3 : 0.17),
     strokeColor: color,

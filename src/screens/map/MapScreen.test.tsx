@@ -108,6 +108,7 @@ describe('friends', () => {
         [MINA, JONAS].map(({uid}) => ({uid, ...buildPoint(200, 0)})),
       ),
     );
+    await advanceRenderedTime();
 
     await activateMarker(/ and .*, just now/);
 
@@ -121,6 +122,7 @@ describe('friends', () => {
     const app = await renderMap({friends: [MINA]});
 
     await act(() => showFriendFixes(app, [{at: parseTime(time)}]));
+    await advanceRenderedTime();
 
     expect(screen.getByText(label, {includeHiddenElements: true})).toHaveStyle({
       color,

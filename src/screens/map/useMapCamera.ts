@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import {
@@ -31,10 +31,9 @@ interface MapCamera {
 /** Keeps the store's camera focus in view, until the user moves the map. */
 export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
   const dispatch = useAppDispatch();
-  const goal = useSelectorWhile(
-    selectIsMapVisible,
-    selectCameraGoal,
-    shallowEqual,
+  // Deferred, because the same action often opens or closes a sheet.
+  const goal = useDeferredValue(
+    useSelectorWhile(selectIsMapVisible, selectCameraGoal, shallowEqual),
   );
   const [camera, setCamera] = useState<SourcedCamera>(() => ({
     ...frameGrounds(scene, viewport),

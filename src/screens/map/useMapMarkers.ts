@@ -6,11 +6,14 @@ import {buildFriendMarkers} from '../../../domain/map/markers/friendMarkers';
 import type {MapMarker} from '../../../domain/map/markers/marker';
 import {layOutMarkers} from '../../../domain/map/markers/markerLayout';
 import type {MapScene} from '../../../domain/map/scene';
+import {useIncrementalItems} from '../../hooks/useIncrementalItems';
 import {useSelectorWhile} from '../../hooks/useSelectorWhile';
 import {selectMarkerSources} from '../../state/map/markerSelectors';
 import {selectIsMapVisible} from '../../state/map/selectors';
 
-/** Inputs are deferred, so that mounting markers delays neither the first frame, a sheet nor the camera. */
+const MARKERS_PER_FRAME = 4;
+
+/** In drawing order. Inputs are deferred, so that the layout delays neither the first frame, a sheet nor the camera. */
 export function useMapMarkers(
   scene: MapScene,
   latestCamera: Camera,
@@ -20,7 +23,7 @@ export function useMapMarkers(
   const sources = useDeferredValue(
     useSelectorWhile(selectIsMapVisible, selectMarkerSources),
   );
-  return useMemo(() => {
+  const markers = useMemo(() => {
     if (!camera) {
       return [];
     }
@@ -39,4 +42,6 @@ export function useMapMarkers(
       fixedMarkers: [...pointMarkers, ...friendMarkers],
     });
   }, [scene, camera, sources, width, height]);
+  const shownMarkers = useIncrementalItems(markers, MARKERS_PER_FRAME);
+  return [...shownMarkers].reverse();
 }

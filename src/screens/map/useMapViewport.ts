@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {
   useSafeAreaFrame,
@@ -35,7 +35,7 @@ function useMeasuredHeight(estimate: number): [number, LayoutHandler] {
 export function useMapViewport(): MapViewport {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const sheetHeight = useAppSelector(selectSheetHeight);
+  const sheetHeight = useDeferredValue(useAppSelector(selectSheetHeight));
   const [height, onMapLayout] = useMeasuredHeight(
     frame.height - TAB_BAR_HEIGHT - insets.bottom,
   );

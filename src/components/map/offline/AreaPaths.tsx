@@ -3,9 +3,10 @@ import {Path} from 'react-native-svg';
 
 import {listSymbolPoints} from '../../../../domain/map/areaSymbols';
 import type {AreaShape} from '../../../../domain/map/scene';
+import type {TileArea} from '../../../../domain/map/tiles';
 import {getMapPalette} from '../../../theme/mapPalette';
 import {useTheme} from '../../../theme/useTheme';
-import {formatPoint, formatPolygon, type TileArea} from './svgPaths';
+import {formatPoint, formatPolygon} from './svgPaths';
 
 /** In points at a scale of 1. Symbols grow with the square root of the scale, up to the limit. */
 const SYMBOL_RADIUS = 5.5;

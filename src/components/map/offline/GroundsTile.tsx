@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Rect} from 'react-native-svg';
 
 import {getBoxCentre, getBoxSize} from '../../../../domain/map/box';
+import type {TileArea} from '../../../../domain/map/tiles';
 import type {MapViewProps} from '../../../services/mapView';
 import {getMapPalette} from '../../../theme/mapPalette';
 import {useTheme} from '../../../theme/useTheme';
@@ -14,7 +15,7 @@ import {
 import {AreaPaths} from './AreaPaths';
 import {OutlinedLine} from './OutlinedLine';
 import {StagePaths} from './StagePaths';
-import {formatLine, isInTile, type TileArea} from './svgPaths';
+import {formatLine, isInTile} from './svgPaths';
 
 const PATH_WIDTH_M = 6;
 const MIN_PATH_WIDTH = 2.5;
@@ -40,7 +41,6 @@ export const GroundsTile = memo(function GroundsTileContent({
   const tileStyle = {
     left: -width / 2,
     top: -height / 2,
-
     transform: [
       {translateX: centre.x},
       {translateY: centre.y},
@@ -79,16 +79,11 @@ export const GroundsTile = memo(function GroundsTileContent({
               outlineWidthM={1 / scale}
             />
           )}
-          {scene.stages
-            .filter(stage => isInTile(stage, tile))
-            .map(stage => (
-              <StagePaths
-                key={stage.id}
-                stage={stage}
-                scale={scale}
-                isSelected={stage.id === selectedStageId}
-              />
-            ))}
+          <StagePaths
+            stages={scene.stages.filter(stage => isInTile(stage, tile))}
+            scale={scale}
+            selectedStageId={selectedStageId}
+          />
           {route && (
             <OutlinedLine
               pathData={formatLine(route)}

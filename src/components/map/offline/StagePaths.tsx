@@ -1,6 +1,7 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 
+import {groupByKey} from '../../../../domain/collections';
 import type {StageShape} from '../../../../domain/map/scene';
 import {getMapPalette} from '../../../theme/mapPalette';
 import {useTheme} from '../../../theme/useTheme';
@@ -9,25 +10,26 @@ import {formatPolygon} from './svgPaths';
 
 const GLOW_WIDTH_FACTOR = 5;
 
-interface StagePathsProps {
-  stage: StageShape;
+interface StageGroupProps {
+  stages: readonly StageShape[];
   scale: number;
+  color: string;
   isSelected: boolean;
 }
 
-/** The first path hides the trees and paths under the stage's translucent fill. */
-export const StagePaths = memo(function StagePathsContent({
-  stage,
+/** The first path hides the trees and paths under the translucent fill. */
+function StageGroup({
+  stages,
   scale,
+  color,
   isSelected,
-}: StagePathsProps): ReactElement {
+}: StageGroupProps): ReactElement {
   const theme = useTheme();
   const {fillColor, strokeColor, strokeWidth} = getStageStyle(
-    theme,
-    stage.rank,
+    color,
     isSelected,
   );
-  const pathData = formatPolygon(stage);
+  const pathData = stages.map(formatPolygon).join('');
   return (
     <>
       <Path
@@ -44,4 +46,45 @@ export const StagePaths = memo(function StagePathsContent({
       />
     </>
   );
-});
+}
+
+interface StagePathsProps {
+  stages: readonly StageShape[];
+  scale: number;
+  selectedStageId: string | null;
+}
+
+/** Each `Path` is a native view, so the stages of one colour share theirs. */
+export function StagePaths({
+  stages,
+  scale,
+  selectedStageId,
+}: StagePathsProps): ReactElement {
+  const {getCategoricalColor} = useTheme();
+  const selectedStage = stages.find(({id}) => id === selectedStageId);
+  const stagesByColor = groupByKey(
+    stages.filter(stage => stage !== selectedStage),
+    stage => getCategoricalColor(stage.rank),
+  );
+  return (
+    <>
+      {Array.from(stagesByColor, ([color, group]) => (
+        <StageGroup
+          key={color}
+          stages={group}
+          scale={scale}
+          color={color}
+          isSelected={false}
+        />
+      ))}
+      {selectedStage && (
+        <StageGroup
+          stages={[selectedStage]}
+          scale={scale}
+          color={getCategoricalColor(selectedStage.rank)}
+          isSelected
+        />
+      )}
+    </>
+  );
+}

@@ -1,17 +1,22 @@
-import {type ReactElement, useDeferredValue} from 'react';
+import {type ReactElement, useMemo} from 'react';
 
-import type {Camera} from '../../../../domain/map/camera';
 import {getOverviewTile, listVisibleTiles} from '../../../../domain/map/tiles';
+import {useIncrementalItems} from '../../../hooks/useIncrementalItems';
 import type {MapViewProps} from '../../../services/mapView';
 import {GroundsTile} from './GroundsTile';
 import {isInTile} from './svgPaths';
+
+const TILES_PER_FRAME = 2;
 
 type TileLayerProps = Pick<
   MapViewProps,
   'scene' | 'camera' | 'viewport' | 'route' | 'selectedStageId'
 >;
 
-/** Android rasterises each SVG into one bitmap, so the grounds are drawn as small tiles. */
+/**
+ * Android rasterises each SVG into one bitmap, so the grounds are drawn as small tiles. The
+ * overview and the previous tiles scale with the camera until the new ones cover them.
+ */
 export function TileLayer({
   scene,
   camera,
@@ -19,28 +24,26 @@ export function TileLayer({
   route,
   selectedStageId,
 }: TileLayerProps): ReactElement {
-  // The old tiles, or at first the overview, scale with the camera until the new ones have rendered.
-  const drawnCamera = useDeferredValue<Camera | null>(camera, null);
-  const selectedStage = scene.stages.find(({id}) => id === selectedStageId);
-  const tiles = [
-    getOverviewTile(scene.groundsBox),
-    ...(drawnCamera ? listVisibleTiles(drawnCamera, viewport) : []),
-  ];
+  const visibleTiles = useMemo(() => {
+    const stage = scene.stages.find(({id}) => id === selectedStageId);
+    // A tile receives only what lies on it, so that the other tiles do not render again.
+    return listVisibleTiles(camera, viewport).map(tile => ({
+      ...tile,
+      route: route && isInTile(route, tile) ? route : null,
+      selectedStageId: stage && isInTile(stage, tile) ? stage.id : null,
+    }));
+  }, [scene, camera, viewport, route, selectedStageId]);
+  const tiles = useIncrementalItems(visibleTiles, TILES_PER_FRAME);
   return (
     <>
-      {tiles.map(({key, ...tile}) => (
-        // A tile receives only what lies on it, so that the other tiles do not render again.
-        <GroundsTile
-          key={key}
-          {...tile}
-          scene={scene}
-          route={route && isInTile(route, tile) ? route : null}
-          selectedStageId={
-            selectedStage && isInTile(selectedStage, tile)
-              ? selectedStageId
-              : null
-          }
-        />
+      <GroundsTile
+        {...getOverviewTile(scene.groundsBox)}
+        scene={scene}
+        route={null}
+        selectedStageId={null}
+      />
+      {[...tiles].reverse().map(({key, ...tile}) => (
+        <GroundsTile key={key} {...tile} scene={scene} />
       ))}
     </>
   );

@@ -1,15 +1,12 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 
-import {type Box, expandBox, intersectsBox} from '../../../../domain/map/box';
+import {expandBox, intersectsBox} from '../../../../domain/map/box';
 import type {Shape} from '../../../../domain/map/scene';
+import type {TileArea} from '../../../../domain/map/tiles';
 import type {PlanarPoint} from '../../../../domain/routing/pathGraph';
 
 /** How far a stroke or a symbol can reach beyond its shape, in points. */
 const MAX_OVERHANG = 12;
-
-export interface TileArea extends Box {
-  scale: number;
-}
 
 export function isInTile(shape: Shape, tile: TileArea): boolean {
   return intersectsBox(shape.box, expandBox(tile, MAX_OVERHANG / tile.scale));

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useCallback} from 'react';
+import {memo, type ReactElement, useCallback, useDeferredValue} from 'react';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
 import {findMarkerAt} from '../../../../domain/map/markers/markerGeometry';
@@ -35,12 +35,17 @@ export const MapCanvas = memo(function MapCanvasContent(
   const dispatch = useAppDispatch();
   const {MapView, onError} = useMapView();
   const markers = useMapMarkers(scene, camera, viewport);
-  const route = useSelectorWhile(selectIsMapVisible, selectRouteShape);
+  // The route and the stage are deferred, because the same action opens or closes a sheet.
+  const route = useDeferredValue(
+    useSelectorWhile(selectIsMapVisible, selectRouteShape),
+  );
   const accuracyCircle = useSelectorWhile(
     selectIsMapVisible,
     selectAccuracyCircle,
   );
-  const selectedStageId = useAppSelector(selectSelectedStageId);
+  const selectedStageId = useDeferredValue(
+    useAppSelector(selectSelectedStageId),
+  );
   const onMarkerActivate = useCallback(
     (marker: MapMarker) => dispatch(activateMarker(marker)),
     [dispatch],

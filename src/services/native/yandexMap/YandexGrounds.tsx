@@ -52,7 +52,10 @@ export const YandexGrounds = memo(function YandexGroundsContent({
         <Polygon
           key={stage.id}
           points={listPoints(stage)}
-          {...getStageStyle(theme, stage.rank, stage.id === selectedStageId)}
+          {...getStageStyle(
+            theme.getCategoricalColor(stage.rank),
+            stage.id === selectedStageId,
+          )}
           zIndex={Z_INDEXES.stage}
         />
       ))}
