@@ -17,7 +17,8 @@ import {selectVisibleRouteName} from '../navigation/selectors';
 import {enableSharingForFirstRequest} from '../sharing/thunks';
 import {startUploader} from '../sync/uploader';
 import {showErrorToast} from '../toast/slice';
-import type {AppThunk} from '../types';
+import type {AppThunk, RootState} from '../types';
+import {findSendableCommand, getCommandTarget} from './commandOrder';
 import {selectIsCommandQueued} from './selectors';
 import {
   codeEntryFinished,
@@ -29,6 +30,7 @@ import {
   peerCommandConfirmed,
   requestConfirmed,
   selectQueuedCommands,
+  selectUidsRevokedAfterCode,
 } from './slice';
 
 const REFUSAL_MESSAGE = 'Couldn’t update your friends. Nothing was changed.';
@@ -54,17 +56,26 @@ function sendCode(friendCode: string, ownUid: string): AppThunk<Promise<void>> {
       dispatch(codeRejected({friendCode, error: result.outcome}));
       return;
     }
-    dispatch(requestConfirmed(result.link));
     dispatch(codeEntryFinished(friendCode));
+    const peer = getLinkPeer(result.link, ownUid);
     // A retry of a request whose response was lost reports `alreadyPending`, not `sent`.
-    if (result.link.requester === ownUid) {
+    const isOwnRequest = result.link.requester === ownUid;
+    if (selectUidsRevokedAfterCode(getState(), friendCode).includes(peer.uid)) {
+      // The revocation did not wait for this request, so the server may have applied it first.
+      if (isOwnRequest && result.link.status === 'pending') {
+        dispatch(commandQueued({kind: 'remove', peerUid: peer.uid}));
+      }
+      return;
+    }
+    dispatch(requestConfirmed(result.link));
+    if (isOwnRequest) {
       dispatch(enableSharingForFirstRequest());
     }
     if (
       result.outcome !== 'sent' &&
       selectVisibleRouteName(getState()) === 'Friends'
     ) {
-      dispatch(openPeerChanged(getLinkPeer(result.link, ownUid).uid));
+      dispatch(openPeerChanged(peer.uid));
     }
   };
 }
@@ -90,7 +101,7 @@ function sendCommand(
   command: FriendCommand,
   owner: DocumentOwner,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {crashReporter}) => {
+  return async (dispatch, getState, {crashReporter}) => {
     try {
       await dispatch(
         command.kind === 'request'
@@ -106,25 +117,32 @@ function sendCommand(
       crashReporter.reportError(error, 'sendFriendCommand');
       dispatch(showErrorToast(REFUSAL_MESSAGE));
     }
-    dispatch(commandDequeued(command));
+    // Compares by identity: an equal command that was queued during the request must be sent too.
+    if (selectQueuedCommands(getState()).includes(command)) {
+      dispatch(commandDequeued(command));
+    }
   };
 }
 
-/** Sends the queued commands in order, one at a time. */
-export function startCommandUpload(context: ListenerContext): void {
+/** Sends the queued commands about `target` in order, one at a time. */
+function startTargetUploader(context: ListenerContext, target: string): void {
   // The uploader restarts on a reconnect. A duplicate of a request in flight could undo a later command.
   let requestInFlight: Promise<void> | null = null;
+
+  function selectNextCommand(state: RootState): FriendCommand | null {
+    return findSendableCommand(selectQueuedCommands(state), target);
+  }
 
   startUploader(context, {
     name: 'sendFriendCommand',
     selectIsAllowed: state =>
       selectIsSessionOnline(state) && !selectIsProfileUploadPending(state),
     selectPendingKey: state => {
-      const [command] = selectQueuedCommands(state);
+      const command = selectNextCommand(state);
       return command ? getCommandKey(command) : null;
     },
     uploadValue: owner => async (dispatch, getState) => {
-      const [command] = selectQueuedCommands(getState());
+      const command = selectNextCommand(getState());
       if (command) {
         requestInFlight ??= dispatch(sendCommand(command, owner)).finally(
           () => {
@@ -135,5 +153,19 @@ export function startCommandUpload(context: ListenerContext): void {
       }
     },
     refusalMessage: REFUSAL_MESSAGE,
+  });
+}
+
+/** Each target has its own uploader, so that a command that keeps failing does not block the others. */
+export function startCommandUpload(context: ListenerContext): void {
+  const startedTargets = new Set<string>();
+
+  context.watchState(selectQueuedCommands, commands => {
+    for (const target of commands.map(getCommandTarget)) {
+      if (!startedTargets.has(target)) {
+        startedTargets.add(target);
+        startTargetUploader(context, target);
+      }
+    }
   });
 }

@@ -14,6 +14,7 @@ import type {FriendLink} from '../../../domain/friends/schemas';
 import {selectIsSessionOnline, selectUid} from '../account/selectors';
 import {selectNowMinuteMs} from '../device/slice';
 import type {RootState} from '../types';
+import {isRevocation} from './commandOrder';
 import {selectQueuedCommands, selectRejectedCodes} from './slice';
 
 function listFriends(links: FriendLink[], ownUid: string | null): Friend[] {
@@ -35,9 +36,7 @@ export const selectFriendLinks = createSelector(
   [selectStoredLinks, selectQueuedCommands, selectUid],
   (links, commands, ownUid) => {
     const hiddenUids = commands.flatMap(command =>
-      command.kind === 'remove' || command.kind === 'decline'
-        ? command.peerUid
-        : [],
+      isRevocation(command) ? command.peerUid : [],
     );
     return links.filter(
       ({users}) =>

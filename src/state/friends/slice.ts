@@ -16,6 +16,7 @@ import {
   friendLinkSchema,
 } from '../../../domain/friends/schemas';
 import {accountReplaced} from '../account/slice';
+import {isRevocation} from './commandOrder';
 
 const rejectedCodeSchema = z.object({
   friendCode: z.string(),
@@ -27,6 +28,8 @@ export const storedFriendsSchema = z.object({
   links: z.array(friendLinkSchema),
   /** Oldest first. */
   queuedCommands: z.array(friendCommandSchema),
+  /** For each queued code, the users who were removed or declined after it was entered. */
+  revokedUidsByCode: z.record(z.string(), z.array(z.string())).default({}),
   /** Codes that the server rejected after they had left the entry field. */
   rejectedCodes: z.array(rejectedCodeSchema),
 });
@@ -35,13 +38,14 @@ interface FriendsState extends z.infer<typeof storedFriendsSchema> {
   codeEntry: {text: string; error: CodeError | null};
   /** The friend or request whose sheet is open. */
   openPeerUid: string | null;
-  /** The last attempt to send a command did not reach the server. */
+  /** An attempt to send a command has failed since the queue was last empty. */
   isQueueDelayed: boolean;
 }
 
 const initialState: FriendsState = {
   links: [],
   queuedCommands: [],
+  revokedUidsByCode: {},
   rejectedCodes: [],
   codeEntry: {text: '', error: null},
   openPeerUid: null,
@@ -56,6 +60,18 @@ function removeCommand(state: FriendsState, command: FriendCommand): void {
   state.queuedCommands = state.queuedCommands.filter(
     queued => getCommandKey(queued) !== getCommandKey(command),
   );
+  if (command.kind === 'request') {
+    delete state.revokedUidsByCode[command.friendCode];
+  }
+}
+
+function recordRevocation(state: FriendsState, peerUid: string): void {
+  for (const command of state.queuedCommands) {
+    if (command.kind === 'request') {
+      const revokedUids = state.revokedUidsByCode[command.friendCode] ?? [];
+      state.revokedUidsByCode[command.friendCode] = [...revokedUids, peerUid];
+    }
+  }
 }
 
 const friendsSlice = createSlice({
@@ -94,13 +110,16 @@ const friendsSlice = createSlice({
     commandQueued: (state, action: PayloadAction<FriendCommand>) => {
       removeCommand(state, action.payload);
       state.queuedCommands.push(action.payload);
+      if (isRevocation(action.payload)) {
+        recordRevocation(state, action.payload.peerUid);
+      }
     },
     commandDelayed: state => {
       state.isQueueDelayed = state.queuedCommands.length > 0;
     },
     commandDequeued: (state, action: PayloadAction<FriendCommand>) => {
       removeCommand(state, action.payload);
-      state.isQueueDelayed = false;
+      state.isQueueDelayed &&= state.queuedCommands.length > 0;
     },
     codeTextChanged: (state, action: PayloadAction<string>) => {
       state.codeEntry = {text: stripInvitation(action.payload), error: null};
@@ -135,6 +154,8 @@ const friendsSlice = createSlice({
     /** Until a removal reaches the server, the removed friend can read every new upload. */
     selectHasQueuedRemoval: state =>
       state.queuedCommands.some(({kind}) => kind === 'remove'),
+    selectUidsRevokedAfterCode: (state, friendCode: string) =>
+      state.revokedUidsByCode[friendCode] ?? [],
     selectRejectedCodes: state => state.rejectedCodes,
     selectCodeEntry: state => state.codeEntry,
     selectOpenPeerUid: state => state.openPeerUid,
@@ -158,6 +179,7 @@ export const {
 export const {
   selectQueuedCommands,
   selectHasQueuedRemoval,
+  selectUidsRevokedAfterCode,
   selectRejectedCodes,
   selectCodeEntry,
   selectOpenPeerUid,
