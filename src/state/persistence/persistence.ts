@@ -4,6 +4,7 @@ import type {z} from 'zod';
 
 import type {Services} from '../../services/services';
 import {rootReducer, type RootState} from '../rootReducer';
+import {writeWithReservedSpace} from './reservedSpace';
 import {storedStateSchema} from './storedSlices';
 import {
   getSliceKey,
@@ -17,6 +18,7 @@ type SliceName = z.infer<typeof sliceNameSchema>;
 
 interface Persistence {
   enhancer: StoreEnhancer;
+  /** Also reserves space again, without waiting for that. */
   flushState(state: RootState): Promise<void>;
   /** Call after rehydration, which would discard an earlier message. */
   reportUnreadableSlices(): void;
@@ -55,7 +57,7 @@ export function createPersistence(
     } catch (error) {
       hasUnreadableSlice = true;
       crashReporter.reportError(error, `parseSlice:${name}`);
-      await storage.setItem(`unreadable/${name}`, text);
+      await writeWithReservedSpace(storage, `unreadable/${name}`, text);
       return null;
     }
   }
@@ -101,7 +103,9 @@ export function createPersistence(
     ),
     flushState: state => {
       sliceNameSchema.options.forEach(name => writeSlice(name, state[name]));
-      return writeQueue.flushWrites();
+      const flushCompletion = writeQueue.flushWrites();
+      writeQueue.enqueueSpaceReservation();
+      return flushCompletion;
     },
     reportUnreadableSlices: () => {
       if (hasUnreadableSlice) {

@@ -1,11 +1,14 @@
 import {SECOND_MS} from '../../../domain/time/units';
 import type {KeyValueStorage} from '../../services/deviceServices';
+import {reserveSpace, writeWithReservedSpace} from './reservedSpace';
 
 const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 export interface WriteQueue {
   /** Replaces any pending write of `key`, and skips a value equal to the previous one. */
   enqueueWrite(key: string, value: string): void;
+  /** Runs between writes, so that it cannot take the space that a write has just released. */
+  enqueueSpaceReservation(): void;
   flushWrites(): Promise<void>;
   stopWrites(): void;
 }
@@ -30,7 +33,7 @@ export function createWriteQueue(
         continue;
       }
       try {
-        await storage.setItem(key, value);
+        await writeWithReservedSpace(storage, key, value);
         writtenValues.set(key, value);
       } catch (error) {
         errors.push(error);
@@ -56,6 +59,9 @@ export function createWriteQueue(
     enqueueWrite: (key, value) => {
       latestValues.set(key, value);
       flushWrites();
+    },
+    enqueueSpaceReservation: () => {
+      lastFlush = lastFlush.then(() => reserveSpace(storage));
     },
     stopWrites: () => {
       isStopped = true;
