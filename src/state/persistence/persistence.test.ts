@@ -1,4 +1,5 @@
 import {parseTime} from '../../../tests/support/festivalBuilders';
+import {dropPin} from '../../../tests/support/pinsApp';
 import {
   advanceTime,
   launchApp,
@@ -6,8 +7,10 @@ import {
   relaunchApp,
 } from '../../../tests/support/testApp';
 import {selectDisplayName} from '../account/selectors';
+import {toggleFavourite} from '../favourites/thunks';
+import {checkLineupUpdates} from '../lineupUpdates/thunks';
 import {selectSettings, settingsChanged} from '../settings/slice';
-import {selectToast} from '../toast/slice';
+import {dismissToast, selectToast} from '../toast/slice';
 
 let app;
 
@@ -22,6 +25,14 @@ async function enableSaverMode() {
 
 function getBatteryMode({store}) {
   return selectSettings(store.getState()).batteryMode;
+}
+
+function getToastMessage() {
+  return selectToast(app.store.getState())?.message ?? null;
+}
+
+function dismissCurrentToast() {
+  app.store.dispatch(dismissToast(selectToast(app.store.getState()).id));
 }
 
 it('restores a slice after a relaunch', async () => {
@@ -60,31 +71,44 @@ describe.each([
   });
 
   it('tells the user', () => {
-    expect(selectToast(app.store.getState()).message).toMatch(
-      /couldn’t be read/,
+    expect(getToastMessage()).toMatch(/couldn’t be read/);
+  });
+});
+
+describe('when the read of a slice throws', () => {
+  beforeEach(async () => {
+    await enableSaverMode();
+    app.store.stopListeners();
+    const {storage} = app.services;
+    const failingStorage = {
+      ...storage,
+      getItem: key =>
+        key === 'slice/settings'
+          ? Promise.reject(new Error('database is locked'))
+          : storage.getItem(key),
+    };
+    const {store} = await launchApp({...app.services, storage: failingStorage});
+    app = {store, services: app.services};
+  });
+
+  it('never overwrites it', async () => {
+    expect(getBatteryMode(await relaunchApp(app))).toBe('saver');
+  });
+
+  it('tells the user', () => {
+    expect(getToastMessage()).toMatch(/couldn’t be read/);
+  });
+
+  it('tells the user that a change to it is not saved', async () => {
+    await enableSaverMode();
+
+    expect(getToastMessage()).toBe(
+      'Couldn’t save your latest changes. Restart Pennant and try again.',
     );
   });
 });
 
-it('never overwrites a slice whose read threw', async () => {
-  await enableSaverMode();
-  app.store.stopListeners();
-  const {storage} = app.services;
-  const failingStorage = {
-    ...storage,
-    getItem: key =>
-      key === 'slice/settings'
-        ? Promise.reject(new Error('database is locked'))
-        : storage.getItem(key),
-  };
-  const {store} = await launchApp({...app.services, storage: failingStorage});
-
-  expect(
-    getBatteryMode(await relaunchApp({store, services: app.services})),
-  ).toBe('saver');
-});
-
-describe('when storage is full', () => {
+describe('when every write fails', () => {
   let setItem;
 
   beforeEach(async () => {
@@ -95,9 +119,32 @@ describe('when storage is full', () => {
   });
 
   it('tells the user', () => {
-    expect(selectToast(app.store.getState()).message).toMatch(
-      /Free up some space/,
-    );
+    expect(getToastMessage()).toMatch(/Free up some space/);
+  });
+
+  it.each([
+    ['pin', () => dropPin(app)],
+    ['favourite', () => app.store.dispatch(toggleFavourite('odd-hours-set'))],
+  ])('tells the user again for a new %s', async (_kind, makeChange) => {
+    dismissCurrentToast();
+
+    await makeChange();
+    await advanceTime();
+
+    expect(getToastMessage()).toMatch(/Free up some space/);
+  });
+
+  it.each([
+    ['a retry', () => {}],
+    ['an update check', () => app.store.dispatch(checkLineupUpdates())],
+  ])('does not repeat the message for %s', async (_cause, startWrite) => {
+    dismissCurrentToast();
+    await advanceTime(1000);
+
+    await startWrite();
+    await advanceTime(5000);
+
+    expect(getToastMessage()).toBeNull();
   });
 
   it('writes the change once there is space', async () => {

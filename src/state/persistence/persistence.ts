@@ -16,6 +16,20 @@ import {createWriteQueue} from './writeQueue';
 const sliceNameSchema = storedStateSchema.keyof();
 type SliceName = z.infer<typeof sliceNameSchema>;
 
+/** The slices that the user's own actions change. The others also change with every position or check. */
+const USER_EDITED_SLICE_NAMES: SliceName[] = [
+  'account',
+  'favourites',
+  'friends',
+  'map',
+  'pins',
+  'settings',
+];
+
+function isUserEditedKey(key: string): boolean {
+  return USER_EDITED_SLICE_NAMES.map(getSliceKey).includes(key);
+}
+
 interface Persistence {
   enhancer: StoreEnhancer;
   /** Also reserves space again, without waiting for that. */
@@ -38,13 +52,18 @@ export function createPersistence(
   });
   /** Slices whose stored value could not be read or copied, and so must not be overwritten. */
   const readOnlySliceNames = new Set<SliceName>();
+  const discardedTexts = new Map<string, string>();
   let hasUnreadableSlice = false;
 
-  const writeQueue = createWriteQueue(storage, error => {
-    crashReporter.reportError(error, 'writeSlice');
-    showError(
-      'Couldn’t save your latest changes. Free up some space on your phone.',
-    );
+  const writeQueue = createWriteQueue(storage, failure => {
+    if (failure.isFirstFailure) {
+      crashReporter.reportError(failure.error, 'writeSlice');
+    }
+    if (failure.isFirstFailure || isUserEditedKey(failure.key)) {
+      showError(
+        'Couldn’t save your latest changes. Free up some space on your phone.',
+      );
+    }
   });
 
   async function readStoredFields(name: SliceName): Promise<object | null> {
@@ -73,17 +92,27 @@ export function createPersistence(
     }
   }
 
-  function writeSlice(name: SliceName, sliceState: object): void {
-    if (readOnlySliceNames.has(name)) {
-      return;
+  /** The first text of a key is the slice's initial state, not a change. */
+  function discardWrite(key: string, text: string): void {
+    const previousText = discardedTexts.get(key) ?? text;
+    discardedTexts.set(key, text);
+    if (text !== previousText && isUserEditedKey(key)) {
+      showError(
+        'Couldn’t save your latest changes. Restart Pennant and try again.',
+      );
     }
+  }
+
+  function writeSlice(name: SliceName, sliceState: object): void {
     const storedFields = Object.entries(sliceState).filter(
       ([field]) => field in storedStateSchema.shape[name].shape,
     );
-    writeQueue.enqueueWrite(
-      getSliceKey(name),
-      serializeStoredValue(Object.fromEntries(storedFields)),
-    );
+    const text = serializeStoredValue(Object.fromEntries(storedFields));
+    if (readOnlySliceNames.has(name)) {
+      discardWrite(getSliceKey(name), text);
+      return;
+    }
+    writeQueue.enqueueWrite(getSliceKey(name), text);
   }
 
   return {

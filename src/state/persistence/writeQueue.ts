@@ -4,6 +4,13 @@ import {reserveSpace, writeWithReservedSpace} from './reservedSpace';
 
 const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 
+interface WriteFailure {
+  key: string;
+  error: unknown;
+  /** No other failed write awaits a retry. */
+  isFirstFailure: boolean;
+}
+
 export interface WriteQueue {
   /** Replaces any pending write of `key`, and skips a value equal to the previous one. */
   enqueueWrite(key: string, value: string): void;
@@ -13,39 +20,42 @@ export interface WriteQueue {
   stopWrites(): void;
 }
 
-/** Writes in order and retries failed writes. `onFailure` runs once per run of failures. */
+/** Writes in order and retries failed writes. `onFailure` runs once per failed value. */
 export function createWriteQueue(
   storage: KeyValueStorage,
-  onFailure: (error: unknown) => void,
+  onFailure: (failure: WriteFailure) => void,
 ): WriteQueue {
   const latestValues = new Map<string, string>();
   const writtenValues = new Map<string, string>();
+  const failedValues = new Map<string, string>();
   let lastFlush = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isFailing = false;
   let isStopped = false;
+
+  async function writeValue(key: string, value: string): Promise<void> {
+    try {
+      await writeWithReservedSpace(storage, key, value);
+      writtenValues.set(key, value);
+      failedValues.delete(key);
+    } catch (error) {
+      if (failedValues.get(key) !== value) {
+        onFailure({key, error, isFirstFailure: failedValues.size === 0});
+        failedValues.set(key, value);
+      }
+    }
+  }
 
   async function writePendingValues(): Promise<void> {
     clearTimeout(retryTimer);
-    const errors: unknown[] = [];
     for (const [key, value] of latestValues) {
-      if (isStopped || writtenValues.get(key) === value) {
-        continue;
-      }
-      try {
-        await writeWithReservedSpace(storage, key, value);
-        writtenValues.set(key, value);
-      } catch (error) {
-        errors.push(error);
+      if (writtenValues.get(key) === value) {
+        failedValues.delete(key);
+      } else if (!isStopped) {
+        await writeValue(key, value);
       }
     }
-    const wasFailing = isFailing;
-    isFailing = errors.length > 0;
-    if (isFailing && !isStopped) {
+    if (failedValues.size > 0 && !isStopped) {
       retryTimer = setTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
-    }
-    if (isFailing && !wasFailing) {
-      onFailure(errors[0]);
     }
   }
 
