@@ -1,6 +1,7 @@
 import type {PushMessage} from '../../../domain/push/schemas';
 import type {DocumentOwner} from '../../services/backendServices';
 import type {ListenerContext} from '../listenerContext';
+import {reconcileStoredSharing} from '../sharing/fixDeletion';
 import {getPendingRevision} from '../sync/revision';
 import {startServerSubscription} from '../sync/serverSubscription';
 import {startUploader} from '../sync/uploader';
@@ -37,6 +38,7 @@ export function startAccountListeners(context: ListenerContext): void {
   startClockCorrection(context);
   startDeletionListeners(context);
 
+  dispatch(reconcileStoredSharing());
   watchState(selectChangedProfile, profile => {
     if (profile) {
       dispatch(profileQueued({profile, nowMs: services.clock.getNowMs()}));

@@ -66,6 +66,19 @@ function requeueProfile(): AppThunk {
   };
 }
 
+/**
+ * Slices are stored one by one, so the profile can say off while the switch still says on.
+ * Dispatch at launch, before the profile is derived from the switch.
+ */
+export function reconcileStoredSharing(): AppThunk {
+  return (dispatch, getState) => {
+    const {queuedProfile} = getState().account;
+    if (queuedProfile?.sharing === false && selectIsSharingActive(getState())) {
+      dispatch(sharingDisabled());
+    }
+  };
+}
+
 /** Each case makes `selectIsSharingActive` false; the profile upload then deletes the fix. */
 export function startFixDeletion({
   dispatch,
