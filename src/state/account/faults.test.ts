@@ -49,7 +49,7 @@ it('resumes a deletion when the app was killed with full storage', async () => {
   expect(selectAppPhase(store.getState())).toBe('firstLaunch');
 });
 
-describe.each(['slice/festival'])(
+describe.each(['slice/account', 'slice/festival'])(
   'when the app is killed during a deletion and %s is corrupt',
   key => {
     beforeEach(async () => {

@@ -54,9 +54,10 @@ describe.each([
   ['is truncated', '{"schemaVersion":1,"da'],
   ['has the wrong shape', '{"schemaVersion":1,"data":{"batteryMode":7}}'],
   ['comes from a newer release', '{"schemaVersion":2,"data":{}}'],
-])('when a stored slice %s', (_cause, storedText) => {
+])('when each copy of a slice %s', (_cause, storedText) => {
   beforeEach(async () => {
     await app.services.storage.setItem('slice/settings', storedText);
+    await app.services.storage.setItem('backup/settings', storedText);
     app = await relaunchApp(app);
   });
 

@@ -7,6 +7,7 @@ import {rootReducer, type RootState} from '../rootReducer';
 import {writeWithReservedSpace} from './reservedSpace';
 import {storedStateSchema} from './storedSlices';
 import {
+  getBackupKey,
   getSliceKey,
   parseStoredValue,
   serializeStoredValue,
@@ -66,19 +67,35 @@ export function createPersistence(
     }
   });
 
+  function parseStoredFields(name: SliceName, text: string): object | null {
+    try {
+      return parseStoredValue<object>(text, storedStateSchema.shape[name]);
+    } catch (error) {
+      crashReporter.reportError(error, `parseSlice:${name}`);
+      return null;
+    }
+  }
+
+  async function readBackupFields(name: SliceName): Promise<object | null> {
+    const text = await storage.getItem(getBackupKey(name));
+    const fields = text === null ? null : parseStoredFields(name, text);
+    if (!fields) {
+      hasUnreadableSlice = true;
+    }
+    return fields;
+  }
+
   async function readStoredFields(name: SliceName): Promise<object | null> {
     const text = await storage.getItem(getSliceKey(name));
     if (text === null) {
       return null;
     }
-    try {
-      return parseStoredValue<object>(text, storedStateSchema.shape[name]);
-    } catch (error) {
-      hasUnreadableSlice = true;
-      crashReporter.reportError(error, `parseSlice:${name}`);
-      await writeWithReservedSpace(storage, `unreadable/${name}`, text);
-      return null;
+    const fields = parseStoredFields(name, text);
+    if (fields) {
+      return fields;
     }
+    await writeWithReservedSpace(storage, `unreadable/${name}`, text);
+    return readBackupFields(name);
   }
 
   async function readSlice(name: SliceName): Promise<object> {
@@ -113,6 +130,10 @@ export function createPersistence(
       return;
     }
     writeQueue.enqueueWrite(getSliceKey(name), text);
+    // The server has no copy of a change that was made offline.
+    if (USER_EDITED_SLICE_NAMES.includes(name)) {
+      writeQueue.enqueueWrite(getBackupKey(name), text);
+    }
   }
 
   return {

@@ -22,3 +22,7 @@ export function parseStoredValue<Data>(
 export function getSliceKey(sliceName: string): string {
   return `slice/${sliceName}`;
 }
+
+export function getBackupKey(sliceName: string): string {
+  return `backup/${sliceName}`;
+}
