@@ -11,6 +11,7 @@ import {
 } from '../../../tests/support/testApp';
 import {
   buildFriendLink,
+  buildUser,
   JONAS,
   MINA,
   OWN_UID,
@@ -102,6 +103,25 @@ it('sends a command once the previous one about that user has finished', async (
 
   expect(listRemovedUids()).toEqual(['jonas-uid']);
 });
+
+it.each([
+  [49, 1],
+  [50, 0],
+])(
+  'with %i friends, sends %i accepts ahead of an earlier removal',
+  async (friendCount, expectedCount) => {
+    const friendUids = Array.from(
+      {length: friendCount},
+      (_, index) => `friend${index}`,
+    );
+    app.services.account.watchUser.emitValue(buildUser({friendUids}));
+    deferNextCall(friends.removeLink);
+
+    await queueCommands(REMOVE_MINA, ACCEPT_JONAS);
+
+    expect(friends.acceptRequest).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('keeps a failing command delayed when another one succeeds', async () => {
   await queueCommands(ACCEPT_JONAS);

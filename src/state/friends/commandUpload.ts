@@ -11,6 +11,7 @@ import {
   selectIsProfileUploadPending,
   selectIsSessionOnline,
   selectSessionUid,
+  selectUser,
 } from '../account/selectors';
 import type {ListenerContext} from '../listenerContext';
 import {selectVisibleRouteName} from '../navigation/selectors';
@@ -130,7 +131,11 @@ function startTargetUploader(context: ListenerContext, target: string): void {
   let requestInFlight: Promise<void> | null = null;
 
   function selectNextCommand(state: RootState): FriendCommand | null {
-    return findSendableCommand(selectQueuedCommands(state), target);
+    return findSendableCommand(
+      selectQueuedCommands(state),
+      target,
+      selectUser(state)?.friendUids.length ?? 0,
+    );
   }
 
   startUploader(context, {
