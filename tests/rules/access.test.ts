@@ -38,6 +38,7 @@ const SERVER_ONLY_PATHS = [
   'arrivalCooldowns',
   'rateLimits',
   'pinAlerts',
+  'accountDeletions',
   'unknownCollection',
 ].map(collectionId => `${collectionId}/owner`);
 

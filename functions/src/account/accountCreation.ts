@@ -6,6 +6,7 @@ import {type CallContext, runTransaction} from '../context';
 import {reserveFriendCode} from '../friends/friendCodes';
 import {generateProximityKeyHex} from '../friends/sharedDocuments';
 import {findAuthRecord} from './authRecords';
+import {getDeletionMarkers} from './deletionMarkers';
 import {getUserRef, readUser} from './users';
 
 function findOrCreateUser(
@@ -18,8 +19,13 @@ function findOrCreateUser(
     if (existingUser && !existingUser.isDeleting) {
       return existingUser;
     }
+    // The read locks the marker, so a deletion that starts now waits for this commit and sees it.
+    const marker = await context.transaction.get(
+      getDeletionMarkers(context).doc(uid),
+    );
+    const isDeleting = marker.exists || existingUser?.isDeleting;
     const authRecord = await findAuthRecord(call);
-    if (existingUser?.isDeleting || !authRecord || authRecord.disabled) {
+    if (isDeleting || !authRecord || authRecord.disabled) {
       throw new HttpsError(
         'unauthenticated',
         'the account of the caller has been deleted',

@@ -6,6 +6,7 @@ import {
   revokeFriendAccess,
 } from '../friends/sharedDocuments';
 import {findAuthRecord} from './authRecords';
+import {getDeletionMarkers} from './deletionMarkers';
 import {getUserRef, readUser} from './users';
 
 /** Sets `isDeleting`, deletes what friends can read, and resolves to the uids of those friends. */
@@ -60,31 +61,45 @@ async function deleteQueryResults(query: Query): Promise<void> {
 
 /** Every step is idempotent, so a second call completes a deletion that failed halfway. */
 export async function deleteAccount(call: CallContext): Promise<void> {
-  const {auth, uid} = call;
+  const {auth, uid, nowMs} = call;
+  const markerRef = getDeletionMarkers(call).doc(uid);
+  await markerRef.set({attemptedAt: nowMs});
+
   for (const friendUid of await startDeletion(call)) {
     await removeFromFriend(call, friendUid);
   }
   await Promise.all(listQueriesNamingUser(call).map(deleteQueryResults));
-
-  if (!(await findAuthRecord(call))) {
-    await getUserRef(call, uid).delete();
-    return;
-  }
-  // `createUser` refuses a disabled record, so it cannot recreate the document between these steps.
-  await auth.updateUser(uid, {disabled: true});
   await getUserRef(call, uid).delete();
-  await auth.deleteUser(uid);
+  if (await findAuthRecord(call)) {
+    await auth.deleteUser(uid);
+  }
+
+  await markerRef.delete();
+}
+
+async function listUidsBeingDeleted(context: ServerContext): Promise<string[]> {
+  const results = await Promise.all([
+    getDeletionMarkers(context).get(),
+    // A stored user can have `isDeleting` and no marker.
+    context.firestore.collection('users').where('isDeleting', '==', true).get(),
+  ]);
+  const documents = results.flatMap(result => result.docs);
+  return [...new Set(documents.map(document => document.id))];
 }
 
 /** Completes the deletions that failed halfway and that no phone has retried. */
 export async function resumeAccountDeletions(
   context: ServerContext,
 ): Promise<void> {
-  const {docs} = await context.firestore
-    .collection('users')
-    .where('isDeleting', '==', true)
-    .get();
-  for (const {id} of docs) {
-    await deleteAccount({...context, uid: id});
+  const uids = await listUidsBeingDeleted(context);
+  const errors: unknown[] = [];
+  for (const uid of uids) {
+    await deleteAccount({...context, uid}).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `${errors.length} of ${uids.length} account deletions failed`,
+    );
   }
 }

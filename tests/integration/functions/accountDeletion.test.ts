@@ -1,5 +1,3 @@
-import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
-
 import {createUser} from '../../../functions/src/account/accountCreation';
 import {
   deleteAccount,
@@ -25,6 +23,7 @@ import {
   buildPinOf,
   buildSharedDocuments,
 } from '../support/documentBuilders';
+import {findPathsContaining} from '../support/documentSearch';
 import {
   auth,
   buildCall,
@@ -45,25 +44,6 @@ const STATS_REPORT = {
   festivalId: 'harrowfield',
   totals: {stagesVisited: [], distanceM: 0, mainStageMinutes: 180},
 };
-
-/** The paths of all documents, at any depth, whose path or data contains `text`. */
-async function findPathsContaining(
-  text: string,
-  parent: Firestore | DocumentReference = firestore,
-): Promise<string[]> {
-  const collections = await parent.listCollections();
-  const refs = await Promise.all(
-    collections.map(collection => collection.listDocuments()),
-  );
-  const paths = await Promise.all(
-    refs.flat().map(async ref => {
-      const content = JSON.stringify([ref.path, (await ref.get()).data()]);
-      const nestedPaths = await findPathsContaining(text, ref);
-      return content.includes(text) ? [ref.path, ...nestedPaths] : nestedPaths;
-    }),
-  );
-  return paths.flat();
-}
 
 async function runTriggers(uid: string) {
   const fix = {...buildFixOf(uid, NOW_MS), stageId: 'foundry'};
