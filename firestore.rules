@@ -147,6 +147,13 @@ service cloud.firestore {
           && data.isDeleted == true;
       }
 
+      function areValidTimes(createdAt, expiresAt, meetAt) {
+        return isPastTime(createdAt)
+          && isNumberBetween(expiresAt, createdAt, createdAt + minutesToMs(180))
+          && expiresAt > request.time.toMillis() - getClockToleranceMs()
+          && (meetAt == null || isNumberBetween(meetAt, createdAt - getClockToleranceMs(), expiresAt));
+      }
+
       function isValidPin(data) {
         return hasExactFields(data, [
             'id', 'ownerUid', 'festivalId', 'lat', 'lng', 'note', 'meetAt',
@@ -158,20 +165,19 @@ service cloud.firestore {
           && hasCoordinates(data)
           && data.note is string
           && data.note.matches('(?s).{0,60}')
-          && isPastTime(data.createdAt)
-          && isNumberBetween(data.expiresAt, data.createdAt, data.createdAt + minutesToMs(180))
-          && data.expiresAt > request.time.toMillis() - getClockToleranceMs()
-          && (data.meetAt == null
-            || isNumberBetween(data.meetAt, data.createdAt - getClockToleranceMs(), data.expiresAt));
+          && areValidTimes(data.createdAt, data.expiresAt, data.meetAt);
+      }
+
+      function isValidWrite(data) {
+        return data.ownerUid == uid
+          && (isValidPin(data) || isValidTombstone(data))
+          && hasCurrentRevision(data)
+          && hasCurrentReaders(data);
       }
 
       allow list: if request.auth.uid in resource.data.readerUids;
       allow get: if isCaller(uid) || isCallerIn(resource.data.readerUids);
-      allow create, update: if isCaller(uid)
-        && request.resource.data.ownerUid == uid
-        && (isValidPin(request.resource.data) || isValidTombstone(request.resource.data))
-        && hasCurrentRevision(request.resource.data)
-        && hasCurrentReaders(request.resource.data);
+      allow create, update: if isCaller(uid) && isValidWrite(request.resource.data);
     }
 
     match /pinReplies/{replyId} {
