@@ -67,8 +67,9 @@ body > div:not([id]):empty {
   visibility: hidden;
 }
 
-/* Unlike a phone, a browser scrolls a box with hidden overflow, which would displace a sheet. */
-[role='dialog'] > div {
+/* Unlike a phone, a browser scrolls a box with hidden overflow, which would displace a sheet or the map. */
+[role='dialog'] > div,
+[aria-label='Map of the grounds'] {
   overflow: clip !important;
 }
 
