@@ -37,6 +37,21 @@ test('opens at what is on now', async ({openPhone}) => {
   await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport();
 });
 
+test('stays at what is on now when the earlier rows mount', async ({
+  openPhone,
+}) => {
+  const {page} = await openPhone();
+
+  await page
+    .getByRole('button', {name: /Finished$/})
+    .nth(1)
+    .waitFor();
+
+  await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('scrolls back to now', async ({openPhone}) => {
   const {page} = await openPhone();
   await scrollUntilVisible(getSetButton(page, 'Nørrebro Øst'), {deltaY: 300});

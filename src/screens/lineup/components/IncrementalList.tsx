@@ -7,14 +7,17 @@ import type {ReactElement, Ref} from 'react';
 
 import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
 
-/** The first step mounts the empty list, and each later one about one row. */
+/**
+ * The first step mounts the empty list, and each later one about one row. The second must reach past
+ * a heading, because FlashList estimates all earlier rows from the ones that it measures then.
+ */
 const VIEWPORT_STEPS = [
   {style: {maxHeight: 0}, drawDistance: 0, data: []},
-  ...[10, 100, 200, 300, 400, 500].map(maxHeight => ({
+  ...[60, 160, 260, 360, 460].map(maxHeight => ({
     style: {maxHeight},
     drawDistance: 0,
   })),
-  ...[0, 20, 70, 120, 180].map(drawDistance => ({drawDistance})),
+  ...[0, 70, 120, 180].map(drawDistance => ({drawDistance})),
 ];
 
 interface IncrementalListProps<Item> extends Omit<
