@@ -3,6 +3,7 @@ import {
   rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
+import {relaunchWithCorruptValues} from '../../../tests/support/faults';
 import {parseTime} from '../../../tests/support/festivalBuilders';
 import {
   buildNamedSet,
@@ -16,13 +17,11 @@ import {
   relaunchApp,
 } from '../../../tests/support/testApp';
 import {openFestival} from '../festival/thunks';
-import {getSliceKey} from '../persistence/storedValue';
 import {settingsChanged} from '../settings/slice';
 import {selectToast} from '../toast/slice';
 import {selectFavouriteSetIds} from './selectors';
 import {toggleFavourite} from './thunks';
 
-const STORAGE_KEY = getSliceKey('favourites');
 const PACK = buildPackOfSets([
   buildNamedSet('A', '20:00-21:00'),
   buildNamedSet('B', '21:00-22:00'),
@@ -46,10 +45,12 @@ async function toggleFavourites({store}, ...setIds) {
   await advanceTime();
 }
 
-async function relaunchWithStoredText({store, services}, text) {
-  store.stopListeners();
-  await services.storage.setItem(STORAGE_KEY, text);
-  return launchApp(services);
+function relaunchWithCorruptFavourites(app) {
+  return relaunchWithCorruptValues(
+    app,
+    'slice/favourites',
+    'backup/favourites',
+  );
 }
 
 function listLocalIds({store}) {
@@ -147,7 +148,7 @@ describe('restoring favourites', () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A', 'B');
 
-    const relaunchedApp = await relaunchWithStoredText(app, '{"schemaVer');
+    const relaunchedApp = await relaunchWithCorruptFavourites(app);
 
     expect(listLocalIds(relaunchedApp)).toEqual(['A', 'B']);
   });
@@ -156,7 +157,7 @@ describe('restoring favourites', () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A');
     await setOnline(app, false);
-    await toggleFavourites(await relaunchWithStoredText(app, ''), 'C');
+    await toggleFavourites(await relaunchWithCorruptFavourites(app), 'C');
 
     await setOnline(app, true);
 
@@ -167,7 +168,7 @@ describe('restoring favourites', () => {
     const app = await launchWithServer();
     await toggleFavourites(app, 'A', 'B');
     await setOnline(app, false);
-    const relaunchedApp = await relaunchWithStoredText(app, '');
+    const relaunchedApp = await relaunchWithCorruptFavourites(app);
     await toggleFavourites(relaunchedApp, 'A', 'A');
 
     await setOnline(app, true);
@@ -194,7 +195,7 @@ describe('restoring favourites', () => {
       createPendingPromise,
     );
 
-    await toggleFavourites(await relaunchWithStoredText(app, ''), 'C');
+    await toggleFavourites(await relaunchWithCorruptFavourites(app), 'C');
 
     expect(listServerIds(app)).toEqual(['A']);
   });
@@ -269,7 +270,7 @@ describe('favourites at two festivals', () => {
     app.store.dispatch(settingsChanged({areFavouritesShared: true}));
     await toggleFavourites(app, 'A');
     await setOnline(app, false);
-    const {store} = await relaunchWithStoredText(app, '');
+    const {store} = await relaunchWithCorruptFavourites(app);
     store.dispatch(settingsChanged({areFavouritesShared: false}));
 
     await setOnline(app, true);

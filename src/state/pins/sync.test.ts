@@ -3,6 +3,7 @@ import {
   rejectAsRefused,
   rejectAsUnavailable,
 } from '../../../tests/support/backendStubs';
+import {relaunchWithCorruptValues} from '../../../tests/support/faults';
 import {buildPoint, parseTime} from '../../../tests/support/festivalBuilders';
 import {buildPinReply} from '../../../tests/support/pinBuilders';
 import {
@@ -151,12 +152,12 @@ describe('the server’s copy at launch', () => {
     });
   });
 
-  it('restores a pin whose stored value is corrupt', async () => {
+  it('restores a pin whose stored copies are both corrupt', async () => {
     const pin = await dropPin(app);
-    app.store.stopListeners();
-    await app.services.storage.setItem('slice/pins', '{"schemaVer');
 
-    expect(getOwnPin(await launchApp(app.services))).toEqual(pin);
+    app = await relaunchWithCorruptValues(app, 'slice/pins', 'backup/pins');
+
+    expect(getOwnPin(app)).toEqual(pin);
   });
 
   it('restores a pin that was dropped while storage was full', async () => {
