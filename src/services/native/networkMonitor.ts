@@ -6,10 +6,13 @@ export function createNetworkMonitor(): Monitor<boolean> {
   // Only `isConnected` is read, and on iOS the reachability probe repeats every 5 s without signal.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    subscribe: listener =>
+    subscribe: listener => {
+      // Otherwise a new listener receives only the value of the last event.
+      NetInfo.refresh();
       // `isConnected` is null while unknown, which must not block requests.
-      NetInfo.addEventListener(({isConnected}) =>
+      return NetInfo.addEventListener(({isConnected}) =>
         listener(isConnected ?? true),
-      ),
+      );
+    },
   };
 }

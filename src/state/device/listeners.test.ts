@@ -1,7 +1,12 @@
 import {parseTime} from '../../../tests/support/festivalBuilders';
 import {advanceTime, launchApp} from '../../../tests/support/testApp';
 import {selectToast} from '../toast/slice';
-import {selectNowMs, selectPermissionStatus} from './slice';
+import {
+  selectBatteryPercent,
+  selectIsOnline,
+  selectNowMs,
+  selectPermissionStatus,
+} from './slice';
 import {requestPermission} from './thunks';
 
 it('updates the time at once on resume', async () => {
@@ -13,6 +18,27 @@ it('updates the time at once on resume', async () => {
 
   expect(selectNowMs(store.getState())).toBe(parseTime('20:30'));
 });
+
+it.each([
+  ['battery', selectBatteryPercent, 7],
+  ['network', selectIsOnline, false],
+])(
+  'reads a %s change that sent no event on resume',
+  async (monitorName, selectValue, value) => {
+    const {store, services} = await launchApp();
+    services.foreground.setValue(false);
+    jest
+      .spyOn(services[monitorName], 'subscribe')
+      .mockImplementation(listener => {
+        listener(value);
+        return jest.fn();
+      });
+
+    services.foreground.setValue(true);
+
+    expect(selectValue(store.getState())).toBe(value);
+  },
+);
 
 it('restarts the live query streams on reconnect', async () => {
   const {services} = await launchApp();

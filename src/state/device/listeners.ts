@@ -6,6 +6,7 @@ import {
   clockTicked,
   connectionChanged,
   foregroundChanged,
+  selectIsForeground,
   selectIsOnline,
   selectServerOffsetMs,
 } from './slice';
@@ -45,12 +46,13 @@ export function startDeviceListeners(context: ListenerContext): void {
     return startClockTicks(context);
   });
 
-  addCleanup(
+  // iOS sends no events to a suspended app, so a resume subscribes again to read the current values.
+  watchState(selectIsForeground, () =>
     services.network.subscribe(isOnline =>
       dispatch(connectionChanged(isOnline)),
     ),
   );
-  addCleanup(
+  watchState(selectIsForeground, () =>
     services.battery.subscribe(percent => dispatch(batteryChanged(percent))),
   );
   addCleanup(
