@@ -1,13 +1,12 @@
 import type {Friend} from '../../friends/friendLinks';
 import type {Position} from '../../location/schemas';
-import {formatNameList, joinDetails} from '../../text/textFormat';
+import {formatNameList, joinDetails, shortenName} from '../../text/textFormat';
 import {formatTimeAgo} from '../../time/timeFormat';
 import {MINUTE_MS} from '../../time/units';
 import {type Box, intersectsBox} from '../box';
 import type {Projection} from '../projection';
 import type {FriendsMarker} from './marker';
 import {getMarkerBox} from './markerGeometry';
-import {shortenName} from './markerText';
 
 export interface FriendPosition {
   friend: Friend;

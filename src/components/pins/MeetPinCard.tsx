@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {formatMeeting} from '../../../domain/pins/pinText';
+import {shortenName} from '../../../domain/text/textFormat';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
 import {navigationRequested} from '../../state/navigation/slice';
@@ -25,7 +26,7 @@ export function MeetPinCard({activePin}: MeetPinCardProps): ReactElement {
     state => !isOwn && selectIsPinUnseen(state, pin),
   );
 
-  const subject = isOwn ? 'Your pin' : `Meet ${ownerName}`;
+  const subject = isOwn ? 'Your pin' : `Meet ${shortenName(ownerName)}`;
   const title = formatMeeting(festival, subject, pin.meetAt);
   const selection = getPinTarget(activePin);
   return (

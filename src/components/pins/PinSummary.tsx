@@ -7,7 +7,7 @@ import {AppText} from '../AppText';
 import {Card} from '../Card';
 import type {IconName} from '../Icon';
 import {Tile} from '../Tile';
-import {useIsNarrow} from './useIsNarrow';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 
 interface PinSummaryProps {
   icon: IconName;

@@ -12,6 +12,8 @@ import {TAB_BAR_HEIGHT} from '../../theme/metrics';
 
 const ESTIMATED_HEADER_HEIGHT = 52;
 const ESTIMATED_FOOTER_HEIGHT = 80;
+/** With the camera's own padding, it keeps the ends of a route above the scale bar. */
+const SCALE_BAR_CLEARANCE = 24;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
@@ -49,7 +51,9 @@ export function useMapViewport(): MapViewport {
   const isSheetOpen = sheetHeight > 0;
   // A sheet rises from the bottom of the screen, so its lower part covers the tab bar, not the map.
   const sheetOverlap = Math.max(0, sheetHeight - (frame.height - height));
-  const bottomInset = isSheetOpen ? sheetOverlap : footerHeight;
+  const bottomInset = isSheetOpen
+    ? sheetOverlap
+    : footerHeight + SCALE_BAR_CLEARANCE;
   const viewport = useMemo(
     () => ({width: frame.width, height, topInset, bottomInset}),
     [frame.width, height, topInset, bottomInset],

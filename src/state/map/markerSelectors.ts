@@ -1,9 +1,8 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 
 import type {MapMarker, PointMarker} from '../../../domain/map/markers/marker';
-import {shortenName} from '../../../domain/map/markers/markerText';
 import {createShape} from '../../../domain/map/scene';
-import {joinDetails} from '../../../domain/text/textFormat';
+import {joinDetails, shortenName} from '../../../domain/text/textFormat';
 import {formatClockTime} from '../../../domain/time/timeFormat';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import type {AccuracyCircle, RouteShape} from '../../services/mapView';

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: {flexShrink: 1},
+  name: {flexGrow: 1, flexBasis: '50%'},
 });

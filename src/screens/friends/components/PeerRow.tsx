@@ -30,7 +30,7 @@ export function PeerRow({
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color={subtitleColor} numberOfLines={4}>
+        <AppText variant="caption" color={subtitleColor}>
           {subtitle}
         </AppText>
       </View>

@@ -6,6 +6,7 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {FACILITY_ICONS} from '../../../components/map/mapIcons';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {selectFacilitiesByKind} from '../../../state/map/sceneSelectors';
 import {selectHighlightedKind} from '../../../state/map/selectionSelectors';
 import {selectionChanged} from '../../../state/map/slice';
@@ -24,10 +25,12 @@ export function MapChips(): ReactElement {
   const dispatch = useAppDispatch();
   const facilitiesByKind = useAppSelector(selectFacilitiesByKind);
   const highlightedKind = useAppSelector(selectHighlightedKind);
+  // With icons, three chips fill a narrow screen, and nothing shows that First aid follows.
+  const hasIcons = !useIsNarrow();
   return (
     <ChipRow overflow="scroll">
       <Chip
-        icon="speaker"
+        icon={hasIcons ? 'speaker' : undefined}
         label="Stages"
         onPress={() => dispatch(selectionChanged({kind: 'stageList'}))}
       />
@@ -38,7 +41,7 @@ export function MapChips(): ReactElement {
             key={kind}
             style={[styles.background, {backgroundColor: colors.surface}]}>
             <Chip
-              icon={FACILITY_ICONS[kind]}
+              icon={hasIcons ? FACILITY_ICONS[kind] : undefined}
               label={label}
               isSelected={kind === highlightedKind}
               accessibilityLabel={`Nearest ${label.toLowerCase()}`}
@@ -48,7 +51,7 @@ export function MapChips(): ReactElement {
         ),
       )}
       <Chip
-        icon="bookmark"
+        icon={hasIcons ? 'bookmark' : undefined}
         label="Saved"
         accessibilityLabel="Saved places"
         onPress={() => dispatch(selectionChanged({kind: 'savedLocationList'}))}

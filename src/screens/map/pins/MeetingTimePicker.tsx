@@ -11,7 +11,7 @@ import {formatClockTime} from '../../../../domain/time/timeFormat';
 import {AppText} from '../../../components/AppText';
 import {Chip} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
-import {useIsNarrow} from '../../../components/pins/useIsNarrow';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';

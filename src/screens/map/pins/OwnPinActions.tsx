@@ -4,7 +4,7 @@ import {isAtPin} from '../../../../domain/pins/pinReplies';
 import type {MeetPin} from '../../../../domain/pins/schemas';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {useIsNarrow} from '../../../components/pins/useIsNarrow';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useAppDispatch} from '../../../hooks/store';
 import {useWalkTo} from '../../../hooks/useWalkTo';
 import {

@@ -2,15 +2,16 @@ import type {ReactElement} from 'react';
 
 import {describePoint} from '../../../../domain/map/describePoint';
 import {joinDetails} from '../../../../domain/text/textFormat';
+import {formatTimeAgo} from '../../../../domain/time/timeFormat';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
-import {useFriendLocationText} from '../../../components/friends/useFriendLocationText';
 import {ListRow} from '../../../components/ListRow';
 import {SheetHeader} from '../../../components/sheet/SheetHeader';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
+import {selectNowMs} from '../../../state/device/slice';
 import {selectFriendsByUid} from '../../../state/friends/selectors';
 import {navigationRequested} from '../../../state/navigation/slice';
 import {selectVisibleFix} from '../../../state/sharing/selectors';
@@ -27,7 +28,7 @@ export function FriendSheet({uid}: FriendSheetProps): ReactElement | null {
   const pack = useFestivalPack();
   const friend = useAppSelector(state => selectFriendsByUid(state).get(uid));
   const visibleFix = useAppSelector(state => selectVisibleFix(state, uid));
-  const locationText = useFriendLocationText(uid);
+  const nowMs = useAppSelector(selectNowMs);
   const walkSummary = useWalkSummary(visibleFix?.fix ?? null);
   if (!friend) {
     return null;
@@ -64,7 +65,11 @@ export function FriendSheet({uid}: FriendSheetProps): ReactElement | null {
           />
         }
         title={displayName}
-        subtitle={locationText}
+        subtitle={
+          visibleFix
+            ? `Updated ${formatTimeAgo(visibleFix.fix.at, nowMs)}`
+            : 'No recent location'
+        }
       />
       {visibleFix && (
         <Card>

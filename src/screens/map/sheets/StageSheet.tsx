@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {formatNameList} from '../../../../domain/text/textFormat';
+import {formatNameList, joinDetails} from '../../../../domain/text/textFormat';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {SheetHeader} from '../../../components/sheet/SheetHeader';
 import {useAppSelector} from '../../../hooks/store';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {selectStageStatus} from '../../../state/map/stageSelectors';
 import {selectVisibleFixes} from '../../../state/sharing/selectors';
 import {useTheme} from '../../../theme/useTheme';
@@ -27,6 +28,7 @@ function describeFriendsPresent(names: string[]): string | null {
 
 export function StageSheet({stageId}: StageSheetProps): ReactElement | null {
   const {colors, getCategoricalColor} = useTheme();
+  const isNarrow = useIsNarrow();
   const status = useAppSelector(state => selectStageStatus(state, stageId));
   const friendNames = useAppSelector(selectVisibleFixes)
     .filter(({fix, isStale}) => fix.stageId === stageId && !isStale)
@@ -52,8 +54,12 @@ export function StageSheet({stageId}: StageSheetProps): ReactElement | null {
         overline={isMainStage ? 'Main stage' : 'Stage'}
         overlineColor={getCategoricalColor(status.rank)}
         title={name}
-        subtitle={describeFriendsPresent(friendNames)}
+        subtitle={joinDetails([
+          isNarrow && walkSummary,
+          describeFriendsPresent(friendNames),
+        ])}
         trailing={
+          !isNarrow &&
           walkSummary && (
             <AppText variant="caption" style={styles.walkSummary}>
               {walkSummary}
