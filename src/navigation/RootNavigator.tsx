@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {type ReactElement, useDeferredValue, useMemo} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import {OverlayHost} from '../components/OverlayHost';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
@@ -28,13 +28,11 @@ function PhaseNavigator(): ReactElement {
   const festivalId = useAppSelector(selectFestivalId);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
 
-  const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return {
-      ...baseTheme,
-      colors: {...baseTheme.colors, background: colors.background},
-    };
-  }, [colors, isDark]);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: {...baseTheme.colors, background: colors.background},
+  };
 
   function reportFocusedRoute(): void {
     dispatch(routeFocused(navigationRef.getCurrentRoute()?.name ?? null));

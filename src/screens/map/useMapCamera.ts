@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import {
@@ -54,13 +54,10 @@ export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
     dispatch(centreChanged(scene.projection.unprojectPoint(centre)));
   }, [dispatch, scene, camera, viewport]);
 
-  const reportGesture = useCallback(
-    (gestureCamera: Camera) => {
-      dispatch(cameraFocusChanged(null));
-      setCamera({...gestureCamera, source: 'gesture'});
-    },
-    [dispatch],
-  );
+  function reportGesture(gestureCamera: Camera): void {
+    dispatch(cameraFocusChanged(null));
+    setCamera({...gestureCamera, source: 'gesture'});
+  }
 
   const minScale = getMinScale(scene.groundsBox, viewport);
 

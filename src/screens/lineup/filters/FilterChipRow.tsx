@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useDeferredValue} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {pickLeadingOptions} from '../../../../domain/lineup/filterOptions';
@@ -32,10 +32,11 @@ export function FilterChipRow(): ReactElement | null {
     useDeferredValue(useAppSelector(selectGenreOptions)),
     MAX_GENRE_CHIP_COUNT,
   );
-  const toggleGenre = useCallback(
-    (genre: string) => dispatch(genreToggled(genre)),
-    [dispatch],
-  );
+
+  function toggleGenre(genre: string): void {
+    dispatch(genreToggled(genre));
+  }
+
   const hasFilters = countFilters(filters) > 0;
   if (genreOptions.length === 0 && !hasFilters) {
     return null;

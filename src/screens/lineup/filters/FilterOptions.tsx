@@ -1,9 +1,4 @@
-import {
-  type ReactElement,
-  useCallback,
-  useDeferredValue,
-  useState,
-} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {searchOptions} from '../../../../domain/lineup/filterOptions';
@@ -23,14 +18,15 @@ export function FilterOptions(): ReactElement {
   const dispatch = useAppDispatch();
   const genreOptions = useDeferredValue(useAppSelector(selectGenreOptions));
   const stageOptions = useDeferredValue(useAppSelector(selectStageOptions));
-  const toggleGenre = useCallback(
-    (genre: string) => dispatch(genreToggled(genre)),
-    [dispatch],
-  );
-  const toggleStage = useCallback(
-    (stageId: string) => dispatch(stageToggled(stageId)),
-    [dispatch],
-  );
+
+  function toggleGenre(genre: string): void {
+    dispatch(genreToggled(genre));
+  }
+
+  function toggleStage(stageId: string): void {
+    dispatch(stageToggled(stageId));
+  }
+
   const [query, setQuery] = useState('');
   const [fullHeight, setFullHeight] = useState(0);
 

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -22,7 +22,7 @@ interface TimeSlotsProps {
 }
 
 /** A line for every 15 minutes and a label for every hour. Cells speak their own times. */
-export const TimeSlots = memo(function TimeSlotsContent({
+export function TimeSlots({
   axis,
   axisWidth,
   nowMs,
@@ -63,7 +63,7 @@ export const TimeSlots = memo(function TimeSlotsContent({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {position: 'absolute', right: 0, height: 1},

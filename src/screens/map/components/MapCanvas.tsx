@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useCallback, useDeferredValue} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
 import {findMarkerAt} from '../../../../domain/map/markers/markerGeometry';
@@ -27,9 +27,7 @@ type MapCanvasProps = Pick<
 >;
 
 /** Connects the chosen map view to the store. A hidden map does not draw new positions. */
-export const MapCanvas = memo(function MapCanvasContent(
-  props: MapCanvasProps,
-): ReactElement {
+export function MapCanvas(props: MapCanvasProps): ReactElement {
   const {scene, viewport, camera} = props;
   const {unprojectPoint} = scene.projection;
   const dispatch = useAppDispatch();
@@ -46,10 +44,10 @@ export const MapCanvas = memo(function MapCanvasContent(
   const selectedStageId = useDeferredValue(
     useAppSelector(selectSelectedStageId),
   );
-  const onMarkerActivate = useCallback(
-    (marker: MapMarker) => dispatch(activateMarker(marker)),
-    [dispatch],
-  );
+
+  function openMarker(marker: MapMarker): void {
+    dispatch(activateMarker(marker));
+  }
 
   function pressPoint(point: PlanarPoint): void {
     const marker = findMarkerAt(markers, point, camera.scale);
@@ -66,8 +64,8 @@ export const MapCanvas = memo(function MapCanvasContent(
       selectedStageId={selectedStageId}
       onPress={pressPoint}
       onLongPress={point => dispatch(longPressMap(unprojectPoint(point)))}
-      onMarkerActivate={onMarkerActivate}
+      onMarkerActivate={openMarker}
       onError={onError}
     />
   );
-});
+}

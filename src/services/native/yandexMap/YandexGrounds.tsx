@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {type Point, Polygon, Polyline} from 'react-native-yamap-plus';
 
 import type {Shape} from '../../../../domain/map/scene';
@@ -17,7 +17,7 @@ const PATH_WIDTH = 4;
 type YandexGroundsProps = Pick<MapViewProps, 'scene' | 'selectedStageId'>;
 
 /** A Fragment, because overlays must be direct native children of the map. */
-export const YandexGrounds = memo(function YandexGroundsContent({
+export function YandexGrounds({
   scene,
   selectedStageId,
 }: YandexGroundsProps): ReactElement {
@@ -61,4 +61,4 @@ export const YandexGrounds = memo(function YandexGroundsContent({
       ))}
     </>
   );
-});
+}
