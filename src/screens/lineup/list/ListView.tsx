@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import {DeferredMount} from '../../../components/DeferredMount';
 import {useAppSelector} from '../../../hooks/store';
@@ -17,12 +17,14 @@ interface ListViewProps {
 
 export function ListView({date}: ListViewProps): ReactElement {
   const isSearching = useAppSelector(selectIsSearching);
+  // Changes together with the list, which would otherwise be resized just before it is replaced.
+  const hasDaySelector = useDeferredValue(!isSearching);
   const filters = useAppSelector(selectFilters);
   const dayList = useAppSelector(selectDayList);
   return (
     <>
       <SearchBar />
-      {!isSearching && <DaySelector date={date} />}
+      {hasDaySelector && <DaySelector date={date} />}
       <FilterChipRow />
       <DeferredMount>
         {isSearching ? (
