@@ -1,6 +1,6 @@
 import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useBackButton} from '../../hooks/useBackButton';
@@ -19,6 +19,8 @@ export function Sheet({
   isModal = true,
   ...panelProps
 }: SheetProps): ReactElement | null {
+  // The portal host sets no keys, so a sheet would take over the state of the one that it replaces.
+  const sheetId = useId();
   const isScreenFocused = useIsFocused();
   useBackButton(isScreenFocused, panelProps.onClose);
 
@@ -29,6 +31,7 @@ export function Sheet({
     <Portal>
       <IsInSheetContext value>
         <View
+          key={sheetId}
           role="dialog"
           collapsable={false}
           aria-label={label}
