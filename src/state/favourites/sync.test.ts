@@ -12,7 +12,6 @@ import {
 import {openRemoteFestival, setOnline} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
-  launchApp,
   launchAppAtFestival,
   relaunchApp,
 } from '../../../tests/support/testApp';

@@ -16,7 +16,6 @@ import {deferNextCall, setOnline} from '../../../tests/support/sharingApp';
 import {
   advanceTime,
   createTestServices,
-  launchApp,
   launchAppAtFestival,
   relaunchApp,
 } from '../../../tests/support/testApp';
