@@ -19,6 +19,7 @@ const WORKLET_MARKER =
 const COMPONENT_OR_HOOK_MARKER = /\bReactElement\b|\buse[A-Z]/;
 
 const WORKLETS_OPTIONS: TransformOptions = {
+  retainLines: true,
   parserOpts: {plugins: ['jsx']},
   plugins: [
     [
@@ -27,6 +28,7 @@ const WORKLETS_OPTIONS: TransformOptions = {
     ],
   ],
 };
+/** No `retainLines`: a line break that it adds after JSX text removes the text's trailing space. */
 const COMPILER_OPTIONS: TransformOptions = {
   parserOpts: {plugins: ['jsx', 'typescript']},
   plugins: ['babel-plugin-react-compiler'],
@@ -45,7 +47,6 @@ function createCachedTransform(
         filename,
         babelrc: false,
         configFile: false,
-        retainLines: true,
       });
       // The rename is atomic, so a concurrent build never reads a partial file.
       const temporaryPath = path.join(cacheDirectory, randomUUID());
