@@ -41,6 +41,12 @@ const SERVER = {
   message: 'This layer must not import server code.',
 };
 
+function includeMtsFiles(config) {
+  return config.files?.includes('**/*.ts')
+    ? {...config, files: [...config.files, '**/*.mts']}
+    : config;
+}
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -62,7 +68,7 @@ module.exports = [
       'test-results/',
     ],
   },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeMtsFiles),
   {
     rules: {
       curly: 'error',
@@ -72,7 +78,7 @@ module.exports = [
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/consistent-type-assertions': [
