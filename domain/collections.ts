@@ -26,6 +26,17 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
+/** A stable ascending sort that compares only the distinct keys, so it takes linear time when there are few. */
+export function sortByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+): Item[] {
+  const groups = [...groupByKey(items, getKey)].sort(
+    (first, second) => first[0] - second[0],
+  );
+  return groups.flatMap(group => group[1]);
+}
+
 /** Merges two sorted lists in linear time. Sorting their concatenation is far slower on Hermes. */
 export function mergeSorted<Item extends object>(
   first: readonly Item[],

@@ -1,4 +1,4 @@
-import {groupByKey} from '../collections';
+import {groupByKey, sortByKey} from '../collections';
 import type {LineupEntry} from '../festival/lineupEntry';
 import {type FestivalZone, toWallClockMs} from '../time/festivalCalendar';
 import {formatClockTime} from '../time/timeFormat';
@@ -19,13 +19,9 @@ export function getHourStart(festival: FestivalZone, timeMs: number): number {
 }
 
 /** By start; of sets that start together, the one on the bigger stage comes first. */
-export function compareEntries(
-  first: LineupEntry,
-  second: LineupEntry,
-): number {
-  return (
-    first.set.start - second.set.start || first.stageRank - second.stageRank
-  );
+export function sortEntries(entries: readonly LineupEntry[]): LineupEntry[] {
+  const entriesByStage = sortByKey(entries, entry => entry.stageRank);
+  return sortByKey(entriesByStage, entry => entry.set.start);
 }
 
 function groupByHour(

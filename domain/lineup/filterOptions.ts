@@ -12,24 +12,33 @@ export interface FilterOption {
   isSelected: boolean;
 }
 
-function countValues(values: readonly string[]): Map<string, number> {
+function incrementCount(counts: Map<string, number>, value: string): void {
+  counts.set(value, (counts.get(value) ?? 0) + 1);
+}
+
+export function countSetsByGenre(
+  entries: readonly LineupEntry[],
+): Map<string, number> {
   const counts = new Map<string, number>();
-  values.forEach(value => counts.set(value, (counts.get(value) ?? 0) + 1));
+  const countGenre = (genre: string): void => incrementCount(counts, genre);
+  entries.forEach(({artist}) => artist.genres.forEach(countGenre));
   return counts;
 }
 
 /** Every genre of the festival, in alphabetical order. */
 export function listGenres(artists: readonly Artist[]): string[] {
-  return [...new Set(artists.flatMap(artist => artist.genres))].sort();
+  const genres = new Set<string>();
+  const addGenre = (genre: string): unknown => genres.add(genre);
+  artists.forEach(artist => artist.genres.forEach(addGenre));
+  return [...genres].sort();
 }
 
-/** Most common in `entries` first, then in the order of `genres`. */
+/** Most common first, then in the order of `genres`. */
 export function listGenreOptions(
   genres: readonly string[],
-  entries: readonly LineupEntry[],
+  counts: ReadonlyMap<string, number>,
   selectedGenres: readonly string[],
 ): FilterOption[] {
-  const counts = countValues(entries.flatMap(({artist}) => artist.genres));
   return genres
     .map(genre => ({
       value: genre,
@@ -46,7 +55,8 @@ export function listStageOptions(
   entries: readonly LineupEntry[],
   selectedStageIds: readonly string[],
 ): FilterOption[] {
-  const counts = countValues(entries.map(({set}) => set.stageId));
+  const counts = new Map<string, number>();
+  entries.forEach(({set}) => incrementCount(counts, set.stageId));
   return stages
     .map(({id, name}) => ({
       value: id,

@@ -8,7 +8,7 @@ import type {ArtistMatch} from '../search/searchArtists';
 import type {FestivalDay} from '../time/festivalCalendar';
 import {formatDate} from '../time/timeFormat';
 import {flattenSections, type ListRow} from './listRows';
-import {groupByKey} from '../collections';
+import {groupByKey, sortByKey} from '../collections';
 
 export interface SearchEntry extends LineupEntry {
   /** The `rank` of the artist's match. */
@@ -31,13 +31,11 @@ export function listSearchEntries(
   return entries;
 }
 
-/** The act on the bigger stage is more likely to be the one that the user is typing. */
-function compareRelevance(first: SearchEntry, second: SearchEntry): number {
-  return (
-    first.matchRank - second.matchRank ||
-    first.stageRank - second.stageRank ||
-    first.set.start - second.set.start
-  );
+/** By match, then stage, then start. The act on the bigger stage is more likely the one being typed. */
+function sortByRelevance(entries: readonly SearchEntry[]): SearchEntry[] {
+  const entriesByStart = sortByKey(entries, entry => entry.set.start);
+  const entriesByStage = sortByKey(entriesByStart, entry => entry.stageRank);
+  return sortByKey(entriesByStage, entry => entry.matchRank);
 }
 
 /**
@@ -55,7 +53,7 @@ export function buildSearchRows(
   );
   const sections = days
     .flatMap(day => {
-      const dayEntries = (entriesByDay.get(day) ?? []).sort(compareRelevance);
+      const dayEntries = sortByRelevance(entriesByDay.get(day) ?? []);
       const [bestEntry] = dayEntries;
       if (!bestEntry) {
         return [];

@@ -4,7 +4,7 @@ import {
   getLineupEntry,
   type LineupEntry,
 } from '../../../domain/festival/lineupEntry';
-import {compareEntries} from '../../../domain/lineup/dayList';
+import {sortEntries} from '../../../domain/lineup/dayList';
 import {
   findDefaultDay,
   type LineupDay,
@@ -50,7 +50,5 @@ export function selectIsCurrentDayShown(state: RootState): boolean {
 export const selectDayEntries = createSelector(
   [selectShownDay, selectLineupIndex],
   (day, index): LineupEntry[] =>
-    (day?.sets ?? [])
-      .map(set => getLineupEntry(index, set))
-      .sort(compareEntries),
+    sortEntries((day?.sets ?? []).map(set => getLineupEntry(index, set))),
 );

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/festival/lineupEntry';
 import {buildDayList, type DayList} from '../../../domain/lineup/dayList';
 import {
+  countSetsByGenre,
   listGenreOptions,
   listGenres,
   listStageOptions,
@@ -32,7 +33,11 @@ import {selectFriendsBySetId} from '../friendPlans/selectors';
 import type {RootState} from '../types';
 import {createLatestSelector} from './createLatestSelector';
 import {selectDayEntries, selectLineupDays} from './daySelectors';
-import {selectIsSearching, selectSearchEntries} from './searchSelectors';
+import {
+  selectFilteredSearchEntries,
+  selectIsSearching,
+  selectSearchEntries,
+} from './searchSelectors';
 import {selectFilters, selectQuery} from './slice';
 
 const EMPTY_DAY_LIST: DayList = {rows: [], nowIndex: null, onNowCount: 0};
@@ -59,32 +64,25 @@ function selectUnfilteredEntries(state: RootState): readonly LineupEntry[] {
     : selectDayEntries(state);
 }
 
-export const selectShownSetCount = createSelector(
-  [selectUnfilteredEntries, selectFilters, selectFriendsBySetId],
-  (entries, filters, friendsBySetId) =>
-    filterEntries(entries, filters, friendsBySetId).length,
+const selectFilteredDayEntries = createLatestSelector(
+  [selectDayEntries, selectFilters, selectFriendsBySetId],
+  filterEntries<LineupEntry>,
 );
+
+export function selectShownSetCount(state: RootState): number {
+  return selectIsSearching(state)
+    ? selectFilteredSearchEntries(state).length
+    : selectFilteredDayEntries(state).length;
+}
 
 export function selectHiddenSetCount(state: RootState): number {
   return selectUnfilteredEntries(state).length - selectShownSetCount(state);
 }
 
 export const selectDayList = createLatestSelector(
-  [
-    selectFestival,
-    selectDayEntries,
-    selectFilters,
-    selectFriendsBySetId,
-    selectNowMinuteMs,
-  ],
-  (festival, entries, filters, friendsBySetId, nowMs): DayList =>
-    festival
-      ? buildDayList(
-          festival,
-          filterEntries(entries, filters, friendsBySetId),
-          nowMs,
-        )
-      : EMPTY_DAY_LIST,
+  [selectFestival, selectFilteredDayEntries, selectNowMinuteMs],
+  (festival, entries, nowMs): DayList =>
+    festival ? buildDayList(festival, entries, nowMs) : EMPTY_DAY_LIST,
 );
 
 /** The stage filter chooses the grid's columns; the other filters only dim its cells. */
@@ -125,14 +123,31 @@ export const selectFilterSuggestions = createLatestSelector(
   findFilterSuggestions,
 );
 
-export const selectGenreOptions = createSelector(
-  [selectGenres, selectUnfilteredEntries, selectFilters, selectFriendsBySetId],
-  (genres, entries, filters, friendsBySetId) =>
-    listGenreOptions(
-      genres,
-      filterEntries(entries, {...filters, genres: []}, friendsBySetId),
-      filters.genres,
+/** Independent of the selected genres, so that toggling one does not count again. */
+const selectSetCountsByGenre = createLatestSelector(
+  [
+    selectUnfilteredEntries,
+    (state: RootState) => selectFilters(state).stageIds,
+    (state: RootState) => selectFilters(state).isFriendsOnly,
+    selectFriendsBySetId,
+  ],
+  (entries, stageIds, isFriendsOnly, friendsBySetId) =>
+    countSetsByGenre(
+      filterEntries(
+        entries,
+        {genres: [], stageIds, isFriendsOnly},
+        friendsBySetId,
+      ),
     ),
+);
+
+export const selectGenreOptions = createLatestSelector(
+  [
+    selectGenres,
+    selectSetCountsByGenre,
+    (state: RootState) => selectFilters(state).genres,
+  ],
+  listGenreOptions,
 );
 
 export const selectStageOptions = createSelector(

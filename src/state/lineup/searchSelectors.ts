@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {
   buildSearchRows,
   listSearchEntries,
+  type SearchEntry,
 } from '../../../domain/lineup/searchList';
 import {filterEntries} from '../../../domain/lineup/setFilters';
 import {searchArtists} from '../../../domain/search/searchArtists';
@@ -39,25 +40,22 @@ export function selectHasOnlyCloseMatches(state: RootState): boolean {
 }
 
 /** The sets that match the query on any day, before filters. */
-export const selectSearchEntries = createSelector(
+export const selectSearchEntries = createLatestSelector(
   [selectArtistMatches, selectSetsByArtistId, selectLineupIndex],
   listSearchEntries,
+);
+
+export const selectFilteredSearchEntries = createLatestSelector(
+  [selectSearchEntries, selectFilters, selectFriendsBySetId],
+  filterEntries<SearchEntry>,
 );
 
 export const selectSearchRows = createLatestSelector(
   [
     selectQuery,
-    selectSearchEntries,
-    selectFilters,
-    selectFriendsBySetId,
+    selectFilteredSearchEntries,
     selectLineupDays,
     selectNowMinuteMs,
   ],
-  (query, entries, filters, friendsBySetId, days, nowMs) =>
-    buildSearchRows(
-      query,
-      filterEntries(entries, filters, friendsBySetId),
-      days,
-      nowMs,
-    ),
+  buildSearchRows,
 );
