@@ -22,4 +22,10 @@ export function installReactNativePolyfills(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+  // `findNodeHandle` throws in a browser, so a sheet's text input resolves its node through this method.
+  Object.assign(HTMLInputElement.prototype, {
+    getScrollableNode(this: HTMLInputElement): HTMLInputElement {
+      return this;
+    },
+  });
 }

@@ -15,7 +15,7 @@ export function watchConsoleErrors(page: Page) {
   const allowedPatterns: RegExp[] = [RETRIED_RESPONSE];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (message.type() === 'error') {
+    if (message.type() === 'error' || message.type() === 'warning') {
       errors.push(`${message.text()} (${message.location().url})`);
     }
   });
