@@ -1,10 +1,8 @@
+import {compareTexts} from '../text/textFormat';
 import type {FestivalRecords, LineupSet, Stage} from './schemas';
 
 export function compareIds(first: {id: string}, second: {id: string}): number {
-  if (first.id === second.id) {
-    return 0;
-  }
-  return first.id < second.id ? -1 : 1;
+  return compareTexts(first.id, second.id);
 }
 
 /** Capacity descending; an unknown capacity sorts last. */

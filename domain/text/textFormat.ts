@@ -62,3 +62,11 @@ export function shortenName(name: string): string {
         .join('')
         .trimEnd()}…`;
 }
+
+/** By UTF-16 code unit, so that the order is the same in every locale. */
+export function compareTexts(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {Friend} from '../../../domain/friends/friendLinks';
+import {sortFriendsByName} from '../../../domain/friends/friendOrder';
 import {isNearGrounds} from '../../../domain/geo/coordinates';
 import {getFixFreshness} from '../../../domain/location/fixFreshness';
 import {describeFixLocation} from '../../../domain/location/fixText';
@@ -73,11 +74,7 @@ export function selectVisibleFix(
   return selectVisibleFixes(state).find(({fix}) => fix.uid === uid) ?? null;
 }
 
-const selectFriendsByName = createSelector([selectFriends], friends =>
-  [...friends].sort((first, second) =>
-    first.displayName.localeCompare(second.displayName),
-  ),
-);
+const selectFriendsByName = createSelector([selectFriends], sortFriendsByName);
 
 /** Friends who are on the map first, each group by name. */
 export const selectSortedFriends = createSelector(
