@@ -4,6 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
 import {spacing} from '../theme/metrics';
+import {IncrementalChildren} from './IncrementalChildren';
+
+const CHIPS_PER_FRAME = 16;
 
 interface ChipRowProps {
   /** `scroll` runs from edge to edge and brings its own screen margin. */
@@ -13,7 +16,13 @@ interface ChipRowProps {
 
 export function ChipRow({overflow, children}: ChipRowProps): ReactElement {
   if (overflow === 'wrap') {
-    return <View style={styles.wrappingRow}>{children}</View>;
+    return (
+      <View style={styles.wrappingRow}>
+        <IncrementalChildren batchSize={CHIPS_PER_FRAME}>
+          {children}
+        </IncrementalChildren>
+      </View>
+    );
   }
   return (
     <ScrollView

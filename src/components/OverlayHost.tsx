@@ -1,5 +1,5 @@
 import {PortalProvider} from '@gorhom/portal';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 
 import {useAppSelector} from '../hooks/store';
 import {FestivalPackContext} from '../hooks/useFestivalPack';
@@ -12,7 +12,8 @@ interface OverlayHostProps {
 
 /** Draws sheets and the toast above `children`. Screens and sheets share its festival context. */
 export function OverlayHost({children}: OverlayHostProps): ReactElement {
-  const pack = useAppSelector(selectPack);
+  // Deferred, because a lineup update renders every screen. Another festival mounts a new host.
+  const pack = useDeferredValue(useAppSelector(selectPack));
   return (
     <FestivalPackContext value={pack}>
       <PortalProvider>{children}</PortalProvider>

@@ -9,6 +9,9 @@ import {StyleSheet} from 'react-native';
 
 import {Card} from './Card';
 import {Divider} from './Divider';
+import {IncrementalChildren} from './IncrementalChildren';
+
+const ROWS_PER_FRAME = 3;
 
 interface RowGroupProps {
   children: ReactNode;
@@ -19,12 +22,14 @@ export function RowGroup({children}: RowGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider style={styles.divider} />}
-          {row}
-        </Fragment>
-      ))}
+      <IncrementalChildren batchSize={ROWS_PER_FRAME}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </IncrementalChildren>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
+import {DeferredMount} from '../components/DeferredMount';
 import {BadgesScreen} from '../screens/badges/BadgesScreen';
 import {FriendsScreen} from '../screens/friends/FriendsScreen';
 import {LineupScreen} from '../screens/lineup/LineupScreen';
@@ -20,6 +21,15 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+/** The tab bar responds at once, and the screen follows. Lineup and Map defer their own content. */
+function renderDeferredScreen({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <DeferredMount>{children}</DeferredMount>;
+}
+
 export function TabNavigator({
   navigation,
 }: RootScreenProps<'Tabs'>): ReactElement {
@@ -29,9 +39,11 @@ export function TabNavigator({
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Lineup" component={LineupScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Friends" component={FriendsScreen} />
-      <Tab.Screen name="Badges" component={BadgesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Group screenLayout={renderDeferredScreen}>
+        <Tab.Screen name="Friends" component={FriendsScreen} />
+        <Tab.Screen name="Badges" component={BadgesScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Group>
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {joinDetails} from '../../../domain/text/textFormat';
@@ -28,16 +28,15 @@ interface ClashSheetProps {
   remainingCount?: number;
 }
 
-export function ClashSheet({
-  clash,
-  onClose,
-  remainingCount = 1,
-}: ClashSheetProps): ReactElement {
+export function ClashSheet({onClose, ...props}: ClashSheetProps): ReactElement {
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
-  const plan = useAppSelector(selectPlan);
+  // Deferred together, because each option of the next clash builds a plan of its own.
+  const plan = useDeferredValue(useAppSelector(selectPlan));
+  const clash = useDeferredValue(props.clash);
+  const remainingCount = useDeferredValue(props.remainingCount ?? 1);
   const [scope, setScope] = useState<ChoiceScope>('clash');
-  const options = useSheetOptions(clash, scope);
+  const options = useSheetOptions(plan, clash, scope);
   const [selection, setSelection] = useState<{clashId: string; key: string}>();
   const selectedKey =
     selection?.clashId === clash.id ? selection.key : clash.resolution?.choice;

@@ -10,6 +10,9 @@ import {useTheme} from '../../theme/useTheme';
 import {Card} from '../Card';
 import {ListRow} from '../ListRow';
 import {ClashSheet} from './ClashSheet';
+import {IncrementalChildren} from '../IncrementalChildren';
+
+const CARDS_PER_FRAME = 3;
 
 interface SetClashesProps {
   setId: string;
@@ -25,24 +28,28 @@ export function SetClashes({setId}: SetClashesProps): ReactElement {
 
   return (
     <>
-      {clashes.map(clash => {
-        const {artist, stage} = getOtherEntry(clash, setId);
-        const color = needsResolution(clash, nowMs) ? colors.danger : undefined;
-        return (
-          <Card key={clash.id} tintColor={color}>
-            <ListRow
-              icon={clash.isUnresolved ? 'alert' : 'check-circle-outline'}
-              color={color}
-              title={`Clashes with ${artist.name}`}
-              subtitle={joinDetails([
-                `${clash.overlapMinutes} min overlap`,
-                describeClashStatus(clash) ?? stage.name,
-              ])}
-              onPress={() => setOpenClashId(clash.id)}
-            />
-          </Card>
-        );
-      })}
+      <IncrementalChildren batchSize={CARDS_PER_FRAME}>
+        {clashes.map(clash => {
+          const {artist, stage} = getOtherEntry(clash, setId);
+          const color = needsResolution(clash, nowMs)
+            ? colors.danger
+            : undefined;
+          return (
+            <Card key={clash.id} tintColor={color}>
+              <ListRow
+                icon={clash.isUnresolved ? 'alert' : 'check-circle-outline'}
+                color={color}
+                title={`Clashes with ${artist.name}`}
+                subtitle={joinDetails([
+                  `${clash.overlapMinutes} min overlap`,
+                  describeClashStatus(clash) ?? stage.name,
+                ])}
+                onPress={() => setOpenClashId(clash.id)}
+              />
+            </Card>
+          );
+        })}
+      </IncrementalChildren>
       {openClash && (
         <ClashSheet clash={openClash} onClose={() => setOpenClashId(null)} />
       )}

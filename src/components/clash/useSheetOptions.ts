@@ -1,5 +1,3 @@
-import {useMemo} from 'react';
-
 import type {LineupEntry} from '../../../domain/festival/lineupEntry';
 import type {Festival} from '../../../domain/festival/schemas';
 import {
@@ -16,7 +14,6 @@ import {formatDayAndTime} from '../../../domain/timeline/planText';
 import {listVisitsWithout} from '../../../domain/timeline/swaps';
 import {useAppSelector} from '../../hooks/store';
 import {useFestivalPack} from '../../hooks/useFestivalPack';
-import {selectPlan} from '../../state/favourites/selectors';
 import {
   saveClashResolutions,
   swapFavourite,
@@ -77,11 +74,11 @@ function createSwapOption(
 
 /** First, second and split, then a swap for each artist who plays again at a free time. */
 export function useSheetOptions(
+  plan: Plan,
   clash: PlanClash,
   scope: ChoiceScope,
 ): SheetOption[] {
   const {festival} = useFestivalPack();
-  const plan = useAppSelector(selectPlan);
   const firstReplacement = useAppSelector(state =>
     selectReplacement(state, clash.first),
   );
@@ -89,20 +86,18 @@ export function useSheetOptions(
     selectReplacement(state, clash.second),
   );
 
-  return useMemo(() => {
-    const options = listClashOptions(plan, clash, scope).map(option =>
-      createChoiceOption(festival, clash, option),
+  const options = listClashOptions(plan, clash, scope).map(option =>
+    createChoiceOption(festival, clash, option),
+  );
+  if (firstReplacement) {
+    options.push(
+      createSwapOption(festival, plan, clash.first, firstReplacement),
     );
-    if (firstReplacement) {
-      options.push(
-        createSwapOption(festival, plan, clash.first, firstReplacement),
-      );
-    }
-    if (secondReplacement) {
-      options.push(
-        createSwapOption(festival, plan, clash.second, secondReplacement),
-      );
-    }
-    return options;
-  }, [festival, plan, clash, scope, firstReplacement, secondReplacement]);
+  }
+  if (secondReplacement) {
+    options.push(
+      createSwapOption(festival, plan, clash.second, secondReplacement),
+    );
+  }
+  return options;
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
+import {IncrementalChildren} from '../../components/IncrementalChildren';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -15,31 +16,35 @@ import {NotificationsCard} from './components/NotificationsCard';
 import {PrivacyCard} from './components/PrivacyCard';
 import {ProfileCard} from './components/ProfileCard';
 
+const SECTIONS_PER_FRAME = 3;
+
 export function SettingsScreen(): ReactElement {
   const {appVersion} = useServices();
   return (
     <Screen>
       <ScreenHeader overline="Pennant" title="Settings" />
       <ScreenScrollView>
-        <ProfileCard />
-        <BatteryModeCard />
-        <LineupVersionCard />
-        <SectionLabel label="Notifications" />
-        <NotificationsCard />
-        <SectionLabel label="Friends and privacy" />
-        <PrivacyCard />
-        <SectionLabel label="On this phone" />
-        <AppearanceCard />
-        <DownloadsCard />
-        <SectionLabel label="Account" />
-        <DeleteAccountCard />
-        <AppText variant="caption" isCentered>
-          Pennant is made by fans. It isn’t affiliated with any festival, artist
-          or venue.
-        </AppText>
-        <AppText
-          variant="caption"
-          isCentered>{`Version ${appVersion}`}</AppText>
+        <IncrementalChildren batchSize={SECTIONS_PER_FRAME}>
+          <ProfileCard />
+          <BatteryModeCard />
+          <LineupVersionCard />
+          <SectionLabel label="Notifications" />
+          <NotificationsCard />
+          <SectionLabel label="Friends and privacy" />
+          <PrivacyCard />
+          <SectionLabel label="On this phone" />
+          <AppearanceCard />
+          <DownloadsCard />
+          <SectionLabel label="Account" />
+          <DeleteAccountCard />
+          <AppText variant="caption" isCentered>
+            Pennant is made by fans. It isn’t affiliated with any festival,
+            artist or venue.
+          </AppText>
+          <AppText
+            variant="caption"
+            isCentered>{`Version ${appVersion}`}</AppText>
+        </IncrementalChildren>
       </ScreenScrollView>
     </Screen>
   );

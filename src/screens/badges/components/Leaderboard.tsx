@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 
 import {rankCompetitors} from '../../../../domain/stats/leaderboard';
 import type {BadgeKind} from '../../../../domain/stats/schemas';
@@ -24,14 +24,15 @@ export function Leaderboard(): ReactElement {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const competitors = useAppSelector(selectCompetitors);
-  const [kind, setKind] = useState<BadgeKind>('marathon');
+  const [selectedKind, setSelectedKind] = useState<BadgeKind>('marathon');
+  const kind = useDeferredValue(selectedKind);
   return (
     <>
       <SegmentedControl
         label="Rank by"
         options={METRIC_OPTIONS}
-        value={kind}
-        onChange={setKind}
+        value={selectedKind}
+        onChange={setSelectedKind}
       />
       <RowGroup>
         {rankCompetitors(competitors, kind).map(entry => (

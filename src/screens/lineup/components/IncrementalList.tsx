@@ -13,11 +13,11 @@ import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
  */
 const VIEWPORT_STEPS = [
   {style: {maxHeight: 0}, drawDistance: 0, data: []},
-  ...[60, 160, 260, 360, 460].map(maxHeight => ({
+  ...[60, 130, 200, 270, 340, 410, 480].map(maxHeight => ({
     style: {maxHeight},
     drawDistance: 0,
   })),
-  ...[0, 70, 120, 180].map(drawDistance => ({drawDistance})),
+  ...[0, 60, 120, 180].map(drawDistance => ({drawDistance})),
 ];
 
 interface IncrementalListProps<Item> extends Omit<

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {DayList} from '../../../../domain/lineup/dayList';
 import type {ListRow} from '../../../../domain/lineup/listRows';
-import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
+import {useNextFrameValue} from '../../../hooks/useNextFrameValue';
 import {BackToNowButton, type NowPosition} from '../components/BackToNowButton';
 import {useScrollToNow} from '../components/useScrollToNow';
 import {NoMatchingSets} from '../filters/NoMatchingSets';
@@ -33,11 +33,7 @@ export function DaySetList({date, dayList}: DaySetListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const [initialIndex] = useState(dayList.nowIndex);
   // A clock tick or an update renders every screen, so the rows follow a frame later.
-  const rows = useIncrementalValue(
-    dayList.rows,
-    dayList.rows,
-    () => dayList.rows,
-  );
+  const rows = useNextFrameValue(dayList.rows);
   const [nowPosition, setNowPosition] = useState<NowPosition>('visible');
 
   function scrollToNow(): void {

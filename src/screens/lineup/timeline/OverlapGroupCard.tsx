@@ -12,7 +12,6 @@ import {OverlapChart} from '../../../components/clash/OverlapChart';
 import {useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {selectNowMinuteMs} from '../../../state/device/slice';
-import {selectPlan} from '../../../state/favourites/selectors';
 import {spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 
@@ -25,15 +24,16 @@ export function OverlapGroupCard({
 }: OverlapGroupCardProps): ReactElement {
   const {colors} = useTheme();
   const {festival} = useFestivalPack();
-  const plan = useAppSelector(selectPlan);
   const nowMs = useAppSelector(selectNowMinuteMs);
   const range = getEnclosingInterval(entries.map(({set}) => set));
-  const isUrgent = plan.clashes.some(
-    clash =>
-      needsResolution(clash, nowMs) &&
-      entries.includes(clash.first) &&
-      entries.includes(clash.second),
-  );
+  const isUrgent = entries
+    .flatMap(entry => entry.clashes)
+    .some(
+      clash =>
+        needsResolution(clash, nowMs) &&
+        entries.includes(clash.first) &&
+        entries.includes(clash.second),
+    );
   return (
     <Card style={styles.card}>
       <AppText
@@ -44,7 +44,7 @@ export function OverlapGroupCard({
       </AppText>
       <OverlapChart
         entries={entries}
-        visits={plan.visits.filter(isReachable)}
+        visits={entries.flatMap(entry => entry.visits).filter(isReachable)}
       />
     </Card>
   );

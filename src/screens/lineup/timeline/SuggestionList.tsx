@@ -4,7 +4,9 @@ import type {LineupEntry} from '../../../../domain/festival/lineupEntry';
 import {Button} from '../../../components/Button';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {SetRow} from '../../../components/sets/SetRow';
+import {IncrementalChildren} from '../../../components/IncrementalChildren';
 
+const ROWS_PER_FRAME = 2;
 const PAGE_SIZE = 6;
 
 interface SuggestionListProps {
@@ -23,9 +25,11 @@ export function SuggestionList({
   return (
     <>
       <SectionLabel label={`${label} · ${entries.length}`} />
-      {entries.slice(0, shownCount).map(({set}) => (
-        <SetRow key={set.id} setId={set.id} />
-      ))}
+      <IncrementalChildren batchSize={ROWS_PER_FRAME}>
+        {entries.slice(0, shownCount).map(({set}) => (
+          <SetRow key={set.id} setId={set.id} />
+        ))}
+      </IncrementalChildren>
       {entries.length > shownCount && (
         <Button
           label="Show more"

@@ -9,6 +9,7 @@ import {PermissionNotice} from '../../../components/PermissionNotice';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {StateMessage} from '../../../components/StateMessage';
 import {useAppSelector} from '../../../hooks/store';
+import {useNextFrameValue} from '../../../hooks/useNextFrameValue';
 import {selectNowMinuteMs} from '../../../state/device/slice';
 import {selectHasUpcomingReminders} from '../../../state/favourites/reminders';
 import {
@@ -35,7 +36,10 @@ export function TimelineView({
   date,
   onBrowseLineup,
 }: TimelineViewProps): ReactElement {
-  const rows = useAppSelector(state => selectTimelineRows(state, date));
+  // A decision renders every row, so the rows follow a frame after the plan is built.
+  const rows = useNextFrameValue(
+    useAppSelector(state => selectTimelineRows(state, date)),
+  );
   const nextVisit = useAppSelector(state => selectNextVisit(state, date));
   const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
   const nowMs = useAppSelector(selectNowMinuteMs);

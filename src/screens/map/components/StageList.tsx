@@ -46,9 +46,9 @@ export function StageList(): ReactElement {
       </RowGroup>
       {hiddenCount > 0 && (
         <Button
-          label={`Show ${formatCount(hiddenCount, 'more stage')}`}
+          label={`Show ${formatCount(Math.min(hiddenCount, PAGE_SIZE), 'more stage')}`}
           variant="outlined"
-          onPress={() => setRowLimit(statuses.length)}
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}
     </>

@@ -17,7 +17,7 @@ import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {useWalkTo} from '../../../hooks/useWalkTo';
 import {selectNowMinuteMs} from '../../../state/device/slice';
 import {spacing} from '../../../theme/metrics';
-import {usePointDescription} from './usePointDescription';
+import {usePointDescription} from '../usePointDescription';
 
 interface MeetingCardProps {
   point: LatLng;

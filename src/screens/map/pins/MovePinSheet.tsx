@@ -11,7 +11,7 @@ import {pinDraftMoved} from '../../../state/pins/slice';
 import {discardPinDraft, submitPinDraft} from '../../../state/pins/thunks';
 import {useTheme} from '../../../theme/useTheme';
 import {MapSheet} from '../components/MapSheet';
-import {usePointDescription} from './usePointDescription';
+import {usePointDescription} from '../usePointDescription';
 
 interface MovePinSheetProps {
   point: LatLng;

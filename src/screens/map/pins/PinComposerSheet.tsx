@@ -19,7 +19,7 @@ import {MapSheet} from '../components/MapSheet';
 import {IconCaption} from '../../../components/IconCaption';
 import {MeetingTimePicker} from './MeetingTimePicker';
 import {NoteField} from './NoteField';
-import {usePointDescription} from './usePointDescription';
+import {usePointDescription} from '../usePointDescription';
 
 interface PinComposerSheetProps {
   draft: PinDraft;

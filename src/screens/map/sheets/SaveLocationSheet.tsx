@@ -1,7 +1,6 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import type {LatLng} from '../../../../domain/geo/coordinates';
-import {describePoint} from '../../../../domain/map/describePoint';
 import {
   CAR_NAME,
   findSavedLocation,
@@ -16,10 +15,10 @@ import {getSavedLocationIcon} from '../../../components/map/mapIcons';
 import {SheetHeader} from '../../../components/sheet/SheetHeader';
 import {TextField} from '../../../components/TextField';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
-import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {saveLocation} from '../../../state/map/savedLocationThunks';
 import {selectSavedLocations} from '../../../state/map/selectors';
 import {MapSheet} from '../components/MapSheet';
+import {usePointDescription} from '../usePointDescription';
 
 const SUGGESTED_NAMES = [TENT_NAME, CAR_NAME];
 
@@ -31,9 +30,8 @@ export function SaveLocationSheet({
   point,
 }: SaveLocationSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const pack = useFestivalPack();
   const locations = useAppSelector(selectSavedLocations);
-  const description = useMemo(() => describePoint(pack, point), [pack, point]);
+  const description = usePointDescription(point);
   const [text, setText] = useState(
     SUGGESTED_NAMES.find(name => !findSavedLocation(locations, name)) ?? '',
   );

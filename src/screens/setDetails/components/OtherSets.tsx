@@ -20,7 +20,9 @@ import {
   selectLineupIndex,
   selectSetsByArtistId,
 } from '../../../state/festival/selectors';
+import {IncrementalChildren} from '../../../components/IncrementalChildren';
 
+const CARDS_PER_FRAME = 2;
 const INITIAL_SET_COUNT = 4;
 
 interface OtherSetsProps {
@@ -48,20 +50,22 @@ export function OtherSets({entry}: OtherSetsProps): ReactElement | null {
   return (
     <>
       <SectionLabel label="Also playing" />
-      {shownSets.map(set => {
-        const otherEntry = getLineupEntry(index, set);
-        const title = formatDayAndTimeRange(festival, set, 'long');
-        const stageName = otherEntry.stage.name;
-        return (
-          <SetCard
-            key={set.id}
-            entry={otherEntry}
-            title={title}
-            details={[formatSetDate(festival, set), stageName]}
-            accessibilityLabel={`${title}, ${stageName}`}
-          />
-        );
-      })}
+      <IncrementalChildren batchSize={CARDS_PER_FRAME}>
+        {shownSets.map(set => {
+          const otherEntry = getLineupEntry(index, set);
+          const title = formatDayAndTimeRange(festival, set, 'long');
+          const stageName = otherEntry.stage.name;
+          return (
+            <SetCard
+              key={set.id}
+              entry={otherEntry}
+              title={title}
+              details={[formatSetDate(festival, set), stageName]}
+              accessibilityLabel={`${title}, ${stageName}`}
+            />
+          );
+        })}
+      </IncrementalChildren>
       {hiddenCount > 0 && (
         <Button
           label={`Show ${formatCount(hiddenCount, 'more set')}`}
