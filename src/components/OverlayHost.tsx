@@ -1,9 +1,15 @@
 import {PortalProvider} from '@gorhom/portal';
-import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useState,
+} from 'react';
 
 import {useAppSelector} from '../hooks/store';
 import {FestivalPackContext} from '../hooks/useFestivalPack';
 import {selectPack} from '../state/festival/selectors';
+import {SetOpenSheetCountContext} from './sheet/openSheetCount';
 import {ToastHost} from './ToastHost';
 
 interface OverlayHostProps {
@@ -14,10 +20,13 @@ interface OverlayHostProps {
 export function OverlayHost({children}: OverlayHostProps): ReactElement {
   // Deferred, because a lineup update renders every screen. Another festival mounts a new host.
   const pack = useDeferredValue(useAppSelector(selectPack));
+  const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
     <FestivalPackContext value={pack}>
-      <PortalProvider>{children}</PortalProvider>
-      <ToastHost />
+      <SetOpenSheetCountContext value={setOpenSheetCount}>
+        <PortalProvider>{children}</PortalProvider>
+      </SetOpenSheetCountContext>
+      <ToastHost isSheetOpen={openSheetCount > 0} />
     </FestivalPackContext>
   );
 }

@@ -20,7 +20,11 @@ const TONE_ICONS = {
   danger: 'alert',
 } as const;
 
-export function ToastHost(): ReactElement | null {
+interface ToastHostProps {
+  isSheetOpen: boolean;
+}
+
+export function ToastHost({isSheetOpen}: ToastHostProps): ReactElement | null {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
@@ -47,10 +51,11 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const {id, message, tone, button} = toast;
-  // The map's controls and sheets fill the bottom of the screen.
-  const position = isMapVisible
-    ? {top: insets.top + spacing.sm}
-    : {bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.screen};
+  // A sheet and the map's controls fill the bottom of the screen.
+  const position =
+    isSheetOpen || isMapVisible
+      ? {top: insets.top + spacing.sm}
+      : {bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.screen};
   return (
     <View
       role="status"

@@ -100,3 +100,11 @@ test('a friend’s star shows only while the friend shares their starred sets', 
   await sharingSwitch.click();
   await expect(sharedSet).toBeHidden();
 });
+
+test('the timeline names the length of a gap', async ({openPhone}) => {
+  const phone = await openPhone();
+
+  await openTimeline(phone, ['Paper Lanterns', 'Kid Orchid']);
+
+  await expect(phone.page.getByText('Free for 1 h 50 min')).toBeVisible();
+});

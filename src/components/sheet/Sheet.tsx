@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useBackButton} from '../../hooks/useBackButton';
 import {IsInSheetContext} from '../../hooks/useSurfaceStyle';
 import {DeferredMount} from '../DeferredMount';
+import {useOpenSheetCount} from './openSheetCount';
 import {SheetPanel, type SheetPanelProps} from './SheetPanel';
 
 interface SheetProps extends SheetPanelProps {
@@ -23,6 +24,7 @@ export function Sheet({
   const sheetId = useId();
   const isScreenFocused = useIsFocused();
   useBackButton(isScreenFocused, panelProps.onClose);
+  useOpenSheetCount(isScreenFocused);
 
   if (!isScreenFocused) {
     return null;

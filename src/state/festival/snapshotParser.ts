@@ -8,6 +8,8 @@ import {
 import type {Clock} from '../../services/clock';
 
 const BATCH_SIZE = 500;
+/** A stage holds its distance to every other stage. */
+const STAGE_BATCH_SIZE = 20;
 const collectionSchema = z.array(z.unknown());
 
 /** Equivalent to `festivalRecordsSchema.parse`, in batches, so that the app stays responsive. */
@@ -18,12 +20,13 @@ export async function parseSnapshot(
   async function parseCollection<Item>(
     schema: z.ZodType<Item[]>,
     value: unknown,
+    batchSize: number = BATCH_SIZE,
   ): Promise<Item[]> {
     const items = collectionSchema.parse(value);
     const records: Item[] = [];
-    for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    for (let index = 0; index < items.length; index += batchSize) {
       await clock.waitForNextTask();
-      records.push(...schema.parse(items.slice(index, index + BATCH_SIZE)));
+      records.push(...schema.parse(items.slice(index, index + batchSize)));
     }
     return records;
   }
@@ -32,7 +35,7 @@ export async function parseSnapshot(
   const json: Record<RecordCollection, unknown> = JSON.parse(text);
   const {shape} = festivalRecordsSchema;
   return {
-    stages: await parseCollection(shape.stages, json.stages),
+    stages: await parseCollection(shape.stages, json.stages, STAGE_BATCH_SIZE),
     artists: await parseCollection(shape.artists, json.artists),
     sets: await parseCollection(shape.sets, json.sets),
     pathNodes: await parseCollection(shape.pathNodes, json.pathNodes),

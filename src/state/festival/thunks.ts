@@ -10,6 +10,7 @@ import {
   removePack,
   writePack,
 } from './packStorage';
+import {precomputeSelectors} from './precomputeSelectors';
 import {selectDownload, selectIsInstalled} from './selectors';
 import {
   catalogFailed,
@@ -137,6 +138,7 @@ function installFestival(
       );
       return null;
     }
+    await dispatch(precomputeSelectors(pack));
     dispatch(festivalInstalled(pack.festival));
     await clock.waitForNextTask();
     return pack;

@@ -9,12 +9,12 @@ import {isSameVersion} from '../../../domain/festival/recordDelta';
 import type {FestivalPack} from '../../../domain/festival/schemas';
 import {ServiceError} from '../../services/serviceError';
 import {selectIsDeletionPending} from '../account/selectors';
-import {selectFavouriteSetIds, selectPlan} from '../favourites/selectors';
+import {selectFavouriteSetIds} from '../favourites/selectors';
 import {fetchUpdate} from '../festival/packDownload';
 import {writePack} from '../festival/packStorage';
+import {precomputeSelectors} from '../festival/precomputeSelectors';
 import {selectPack} from '../festival/selectors';
 import {festivalInstalled, packLoaded} from '../festival/slice';
-import {selectDayEntries} from '../lineup/daySelectors';
 import {navigationRequested} from '../navigation/slice';
 import {showNotification} from '../notifications/thunks';
 import {showToast, type ToastContent} from '../toast/slice';
@@ -102,17 +102,6 @@ function notifyFavouriteChanges(update: LineupUpdate): AppThunk {
   };
 }
 
-/** Memoises the plan and the shown day of `pack` in a task each, so that activating it is a short task. */
-function precomputeSelectors(pack: FestivalPack): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, {clock}) => {
-    for (const selector of [selectPlan, selectDayEntries]) {
-      await clock.waitForNextTask();
-      const state = getState();
-      selector({...state, festival: {...state.festival, pack}});
-    }
-  };
-}
-
 /** Does nothing once the user has switched to another festival. */
 function activateUpdate(update: LineupUpdate): AppThunk<Promise<void>> {
   return async (dispatch, getState, {clock}) => {
@@ -123,8 +112,6 @@ function activateUpdate(update: LineupUpdate): AppThunk<Promise<void>> {
       dispatch(notifyFavouriteChanges(update));
     }
     await dispatch(precomputeSelectors(update.pack));
-    // Every screen and index follows the new pack, so it gets a task of its own.
-    await clock.waitForNextTask();
     if (isPreviousPackActive()) {
       dispatch(packLoaded(update.pack));
     }

@@ -22,7 +22,10 @@ const navigationSlice = createSlice({
       state.focusedRouteName = action.payload;
     },
     navigationRequested: (state, action: PayloadAction<NavigationTarget>) => {
-      state.pendingTarget = action.payload;
+      // Navigating to the open tab would only render every navigator again.
+      const isAlreadyOpen =
+        action.payload.screen === 'Map' && state.focusedRouteName === 'Map';
+      state.pendingTarget = isAlreadyOpen ? null : action.payload;
     },
     navigationHandled: state => {
       state.pendingTarget = null;
