@@ -19,9 +19,14 @@ export const friendCommandSchema = z.union([
 ]);
 export type FriendCommand = z.infer<typeof friendCommandSchema>;
 
+/** The uid or the friend code that `command` is about. */
+export function getCommandTarget(command: FriendCommand): string {
+  return command.kind === 'request' ? command.friendCode : command.peerUid;
+}
+
 /** Equal commands have the same key. */
 export function getCommandKey(command: FriendCommand): string {
-  return `${command.kind}/${command.kind === 'request' ? command.friendCode : command.peerUid}`;
+  return `${command.kind}/${getCommandTarget(command)}`;
 }
 
 export const codeErrorSchema = z.enum([

@@ -11,7 +11,7 @@ import {createGridLayout, listAxisTimes, SLOT_MS} from './gridLayout';
 
 function buildLayout(rows, overrides = {}, scale = 1) {
   const entries = buildLineupEntries(rows, overrides);
-  return createGridLayout(buildFestival(), entries, scale);
+  return createGridLayout(buildFestival(), entries, {scale, minWidth: 0});
 }
 
 function isOverlapping(first, second) {
@@ -40,6 +40,21 @@ describe('columns', () => {
       'small',
       'unknown',
     ]);
+  });
+
+  it('widens two columns to fill the screen', () => {
+    const rows = [
+      {name: 'A', stage: 'meridian'},
+      {name: 'B', stage: 'foundry'},
+    ];
+
+    const {columns} = createGridLayout(
+      buildFestival(),
+      buildLineupEntries(rows),
+      {scale: 1, minWidth: 320},
+    );
+
+    expect(columns.map(({width}) => width)).toEqual([160, 160]);
   });
 
   it('has 26 columns when 26 of 94 stages are in use', () => {

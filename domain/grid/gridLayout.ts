@@ -48,6 +48,13 @@ export interface GridLayout {
   height: number;
 }
 
+interface GridOptions {
+  /** Enlarges the grid for large text. */
+  scale: number;
+  /** A few columns widen to fill this. */
+  minWidth: number;
+}
+
 interface DrawnEntry extends TimeInterval {
   entry: LineupEntry;
 }
@@ -87,12 +94,15 @@ function layOutCells(
   drawnEntries: readonly DrawnEntry[],
   x: number,
   axis: TimeAxis,
-  scale: number,
+  {scale, minWidth}: GridOptions,
 ): Pick<GridColumn, 'width' | 'cells'> {
   const lanes = assignLanes(drawnEntries);
   const maxLaneCount = Math.max(...lanes.map(lane => lane.laneCount));
-  const width =
-    Math.max(MIN_COLUMN_WIDTH, maxLaneCount * MIN_LANE_WIDTH) * scale;
+  const width = Math.max(
+    minWidth,
+    MIN_COLUMN_WIDTH * scale,
+    maxLaneCount * MIN_LANE_WIDTH * scale,
+  );
   const cells = lanes.map(({item, laneIndex, laneCount}) => {
     const y = getTimeY(axis, item.start);
     return {
@@ -107,11 +117,11 @@ function layOutCells(
   return {width, cells};
 }
 
-/** `entries` are one day's sets in time order. `scale` enlarges the grid for large text. */
+/** `entries` are one day's sets in time order. */
 export function createGridLayout(
   festival: FestivalZone,
   entries: readonly LineupEntry[],
-  scale: number,
+  {scale, minWidth}: GridOptions,
 ): GridLayout {
   const drawnEntries = entries.map(entry => ({
     entry,
@@ -131,7 +141,10 @@ export function createGridLayout(
   const columns: GridColumn[] = [];
   let x = 0;
   for (const {stage, stageRank, stageEntries} of stageGroups) {
-    const {width, cells} = layOutCells(stageEntries, x, axis, scale);
+    const {width, cells} = layOutCells(stageEntries, x, axis, {
+      scale,
+      minWidth: minWidth / stageGroups.length,
+    });
     columns.push({stage, stageRank, x, width, cells});
     x += width;
   }

@@ -15,10 +15,11 @@ import {
 
 const pack = buildBusyDayPack();
 const index = createLineupIndex(pack);
+const GRID_OPTIONS = {scale: 1, minWidth: 0};
 const layout = createGridLayout(
   pack.festival,
   pack.sets.map(set => getLineupEntry(index, set)),
-  1,
+  GRID_OPTIONS,
 );
 /** Shows Stage 10 and Stage 11 from 15:00 to 17:00. */
 const VIEWPORT = {x: 1290, y: 432, width: 200, height: 288};
@@ -72,8 +73,8 @@ describe('getOpeningY', () => {
       {name: 'Yoga', stage: 'Foxhole', time: '09:00-10:00'},
     ]);
 
-    expect(getOpeningY(createGridLayout(pack.festival, entries, 1), null)).toBe(
-      432,
-    );
+    expect(
+      getOpeningY(createGridLayout(pack.festival, entries, GRID_OPTIONS), null),
+    ).toBe(432);
   });
 });

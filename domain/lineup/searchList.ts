@@ -1,3 +1,4 @@
+import {groupByKey, sortByKey} from '../collections';
 import {
   getLineupEntry,
   type LineupEntry,
@@ -8,7 +9,6 @@ import type {ArtistMatch} from '../search/searchArtists';
 import type {FestivalDay} from '../time/festivalCalendar';
 import {formatDate} from '../time/timeFormat';
 import {flattenSections, type ListRow} from './listRows';
-import {groupByKey, sortByKey} from '../collections';
 
 export interface SearchEntry extends LineupEntry {
   /** The `rank` of the artist's match. */

@@ -1,3 +1,4 @@
+import {getPlanarDistanceM} from '../routing/edgeSnapping';
 import {type Box, expandBox, getBoxCentre, getBoxSize, type Size} from './box';
 import {type Camera, getRenderBox} from './camera';
 
@@ -39,10 +40,8 @@ export function listVisibleTiles(camera: Camera, size: Size): MapTile[] {
       });
     }
   }
-  const getCameraDistanceM = (tile: MapTile): number => {
-    const {x, y} = getBoxCentre(tile);
-    return Math.hypot(x - camera.x, y - camera.y);
-  };
+  const getCameraDistanceM = (tile: MapTile): number =>
+    getPlanarDistanceM(getBoxCentre(tile), camera);
   return tiles.sort(
     (first, second) => getCameraDistanceM(first) - getCameraDistanceM(second),
   );

@@ -3,6 +3,7 @@ import {
   formatNameList,
   getInitials,
   joinDetails,
+  preventUnitBreaks,
 } from './textFormat';
 
 it.each([
@@ -37,4 +38,11 @@ it.each([
   ['🎸 Band', '🎸B'],
 ])('takes the initials of %s', (name, expectedInitials) => {
   expect(getInitials(name, 2)).toBe(expectedInitials);
+});
+
+it.each([
+  ['430 m · 1 h 5 min', '430\u00a0m · 1\u00a0h 5\u00a0min'],
+  ['2 more stages', '2 more stages'],
+])('joins only numbers and units in "%s"', (text, expectedText) => {
+  expect(preventUnitBreaks(text)).toBe(expectedText);
 });

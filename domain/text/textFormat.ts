@@ -35,6 +35,11 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts a no-break space between a number and its unit. For display only: it would lengthen an SMS. */
+export function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (min|h|k?m)\b/g, '$1\u00a0$2');
+}
+
 const LEADING_PUNCTUATION = /^[!-/:-@[-`{-~‘’“”–—]+/;
 
 /** The first character of up to `maxCount` words, upper-cased. A name made of punctuation keeps it. */
@@ -52,13 +57,16 @@ export function getInitials(name: string, maxCount: number): string {
 
 const MAX_NAME_LENGTH = 11;
 
-/** Keeps a name short enough that the time after it is never cut off. */
-export function shortenName(name: string): string {
+/** Keeps a name short enough that the text after it is never cut off. */
+export function shortenName(
+  name: string,
+  maxLength: number = MAX_NAME_LENGTH,
+): string {
   const characters = Array.from(name);
-  return characters.length <= MAX_NAME_LENGTH
+  return characters.length <= maxLength
     ? name
     : `${characters
-        .slice(0, MAX_NAME_LENGTH - 1)
+        .slice(0, maxLength - 1)
         .join('')
         .trimEnd()}…`;
 }

@@ -1,4 +1,5 @@
 import {getWalkBetweenStages} from '../geo/walking';
+import {shortenName} from '../text/textFormat';
 import type {FestivalZone} from '../time/festivalCalendar';
 import {formatClockTime} from '../time/timeFormat';
 import {type ClashOption, getSwitchTime} from './clashOptions';
@@ -6,9 +7,16 @@ import {getDurationMinutes, getEnclosingInterval} from './intervals';
 import type {PlanClash, PlanEntry, Visit} from './planModel';
 import {countAttendedMinutes} from './visits';
 
+/** The option's title has the whole name. */
+const MAX_DETAIL_NAME_LENGTH = 24;
+
 interface Attendance {
   entry: PlanEntry;
   visits: Visit[];
+}
+
+function getShortName({artist}: PlanEntry): string {
+  return shortenName(artist.name, MAX_DETAIL_NAME_LENGTH);
 }
 
 function describePreference(preferred: Attendance, other: Attendance): string {
@@ -18,7 +26,7 @@ function describePreference(preferred: Attendance, other: Attendance): string {
   }
   const isWhole = minutes === getDurationMinutes(preferred.entry.set);
   const preferredText = isWhole ? `All ${minutes} min` : `${minutes} min`;
-  const otherName = other.entry.artist.name;
+  const otherName = getShortName(other.entry);
   const otherMinutes = countAttendedMinutes(other.visits);
   if (otherMinutes === 0) {
     return `${preferredText}, and none of ${otherName}`;
@@ -52,7 +60,7 @@ function describeSplit(
   const minutesText =
     firstMinutes === secondMinutes
       ? `${firstMinutes} min of each`
-      : `${firstMinutes} min of ${first.artist.name}, ${secondMinutes} of ${second.artist.name}`;
+      : `${firstMinutes} min of ${getShortName(first)}, ${secondMinutes} of ${getShortName(second)}`;
   return `Leave at ${formatClockTime(festival, switchTime)}${walkText} · ${minutesText}`;
 }
 

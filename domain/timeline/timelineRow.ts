@@ -43,7 +43,14 @@ export function removeFinishedRows(
   rows: TimelineRow[],
   nowMs: number,
 ): TimelineRow[] {
-  return filterRows(rows, row => row.end > nowMs);
+  const remainingRows = filterRows(rows, row => row.end > nowMs);
+  const firstSetIndex = remainingRows.findIndex(row => row.kind === 'set');
+  // A walk above the first remaining set has lost the row of its origin.
+  return remainingRows.map((row, index) =>
+    row.kind === 'transfer' && index < firstSetIndex
+      ? {...row, isOriginNamed: true}
+      : row,
+  );
 }
 
 function includesSkippedSet(row: TimelineRow): boolean {

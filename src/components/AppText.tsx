@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
+import {preventUnitBreaks} from '../../domain/text/textFormat';
 import {type TextVariant, typography} from '../theme/typography';
 import {useTheme} from '../theme/useTheme';
 
@@ -18,6 +19,7 @@ export function AppText({
   isCentered,
   isStruckThrough,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const {colors} = useTheme();
@@ -38,8 +40,11 @@ export function AppText({
         isCentered && styles.centered,
         isStruckThrough && styles.struckThrough,
         style,
-      ]}
-    />
+      ]}>
+      {variant === 'caption' && typeof children === 'string'
+        ? preventUnitBreaks(children)
+        : children}
+    </Text>
   );
 }
 

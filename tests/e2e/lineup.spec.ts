@@ -37,20 +37,26 @@ test('opens at what is on now', async ({openPhone}) => {
   await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport();
 });
 
-test('stays at what is on now when the earlier rows mount', async ({
-  openPhone,
-}) => {
-  const {page} = await openPhone();
+for (const width of [390, 320]) {
+  test.describe(`at ${width} wide`, () => {
+    test.use({viewport: {width, height: 844}});
 
-  await page
-    .getByRole('button', {name: /Finished$/})
-    .nth(1)
-    .waitFor();
+    test('stays at what is on now when the earlier rows mount', async ({
+      openPhone,
+    }) => {
+      const {page} = await openPhone();
 
-  await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport({
-    ratio: 1,
+      await page
+        .getByRole('button', {name: /Finished$/})
+        .nth(1)
+        .waitFor();
+
+      await expect(page.getByRole('heading', {name: 'On now'})).toBeInViewport({
+        ratio: 1,
+      });
+    });
   });
-});
+}
 
 test('scrolls back to now', async ({openPhone}) => {
   const {page} = await openPhone();

@@ -8,9 +8,9 @@ import {selectNowMinuteMs} from '../../state/device/slice';
 import {selectSetClashes} from '../../state/favourites/clashSelectors';
 import {useTheme} from '../../theme/useTheme';
 import {Card} from '../Card';
+import {IncrementalChildren} from '../IncrementalChildren';
 import {ListRow} from '../ListRow';
 import {ClashSheet} from './ClashSheet';
-import {IncrementalChildren} from '../IncrementalChildren';
 
 const CARDS_PER_FRAME = 3;
 

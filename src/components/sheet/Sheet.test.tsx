@@ -7,6 +7,7 @@ import {
   renderWithProviders,
 } from '../../../tests/support/renderApp';
 import {launchAppAtFestival} from '../../../tests/support/testApp';
+import {showToast} from '../../state/toast/slice';
 import {Sheet} from './Sheet';
 
 function InitialText({text, onPress}) {
@@ -30,4 +31,16 @@ it('gives a sheet none of the state of the sheet that it replaces', async () => 
   await advanceRenderedTime();
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+it('moves the toast to the top of the screen', async () => {
+  const app = await launchAppAtFestival();
+  app.store.dispatch(showToast({message: 'Saved'}));
+
+  await renderWithProviders(<SheetSequence />, app);
+
+  const [toast] = screen.root.findAll(
+    node => node.type === 'View' && node.props.role === 'status',
+  );
+  expect(toast).toHaveStyle({top: 8});
 });

@@ -1,13 +1,9 @@
-import type {
-  FriendCommand,
-  PeerCommand,
+import {
+  type FriendCommand,
+  getCommandTarget,
+  type PeerCommand,
 } from '../../../domain/friends/friendCommands';
 import {MAX_FRIEND_COUNT} from '../../../domain/friends/friendLinks';
-
-/** The uid or the friend code that `command` is about. */
-export function getCommandTarget(command: FriendCommand): string {
-  return command.kind === 'request' ? command.friendCode : command.peerUid;
-}
 
 export function isRevocation(
   command: FriendCommand,

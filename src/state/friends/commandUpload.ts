@@ -1,6 +1,7 @@
 import {
   type FriendCommand,
   getCommandKey,
+  getCommandTarget,
   type PeerCommand,
 } from '../../../domain/friends/friendCommands';
 import {getLinkPeer} from '../../../domain/friends/friendLinks';
@@ -19,7 +20,7 @@ import {enableSharingForFirstRequest} from '../sharing/thunks';
 import {startUploader} from '../sync/uploader';
 import {showErrorToast} from '../toast/slice';
 import type {AppThunk, RootState} from '../types';
-import {findSendableCommand, getCommandTarget} from './commandOrder';
+import {findSendableCommand} from './commandOrder';
 import {selectIsCommandQueued} from './selectors';
 import {
   codeEntryFinished,

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Gradient} from '../../../components/Gradient';
 import {Icon} from '../../../components/Icon';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {darkPalette} from '../../../theme/palette';
 
 const ARTWORKS = [
@@ -18,11 +19,12 @@ interface FestivalArtworkProps {
 /** Fills its parent, in the same bright colours in both themes. */
 export function FestivalArtwork({index}: FestivalArtworkProps): ReactElement {
   const {icon, from, to} = ARTWORKS[index] ?? ARTWORKS[0];
+  const iconSize = useIsNarrow() ? 48 : 100;
   return (
     <>
       <Gradient direction="diagonal" from={from} to={to} />
       <View style={styles.icon}>
-        <Icon name={icon} size={100} color={darkPalette.textOnFill} />
+        <Icon name={icon} size={iconSize} color={darkPalette.textOnFill} />
       </View>
     </>
   );

@@ -6,26 +6,34 @@ import {Gradient} from '../../../components/Gradient';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Tile} from '../../../components/Tile';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {spacing} from '../../../theme/metrics';
 import {darkPalette} from '../../../theme/palette';
 import {useTheme} from '../../../theme/useTheme';
 
 export function Introduction(): ReactElement {
   const {colors, getCategoricalColor} = useTheme();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.introduction}>
-      <View style={styles.logo}>
-        <Gradient
-          direction="diagonal"
-          from={darkPalette.meetPin}
-          to={darkPalette.accent}
-        />
-        <Icon name="flag-variant" size={46} color={darkPalette.background} />
+    <View style={isNarrow ? styles.narrowIntroduction : styles.introduction}>
+      <View style={[styles.brand, isNarrow && styles.narrowBrand]}>
+        <View style={[styles.logo, isNarrow && styles.narrowLogo]}>
+          <Gradient
+            direction="diagonal"
+            from={darkPalette.meetPin}
+            to={darkPalette.accent}
+          />
+          <Icon
+            name="flag-variant"
+            size={isNarrow ? 26 : 46}
+            color={darkPalette.background}
+          />
+        </View>
+        <AppText variant="overline" color={colors.text}>
+          Pennant
+        </AppText>
       </View>
-      <AppText variant="overline" color={colors.text}>
-        Pennant
-      </AppText>
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant={isNarrow ? 'title' : 'display'}>
         {'Lose signal.\nKeep your friends.'}
       </AppText>
       <View style={styles.features}>
@@ -53,6 +61,9 @@ export function Introduction(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: {gap: spacing.md, paddingTop: spacing.xl},
+  narrowIntroduction: {gap: spacing.sm},
+  brand: {gap: spacing.md},
+  narrowBrand: {flexDirection: 'row', alignItems: 'center'},
   logo: {
     width: 72,
     height: 72,
@@ -61,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     overflow: 'hidden',
   },
+  narrowLogo: {width: 40, height: 40, borderRadius: 12},
   features: {marginHorizontal: -14},
 });

@@ -1,5 +1,6 @@
 import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {createGridLayout} from '../../../../domain/grid/gridLayout';
 import {DeferredMount} from '../../../components/DeferredMount';
@@ -16,7 +17,7 @@ import {spacing} from '../../../theme/metrics';
 import {FilterButton} from '../filters/FilterButton';
 import {FilterChipRow} from '../filters/FilterChipRow';
 import {NoMatchingSets} from '../filters/NoMatchingSets';
-import {MAX_GRID_SCALE} from './gridMetrics';
+import {MAX_GRID_SCALE, TIME_AXIS_WIDTH} from './gridMetrics';
 import {ScheduleGrid} from './ScheduleGrid';
 
 interface GridViewProps {
@@ -33,9 +34,11 @@ export function GridView({date}: GridViewProps): ReactElement {
   );
   const {fontScale} = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_GRID_SCALE);
+  const minWidth =
+    useSafeAreaFrame().width - TIME_AXIS_WIDTH * scale - spacing.md;
   const layout = useMemo(
-    () => createGridLayout(festival, entries, scale),
-    [festival, entries, scale],
+    () => createGridLayout(festival, entries, {scale, minWidth}),
+    [festival, entries, scale, minWidth],
   );
   return (
     <>

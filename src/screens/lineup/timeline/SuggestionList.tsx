@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 
 import type {LineupEntry} from '../../../../domain/festival/lineupEntry';
 import {Button} from '../../../components/Button';
+import {IncrementalChildren} from '../../../components/IncrementalChildren';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {SetRow} from '../../../components/sets/SetRow';
-import {IncrementalChildren} from '../../../components/IncrementalChildren';
 
 const ROWS_PER_FRAME = 2;
 const PAGE_SIZE = 6;

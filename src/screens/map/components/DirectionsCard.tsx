@@ -10,6 +10,7 @@ import {PermissionNotice} from '../../../components/PermissionNotice';
 import {Tile} from '../../../components/Tile';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {useBackButton} from '../../../hooks/useBackButton';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useWalkTo} from '../../../hooks/useWalkTo';
 import {
   selectHasLocationPermission,
@@ -28,6 +29,7 @@ export function DirectionsCard({
   directions,
 }: DirectionsCardProps): ReactElement {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
   const dispatch = useAppDispatch();
   const hasPermission = useAppSelector(selectHasLocationPermission);
   const position = useAppSelector(selectOwnPosition);
@@ -53,11 +55,13 @@ export function DirectionsCard({
         reason="Pennant draws the route from where you are."
       />
       <Card style={styles.card}>
-        <Tile
-          icon="walk"
-          size={44}
-          color={walk ? colors.accent : colors.textMuted}
-        />
+        {!isNarrow && (
+          <Tile
+            icon="walk"
+            size={44}
+            color={walk ? colors.accent : colors.textMuted}
+          />
+        )}
         <View accessible aria-live="polite" style={styles.text}>
           <AppText variant="overline" color={colors.accent} numberOfLines={1}>
             {`To ${directions.label}`}

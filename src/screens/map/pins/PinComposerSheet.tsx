@@ -4,6 +4,7 @@ import type {PinDraft} from '../../../../domain/pins/pinDraft';
 import {describeAudience} from '../../../../domain/pins/pinText';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
+import {IconCaption} from '../../../components/IconCaption';
 import {SheetHeader} from '../../../components/sheet/SheetHeader';
 import {useAppDispatch, useAppSelector} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
@@ -16,10 +17,9 @@ import {pinDraftEdited} from '../../../state/pins/slice';
 import {discardPinDraft, submitPinDraft} from '../../../state/pins/thunks';
 import {useTheme} from '../../../theme/useTheme';
 import {MapSheet} from '../components/MapSheet';
-import {IconCaption} from '../../../components/IconCaption';
+import {usePointDescription} from '../usePointDescription';
 import {MeetingTimePicker} from './MeetingTimePicker';
 import {NoteField} from './NoteField';
-import {usePointDescription} from '../usePointDescription';
 
 interface PinComposerSheetProps {
   draft: PinDraft;

@@ -11,6 +11,7 @@ import {
 } from '../../../../domain/lineup/setText';
 import {formatCount} from '../../../../domain/text/textFormat';
 import {Button} from '../../../components/Button';
+import {IncrementalChildren} from '../../../components/IncrementalChildren';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {SetCard} from '../../../components/sets/SetCard';
 import {useAppSelector} from '../../../hooks/store';
@@ -20,7 +21,6 @@ import {
   selectLineupIndex,
   selectSetsByArtistId,
 } from '../../../state/festival/selectors';
-import {IncrementalChildren} from '../../../components/IncrementalChildren';
 
 const CARDS_PER_FRAME = 2;
 const INITIAL_SET_COUNT = 4;
