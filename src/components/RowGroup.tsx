@@ -11,7 +11,9 @@ import {Card} from './Card';
 import {Divider} from './Divider';
 import {IncrementalChildren} from './IncrementalChildren';
 
-const ROWS_PER_FRAME = 3;
+/** A group of fixed rows is never longer, so it appears whole. */
+const INITIAL_ROW_COUNT = 3;
+const ROWS_PER_FRAME = 2;
 
 interface RowGroupProps {
   children: ReactNode;
@@ -22,7 +24,9 @@ export function RowGroup({children}: RowGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card>
-      <IncrementalChildren batchSize={ROWS_PER_FRAME}>
+      <IncrementalChildren
+        initialCount={INITIAL_ROW_COUNT}
+        batchSize={ROWS_PER_FRAME}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider style={styles.divider} />}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import type {TimelineRow} from '../../../../domain/timeline/timelineRow';
 import {ClashBar} from './ClashBar';
@@ -17,9 +17,12 @@ interface TimelineRowViewProps {
 }
 
 export function TimelineRowView({
-  row,
+  row: latestRow,
   onOpenSheet,
 }: TimelineRowViewProps): ReactElement {
+  // A new plan updates the row in a background render; a recycled row must change at once.
+  const deferredRow = useDeferredValue(latestRow);
+  const row = deferredRow.key === latestRow.key ? deferredRow : latestRow;
   switch (row.kind) {
     case 'set':
       return (

@@ -1,8 +1,8 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 
 import {useAppSelector} from '../../../hooks/store';
-import {selectMapSelection} from '../../../state/map/slice';
 import {selectPinDraft} from '../../../state/pins/slice';
+import {useDeferredSelection} from '../useDeferredSelection';
 import {FriendPinSheet} from './FriendPinSheet';
 import {MovePinSheet} from './MovePinSheet';
 import {OwnPinSheet} from './OwnPinSheet';
@@ -10,8 +10,8 @@ import {PinComposerSheet} from './PinComposerSheet';
 import {SharedPointSheet} from './SharedPointSheet';
 
 export function MeetPinSheets(): ReactElement | null {
-  const draft = useAppSelector(selectPinDraft);
-  const selection = useAppSelector(selectMapSelection);
+  const draft = useDeferredValue(useAppSelector(selectPinDraft));
+  const selection = useDeferredSelection();
   if (draft) {
     return draft.mode === 'move' ? (
       <MovePinSheet point={draft.point} />

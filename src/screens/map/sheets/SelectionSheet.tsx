@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {useAppSelector} from '../../../hooks/store';
-import {selectShownSelection} from '../../../state/map/selectionSelectors';
+import {useDeferredSelection} from '../useDeferredSelection';
 import {FacilitySheet} from './FacilitySheet';
 import {FriendGroupSheet} from './FriendGroupSheet';
 import {FriendSheet} from './FriendSheet';
@@ -14,7 +13,7 @@ import {StageSheet} from './StageSheet';
 
 /** The sheet for the selection, except for pins, whose sheets are in `MeetPinSheets`. */
 export function SelectionSheet(): ReactElement | null {
-  const selection = useAppSelector(selectShownSelection);
+  const selection = useDeferredSelection();
   switch (selection?.kind) {
     case 'stage':
       return <StageSheet stageId={selection.stageId} />;
