@@ -23,6 +23,23 @@ describe('clash options', () => {
     ]);
   });
 
+  it('shortens a long name in the detail', () => {
+    const longSet = buildNamedSet(
+      'Leon Baptiste and the Late Buses',
+      '20:30-21:30',
+      'foundry',
+    );
+    const plan = buildTestPlan([SET_A, longSet]);
+    const [clash] = plan.clashes;
+    const [option] = listClashOptions(plan, clash);
+
+    const {detail} = describeClashOption(buildFestival(), clash, option);
+
+    expect(detail).toBe(
+      'All 60 min, then the last 22 of Leon Baptiste and the L…',
+    );
+  });
+
   it('counts the time before and after a set inside another', () => {
     const sets = [
       buildNamedSet('A', '20:00-23:00'),

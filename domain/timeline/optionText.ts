@@ -7,7 +7,7 @@ import {getDurationMinutes, getEnclosingInterval} from './intervals';
 import type {PlanClash, PlanEntry, Visit} from './planModel';
 import {countAttendedMinutes} from './visits';
 
-/** The option's title has the whole name. */
+/** A longer name would push the minutes out of the detail's four lines. */
 const MAX_DETAIL_NAME_LENGTH = 24;
 
 interface Attendance {
