@@ -17,10 +17,10 @@ export function IncrementalChildren({
 }: IncrementalChildrenProps): ReactElement {
   const childList = Children.toArray(children);
   // The limit ends one batch above the count, so that inserting a child does not unmount the last one.
-  const limit = useIncrementalValue(
-    childList.length + batchSize,
-    initialCount,
-    (current, target) => Math.min(current + batchSize, target),
-  );
+  const limit = useIncrementalValue(childList.length + batchSize, {
+    initialValue: initialCount,
+    getNextValue: (current, target) => Math.min(current + batchSize, target),
+    isInterruptible: true,
+  });
   return <>{childList.slice(0, limit)}</>;
 }

@@ -11,12 +11,12 @@ function applyNextChanges<Item extends {key: string}>(
   const changedItems = target.filter(
     item => !shallowEqual(item, currentByKey.get(item.key)),
   );
-  if (changedItems.length <= batchSize) {
+  const targetKeys = new Set(target.map(item => item.key));
+  const obsoleteItems = current.filter(item => !targetKeys.has(item.key));
+  if (changedItems.length <= batchSize && obsoleteItems.length <= batchSize) {
     return target;
   }
   const pendingItems = new Set(changedItems.slice(batchSize));
-  const targetKeys = new Set(target.map(item => item.key));
-  const obsoleteItems = current.filter(item => !targetKeys.has(item.key));
   return [
     ...target.flatMap(item =>
       pendingItems.has(item) ? (currentByKey.get(item.key) ?? []) : item,
@@ -33,7 +33,10 @@ export function useIncrementalItems<Item extends {key: string}>(
   items: readonly Item[],
   batchSize: number,
 ): readonly Item[] {
-  return useIncrementalValue(items, [], (current, target) =>
-    applyNextChanges(current, target, batchSize),
-  );
+  return useIncrementalValue(items, {
+    initialValue: [],
+    getNextValue: (current, target) =>
+      applyNextChanges(current, target, batchSize),
+    isInterruptible: true,
+  });
 }

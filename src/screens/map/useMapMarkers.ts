@@ -11,7 +11,7 @@ import {useSelectorWhile} from '../../hooks/useSelectorWhile';
 import {selectMarkerSources} from '../../state/map/markerSelectors';
 import {selectIsMapVisible} from '../../state/map/selectors';
 
-const MARKERS_PER_FRAME = 4;
+const MARKERS_PER_FRAME = 8;
 
 /** In drawing order. Inputs are deferred, so that the layout delays neither the first frame, a sheet nor the camera. */
 export function useMapMarkers(

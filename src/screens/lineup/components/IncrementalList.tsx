@@ -31,11 +31,11 @@ interface IncrementalListProps<Item> extends Omit<
 export function IncrementalList<Item>(
   props: IncrementalListProps<Item>,
 ): ReactElement | null {
-  const stepCount = useIncrementalValue(
-    VIEWPORT_STEPS.length,
-    0,
-    count => count + 1,
-  );
+  const stepCount = useIncrementalValue(VIEWPORT_STEPS.length, {
+    initialValue: 0,
+    getNextValue: count => count + 1,
+    isInterruptible: false,
+  });
   const viewport = VIEWPORT_STEPS[stepCount - 1];
   // The first frame is left to the unmounting of the previous list.
   return viewport ? <FlashList {...props} {...viewport} /> : null;

@@ -33,5 +33,9 @@ function replaceNextRows(
  */
 export function useSearchRows(): readonly ListRow[] {
   const rows = useSelectorWhile(selectIsSearching, selectSearchRows);
-  return useIncrementalValue<readonly ListRow[]>(rows, rows, replaceNextRows);
+  return useIncrementalValue<readonly ListRow[]>(rows, {
+    initialValue: rows,
+    getNextValue: replaceNextRows,
+    isInterruptible: false,
+  });
 }
