@@ -5,6 +5,7 @@ import type {
   FestivalPack,
   FestivalRecords,
 } from '../../domain/festival/schemas';
+import {serializeSnapshot} from '../../domain/festival/snapshotText';
 import {splitIntoChunks} from '../../domain/festival/textChunks';
 import {computeBounds} from '../grounds/groundsRecords';
 import type {PublishedSet} from '../matching/publishedSets';
@@ -77,10 +78,12 @@ export function planPublish(
   const [atomicWrites = [], ...deferredCommits] = splitIntoCommits(writes);
   const isAtomic = deferredCommits.length === 0;
   // The content hash keeps concurrent publishes of one version from overwriting each other's chunks.
-  const snapshotChunks = splitIntoChunks(JSON.stringify(records)).map(text => ({
-    id: `${settings.id}_${version}_${createHashId(text)}`,
-    text,
-  }));
+  const snapshotChunks = splitIntoChunks(serializeSnapshot(records)).map(
+    text => ({
+      id: `${settings.id}_${version}_${createHashId(text)}`,
+      text,
+    }),
+  );
 
   const festival: Festival = {
     ...settings,

@@ -1,6 +1,7 @@
 import {createFakePushGateway} from '../../dev/fakes/fakePushGateway';
 import {createEmitter} from '../../dev/fakes/observable';
 import {RECORD_COLLECTIONS} from '../../domain/festival/schemas';
+import {serializeSnapshot} from '../../domain/festival/snapshotText';
 import {splitIntoChunks} from '../../domain/festival/textChunks';
 import {ServiceError} from '../../src/services/serviceError';
 import {buildUser, OWN_UID} from './userBuilders';
@@ -59,7 +60,7 @@ function createFestivalCatalogStub() {
   return {
     publishPack: ({festival, ...records}) => {
       const snapshotChunkIds = splitIntoChunks(
-        JSON.stringify(records),
+        serializeSnapshot(records),
         500,
       ).map((text, index) => {
         const chunkId = `${festival.id}_${festival.lineupVersion}_${index}`;

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/festival/recordDelta';
 import type {Festival, FestivalPack} from '../../../domain/festival/schemas';
 import type {Services} from '../../services/services';
-import {parseSnapshot} from './snapshotParser';
+import {parseSnapshot} from './snapshotCodec';
 
 type DownloadServices = Pick<Services, 'festivalCatalog' | 'clock'>;
 

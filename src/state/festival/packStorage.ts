@@ -94,11 +94,12 @@ export async function readPack(
 /** Writes the manifest last, so that a failure at any point leaves the previous version whole. */
 export async function writePack(
   storage: KeyValueStorage,
-  {festival, ...records}: FestivalPack,
+  festival: Festival,
+  snapshotText: string,
 ): Promise<void> {
   const versionPrefix = `${getChunkKeyPrefix(festival.id)}${festival.createdAt}-${festival.lineupVersion}/`;
   const chunkKeys: string[] = [];
-  for (const chunk of splitIntoChunks(JSON.stringify(records))) {
+  for (const chunk of splitIntoChunks(snapshotText)) {
     const key = versionPrefix + chunkKeys.length;
     await storage.setItem(key, chunk);
     chunkKeys.push(key);

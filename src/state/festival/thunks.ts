@@ -22,6 +22,7 @@ import {
   festivalUninstalled,
   packLoaded,
 } from './slice';
+import {serializeSnapshotAsync} from './snapshotCodec';
 
 /** Resolves to null, and marks the festival as not installed, when its stored copy is unreadable. */
 function loadStoredPack(
@@ -126,9 +127,9 @@ function installFestival(
     if (!pack) {
       return null;
     }
-    await clock.waitForNextTask();
+    const snapshotText = await serializeSnapshotAsync(pack, clock);
     try {
-      await writePack(storage, pack);
+      await writePack(storage, pack.festival, snapshotText);
     } catch {
       dispatch(
         downloadChanged({

@@ -15,6 +15,7 @@ import {writePack} from '../festival/packStorage';
 import {precomputeSelectors} from '../festival/precomputeSelectors';
 import {selectPack} from '../festival/selectors';
 import {festivalInstalled, packLoaded} from '../festival/slice';
+import {serializeSnapshotAsync} from '../festival/snapshotCodec';
 import {navigationRequested} from '../navigation/slice';
 import {showNotification} from '../notifications/thunks';
 import {showToast, type ToastContent} from '../toast/slice';
@@ -136,14 +137,14 @@ function updatePack(
     }
     const pack = await fetchUpdate(services, installedPack, festival);
     const changes = findLineupChanges(installedPack, pack);
-    await clock.waitForNextTask();
+    const snapshotText = await serializeSnapshotAsync(pack, clock);
     if (
       getState().lineupUpdates.activeCheckId !== checkId ||
       selectIsDeletionPending(getState())
     ) {
       return 'superseded';
     }
-    await writePack(storage, pack);
+    await writePack(storage, festival, snapshotText);
     dispatch(festivalInstalled(festival));
     await dispatch(
       activateUpdate({previousPack: installedPack, pack, changes}),

@@ -3,8 +3,14 @@ import {z} from 'zod';
 import {
   type FestivalRecords,
   festivalRecordsSchema,
+  RECORD_COLLECTIONS,
   type RecordCollection,
 } from '../../../domain/festival/schemas';
+import {
+  joinCollections,
+  serializeCollection,
+  splitCollections,
+} from '../../../domain/festival/snapshotText';
 import type {Clock} from '../../services/clock';
 
 const BATCH_SIZE = 500;
@@ -32,7 +38,11 @@ export async function parseSnapshot(
   }
 
   await clock.waitForNextTask();
-  const json: Record<RecordCollection, unknown> = JSON.parse(text);
+  const json: Partial<Record<RecordCollection, unknown>> = {};
+  for (const objectText of splitCollections(text)) {
+    await clock.waitForNextTask();
+    Object.assign(json, JSON.parse(objectText));
+  }
   const {shape} = festivalRecordsSchema;
   return {
     stages: await parseCollection(shape.stages, json.stages, STAGE_BATCH_SIZE),
@@ -43,4 +53,17 @@ export async function parseSnapshot(
     facilities: await parseCollection(shape.facilities, json.facilities),
     areas: await parseCollection(shape.areas, json.areas),
   };
+}
+
+/** Equivalent to `serializeSnapshot`, with a task per collection. */
+export async function serializeSnapshotAsync(
+  records: FestivalRecords,
+  clock: Clock,
+): Promise<string> {
+  const objectTexts: string[] = [];
+  for (const collection of RECORD_COLLECTIONS) {
+    await clock.waitForNextTask();
+    objectTexts.push(serializeCollection(records, collection));
+  }
+  return joinCollections(objectTexts);
 }
