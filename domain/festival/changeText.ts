@@ -3,7 +3,7 @@ import type {FestivalCalendar} from '../time/festivalCalendar';
 import {formatTimeRange, formatWeekday} from '../time/timeFormat';
 import {type Clash, findClashes} from '../timeline/clashes';
 import type {LineupChange, SetSummary} from './lineupChanges';
-import {createLineupIndex, getLineupEntry} from './lineupEntry';
+import {createPartialIndex, getLineupEntry} from './lineupEntry';
 import type {FestivalPack} from './schemas';
 
 const MAX_LISTED_CHANGE_COUNT = 3;
@@ -74,15 +74,19 @@ function describeNewClashes(
   const previousKeys = new Set(
     findFavouriteClashes(previousPack).map(getClashKey),
   );
-  const index = createLineupIndex(pack);
-  return findFavouriteClashes(pack)
-    .filter(clash => !previousKeys.has(getClashKey(clash)))
-    .map(({first, second, overlapMinutes}) => {
-      const [firstName, secondName] = [first, second].map(
-        set => getLineupEntry(index, set).artist.name,
-      );
-      return `${firstName} now clashes with ${secondName} by ${overlapMinutes} min.`;
-    });
+  const newClashes = findFavouriteClashes(pack).filter(
+    clash => !previousKeys.has(getClashKey(clash)),
+  );
+  const index = createPartialIndex(
+    pack,
+    newClashes.flatMap(({first, second}) => [first, second]),
+  );
+  return newClashes.map(({first, second, overlapMinutes}) => {
+    const [firstName, secondName] = [first, second].map(
+      set => getLineupEntry(index, set).artist.name,
+    );
+    return `${firstName} now clashes with ${secondName} by ${overlapMinutes} min.`;
+  });
 }
 
 export interface LineupUpdate {

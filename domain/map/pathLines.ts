@@ -1,8 +1,8 @@
 import type {LatLng} from '../geo/coordinates';
-import type {GraphNode, PathGraph} from '../routing/pathGraph';
+import type {GraphNode, PathNetwork} from '../routing/pathGraph';
 
 /** Joins edges into lines that end at junctions, so that a view draws hundreds of lines, not thousands. */
-export function listPathLines({nodesById}: PathGraph): LatLng[][] {
+export function listPathLines({nodesById}: PathNetwork): LatLng[][] {
   const visitedEdgeKeys = new Set<number>();
 
   function getEdgeKey(from: GraphNode, to: GraphNode): number {

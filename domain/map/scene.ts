@@ -1,8 +1,8 @@
 import type {AreaKind, Festival, FestivalRecords} from '../festival/schemas';
 import type {LatLng} from '../geo/coordinates';
-import type {PathGraph, PlanarPoint} from '../routing/pathGraph';
+import type {PathNetwork, PlanarPoint} from '../routing/pathGraph';
 import {type Box, getBoundingBox} from './box';
-import {createFacilityIndex, type FacilityIndex} from './facilityIndex';
+import type {FacilityIndex} from './facilityIndex';
 import {listPathLines} from './pathLines';
 import {createProjection, type Projection} from './projection';
 
@@ -44,10 +44,7 @@ export interface MapScene {
   facilityIndex: FacilityIndex;
 }
 
-interface Grounds extends Pick<
-  FestivalRecords,
-  'stages' | 'areas' | 'facilities'
-> {
+interface Grounds extends Pick<FestivalRecords, 'stages' | 'areas'> {
   festival: Pick<Festival, 'bounds'>;
 }
 
@@ -63,7 +60,8 @@ export function createShape(
 /** Returns null for a festival without grounds data. */
 export function createMapScene(
   grounds: Grounds,
-  pathGraph: PathGraph,
+  pathNetwork: PathNetwork,
+  facilityIndex: FacilityIndex,
 ): MapScene | null {
   if (!grounds.festival.bounds) {
     return null;
@@ -101,9 +99,9 @@ export function createMapScene(
       areas.filter(area => area.kind === kind),
     ),
     stages,
-    paths: listPathLines(pathGraph).map((line, index) =>
+    paths: listPathLines(pathNetwork).map((line, index) =>
       createShape(projection, `path-${index}`, line),
     ),
-    facilityIndex: createFacilityIndex(grounds.facilities),
+    facilityIndex,
   };
 }

@@ -24,18 +24,21 @@ export interface GraphEdge {
   lengthM: number;
 }
 
-export interface PathGraph {
+export interface PathNetwork {
   nodesById: Map<string, GraphNode>;
   edges: GraphEdge[];
+  projectPoint: (point: LatLng) => PlanarPoint;
+}
+
+export interface PathGraph extends PathNetwork {
   /** Bounding boxes of `edges`; null when there are none. */
   spatialIndex: Flatbush | null;
-  projectPoint: (point: LatLng) => PlanarPoint;
 }
 
 /** Scales longitude at the latitude nearest a pole, so that the A* heuristic never overestimates. */
 function createProjection(
   points: readonly LatLng[],
-): PathGraph['projectPoint'] {
+): PathNetwork['projectPoint'] {
   const maxLatitude = points.reduce(
     (maximum, {lat}) => Math.max(maximum, Math.abs(lat)),
     0,
@@ -75,10 +78,10 @@ export function getGraphNode(
   return node;
 }
 
-export function createPathGraph(
+export function createPathNetwork(
   pathNodes: readonly PathNode[],
   pathEdges: readonly PathEdge[],
-): PathGraph {
+): PathNetwork {
   const projectPoint = createProjection(pathNodes);
   const nodesById = new Map<string, GraphNode>();
   pathNodes.forEach(({id, lat, lng}, index) => {
@@ -97,6 +100,16 @@ export function createPathGraph(
     to.neighbours.push({node: from, lengthM});
   }
 
-  const spatialIndex = createSpatialIndex(edges);
-  return {nodesById, edges, spatialIndex, projectPoint};
+  return {nodesById, edges, projectPoint};
+}
+
+export function addSpatialIndex(network: PathNetwork): PathGraph {
+  return {...network, spatialIndex: createSpatialIndex(network.edges)};
+}
+
+export function createPathGraph(
+  pathNodes: readonly PathNode[],
+  pathEdges: readonly PathEdge[],
+): PathGraph {
+  return addSpatialIndex(createPathNetwork(pathNodes, pathEdges));
 }

@@ -8,16 +8,24 @@ import {
   selectSetsByStageId,
 } from '../state/festival/selectors';
 import {selectSearchIndex} from '../state/lineup/searchSelectors';
-import {selectMapScene, selectPathGraph} from '../state/map/sceneSelectors';
+import {
+  selectFacilityIndex,
+  selectMapScene,
+  selectPathGraph,
+  selectPathNetwork,
+} from '../state/map/sceneSelectors';
 import type {AppSelector, RootState} from '../state/types';
 
 /** After the first rows are drawn, and before the user can have typed. */
 const FIRST_DELAY_MS = 600;
 const INTERVAL_MS = 30;
+/** Each follows its inputs, so that a task builds only one. */
 const INDEX_SELECTORS: AppSelector<unknown>[] = [
   selectSearchIndex,
   selectSetsByArtistId,
+  selectPathNetwork,
   selectPathGraph,
+  selectFacilityIndex,
   selectMapScene,
   selectSetsByStageId,
 ];

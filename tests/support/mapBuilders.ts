@@ -1,7 +1,8 @@
 import type {Area, Facility, FestivalPack} from '../../domain/festival/schemas';
 import {getDistanceM, type LatLng} from '../../domain/geo/coordinates';
+import {createFacilityIndex} from '../../domain/map/facilityIndex';
 import {createMapScene} from '../../domain/map/scene';
-import {createPathGraph} from '../../domain/routing/pathGraph';
+import {createPathNetwork} from '../../domain/routing/pathGraph';
 import {buildFestivalPack, buildPoint, buildSquare} from './festivalBuilders';
 
 export const VIEWPORT = {width: 400, height: 800, topInset: 0, bottomInset: 0};
@@ -48,5 +49,9 @@ export function buildPathRecords(...lines: LatLng[][]) {
 /** Scene point (x, y) is `buildPoint(x, -y)`. */
 export function buildScene(overrides: Partial<FestivalPack> = {}) {
   const pack = buildFestivalPack(overrides);
-  return createMapScene(pack, createPathGraph(pack.pathNodes, pack.pathEdges));
+  return createMapScene(
+    pack,
+    createPathNetwork(pack.pathNodes, pack.pathEdges),
+    createFacilityIndex(pack.facilities),
+  );
 }

@@ -3,8 +3,12 @@ import {shallowEqual} from 'react-redux';
 
 import {groupByKey, indexById} from '../../../domain/collections';
 import type {Facility} from '../../../domain/festival/schemas';
+import {createFacilityIndex} from '../../../domain/map/facilityIndex';
 import {createMapScene} from '../../../domain/map/scene';
-import {createPathGraph} from '../../../domain/routing/pathGraph';
+import {
+  addSpatialIndex,
+  createPathNetwork,
+} from '../../../domain/routing/pathGraph';
 import {
   selectFestival,
   selectRecords,
@@ -23,12 +27,22 @@ const selectBounds = createSelector(
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-export const selectPathGraph = createSelector(
+export const selectPathNetwork = createSelector(
   [
     (state: RootState) => selectRecords(state).pathNodes,
     (state: RootState) => selectRecords(state).pathEdges,
   ],
-  createPathGraph,
+  createPathNetwork,
+);
+
+export const selectPathGraph = createSelector(
+  [selectPathNetwork],
+  addSpatialIndex,
+);
+
+export const selectFacilityIndex = createSelector(
+  [selectFacilities],
+  createFacilityIndex,
 );
 
 /** Null for a festival without grounds data. */
@@ -37,11 +51,15 @@ export const selectMapScene = createSelector(
     selectBounds,
     selectStages,
     (state: RootState) => selectRecords(state).areas,
-    selectFacilities,
-    selectPathGraph,
+    selectPathNetwork,
+    selectFacilityIndex,
   ],
-  (bounds, stages, areas, facilities, pathGraph) =>
-    createMapScene({festival: {bounds}, stages, areas, facilities}, pathGraph),
+  (bounds, stages, areas, pathNetwork, facilityIndex) =>
+    createMapScene(
+      {festival: {bounds}, stages, areas},
+      pathNetwork,
+      facilityIndex,
+    ),
 );
 
 const selectFacilitiesById = createSelector([selectFacilities], facilities =>
