@@ -11,6 +11,7 @@ import {ProximityScreen} from '../screens/proximity/ProximityScreen';
 import {SetDetailsScreen} from '../screens/setDetails/SetDetailsScreen';
 import type {AppPhase} from '../state/navigation/selectors';
 import {useTheme} from '../theme/useTheme';
+import {renderDeferredScreen} from './renderDeferredScreen';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -39,13 +40,18 @@ export function RootStack({phase}: RootStackProps): ReactElement {
       {phase === 'festival' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="SetDetails" component={SetDetailsScreen} />
-          <Stack.Screen name="LineupChanges" component={LineupChangesScreen} />
-          <Stack.Screen
-            name="FestivalPicker"
-            component={FestivalPickerScreen}
-          />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Group screenLayout={renderDeferredScreen}>
+            <Stack.Screen name="SetDetails" component={SetDetailsScreen} />
+            <Stack.Screen
+              name="LineupChanges"
+              component={LineupChangesScreen}
+            />
+            <Stack.Screen
+              name="FestivalPicker"
+              component={FestivalPickerScreen}
+            />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </Stack.Group>
           <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
             <Stack.Screen name="Pairing" component={PairingScreen} />
             <Stack.Screen name="Proximity" component={ProximityScreen} />

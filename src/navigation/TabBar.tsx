@@ -33,7 +33,8 @@ export function TabBar({
   const selectedName = state.routes[state.index]?.name;
 
   function handleTabPress(name: TabDefinition['name']): void {
-    const target = state.routes.find(route => route.name === name)?.key;
+    const {routes} = navigation.getState();
+    const target = routes.find(route => route.name === name)?.key;
     navigation.emit({type: 'tabPress', target, canPreventDefault: true});
     navigation.navigate(name);
   }
@@ -55,7 +56,7 @@ export function TabBar({
           tab={tab}
           requestCount={tab.name === 'Friends' ? requestCount : 0}
           isSelected={tab.name === selectedName}
-          onPress={() => handleTabPress(tab.name)}
+          onPress={handleTabPress}
         />
       ))}
     </View>

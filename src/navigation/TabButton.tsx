@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatCount} from '../../domain/text/textFormat';
@@ -19,10 +19,10 @@ interface TabButtonProps {
   tab: TabDefinition;
   isSelected: boolean;
   requestCount: number;
-  onPress(): void;
+  onPress(name: TabDefinition['name']): void;
 }
 
-export function TabButton({
+export const TabButton = memo(function TabButtonContent({
   tab,
   isSelected,
   requestCount,
@@ -39,7 +39,7 @@ export function TabButton({
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onPress(tab.name)}
       style={styles.button}>
       <View>
         <Icon
@@ -67,7 +67,7 @@ export function TabButton({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -4,12 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
-import {DeferredMount} from '../components/DeferredMount';
 import {BadgesScreen} from '../screens/badges/BadgesScreen';
 import {FriendsScreen} from '../screens/friends/FriendsScreen';
 import {LineupScreen} from '../screens/lineup/LineupScreen';
 import {MapScreen} from '../screens/map/MapScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {renderDeferredScreen} from './renderDeferredScreen';
 import type {RootScreenProps, TabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {usePendingNavigation} from './usePendingNavigation';
@@ -21,15 +21,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-/** The tab bar responds at once, and the screen follows. Lineup and Map defer their own content. */
-function renderDeferredScreen({
-  children,
-}: {
-  children: ReactElement;
-}): ReactElement {
-  return <DeferredMount>{children}</DeferredMount>;
-}
-
+/** Lineup and Map defer their own content. */
 export function TabNavigator({
   navigation,
 }: RootScreenProps<'Tabs'>): ReactElement {

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 
 import {SetClashes} from '../../components/clash/SetClashes';
-import {DeferredMount} from '../../components/DeferredMount';
 import {FriendsGoing} from '../../components/friendPlans/FriendsGoing';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
@@ -32,26 +31,18 @@ export function SetDetailsScreen({
   return (
     <Screen
       gradientColor={getCategoricalColor(entry.stageRank)}
-      footer={
-        <DeferredMount>
-          <SetFooter entry={entry} />
-        </DeferredMount>
-      }>
+      footer={<SetFooter entry={entry} />}>
       <TopBar
         onBack={navigation.goBack}
         onShare={() => dispatch(shareSet(setId))}
       />
       <ScreenScrollView key={setId}>
-        <DeferredMount>
-          <>
-            <SetHeading entry={entry} />
-            <SetFacts entry={entry} />
-            <SetClashes setId={setId} />
-            <SetLinks entry={entry} />
-            <FriendsGoing setId={setId} />
-            <OtherSets entry={entry} />
-          </>
-        </DeferredMount>
+        <SetHeading entry={entry} />
+        <SetFacts entry={entry} />
+        <SetClashes setId={setId} />
+        <SetLinks entry={entry} />
+        <FriendsGoing setId={setId} />
+        <OtherSets entry={entry} />
       </ScreenScrollView>
     </Screen>
   );
