@@ -2,17 +2,15 @@ import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  type ListRenderItem,
 } from '@shopify/flash-list';
 import type {ReactElement, Ref} from 'react';
 
 import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
 
-/**
- * The first step mounts the empty list, and each later one about one row. The second must reach past
- * a heading, because FlashList estimates all earlier rows from the ones that it measures then.
- */
+const EMPTY_STEP = {style: {maxHeight: 0}, drawDistance: 0, data: []};
+/** Each adds about one row. The first reaches past a heading, so that both kinds of row are measured. */
 const VIEWPORT_STEPS = [
-  {style: {maxHeight: 0}, drawDistance: 0, data: []},
   ...[60, 130, 200, 270, 340, 410, 480].map(maxHeight => ({
     style: {maxHeight},
     drawDistance: 0,
@@ -25,18 +23,25 @@ interface IncrementalListProps<Item> extends Omit<
   'drawDistance' | 'style'
 > {
   ref?: Ref<FlashListRef<Item>>;
+  /** An empty row of typical height. FlashList estimates the offset of every row from these, in a step of its own. */
+  renderPlaceholder?: ListRenderItem<Item>;
 }
 
 /** FlashList fills its viewport in one task, so the viewport of a new list grows frame by frame. */
-export function IncrementalList<Item>(
-  props: IncrementalListProps<Item>,
-): ReactElement | null {
-  const stepCount = useIncrementalValue(VIEWPORT_STEPS.length, {
+export function IncrementalList<Item>({
+  renderPlaceholder,
+  ...listProps
+}: IncrementalListProps<Item>): ReactElement | null {
+  const placeholderSteps = renderPlaceholder
+    ? [{...VIEWPORT_STEPS[0], renderItem: renderPlaceholder}]
+    : [];
+  const steps = [EMPTY_STEP, ...placeholderSteps, ...VIEWPORT_STEPS];
+  const stepCount = useIncrementalValue(steps.length, {
     initialValue: 0,
-    getNextValue: count => count + 1,
+    getNextValue: (count, total) => Math.min(count + 1, total),
     isInterruptible: false,
   });
-  const viewport = VIEWPORT_STEPS[stepCount - 1];
+  const stepProps = steps[stepCount - 1];
   // The first frame is left to the unmounting of the previous list.
-  return viewport ? <FlashList {...props} {...viewport} /> : null;
+  return stepProps ? <FlashList {...listProps} {...stepProps} /> : null;
 }

@@ -29,11 +29,14 @@ function getNowPosition(
   return Math.max(...indexes) < nowIndex ? 'below' : 'visible';
 }
 
-export function DaySetList({date, dayList}: DaySetListProps): ReactElement {
+export function DaySetList({
+  date,
+  dayList: latestDayList,
+}: DaySetListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListRow>>(null);
-  const [initialIndex] = useState(dayList.nowIndex);
   // A clock tick or an update renders every screen, so the rows follow a frame later.
-  const rows = useNextFrameValue(dayList.rows);
+  const dayList = useNextFrameValue(latestDayList);
+  const [initialIndex] = useState(dayList.nowIndex);
   const [nowPosition, setNowPosition] = useState<NowPosition>('visible');
 
   function scrollToNow(): void {
@@ -49,7 +52,7 @@ export function DaySetList({date, dayList}: DaySetListProps): ReactElement {
     <View style={styles.container}>
       <SetList
         ref={listRef}
-        rows={rows}
+        rows={dayList.rows}
         keyExtractor={row => row.key}
         initialScrollIndex={initialIndex}
         onViewableItemsChanged={({viewableItems}) =>

@@ -12,6 +12,7 @@ import {BACK_TO_NOW_CLEARANCE} from '../components/BackToNowButton';
 import {IncrementalList} from '../components/IncrementalList';
 import {HiddenSetsNotice} from './HiddenSetsNotice';
 import {ListRowView} from './ListRowView';
+import {RowPlaceholder} from './RowPlaceholder';
 
 interface SetListProps extends Pick<
   FlashListProps<ListRow>,
@@ -33,12 +34,17 @@ function renderRow({item}: ListRenderItemInfo<ListRow>): ReactElement {
   return <ListRowView row={item} />;
 }
 
+function renderPlaceholder({item}: ListRenderItemInfo<ListRow>): ReactElement {
+  return <RowPlaceholder kind={item.kind} />;
+}
+
 export function SetList({rows, ...listProps}: SetListProps): ReactElement {
   return (
     <IncrementalList
       {...listProps}
       data={rows}
       renderItem={renderRow}
+      renderPlaceholder={renderPlaceholder}
       getItemType={getRowKind}
       ListFooterComponent={HiddenSetsNotice}
       onScrollBeginDrag={Keyboard.dismiss}

@@ -5,24 +5,18 @@ import {
   countSetRows,
   removeFinishedRows,
 } from '../../../../domain/timeline/timelineRow';
-import {PermissionNotice} from '../../../components/PermissionNotice';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {StateMessage} from '../../../components/StateMessage';
 import {useAppSelector} from '../../../hooks/store';
 import {useNextFrameValue} from '../../../hooks/useNextFrameValue';
 import {selectNowMinuteMs} from '../../../state/device/slice';
-import {selectHasUpcomingReminders} from '../../../state/favourites/reminders';
-import {
-  selectNextVisit,
-  selectTimelineRows,
-} from '../../../state/favourites/timelineSelectors';
+import {selectTimelineRows} from '../../../state/favourites/timelineSelectors';
 import {spacing} from '../../../theme/metrics';
 import {IncrementalList} from '../components/IncrementalList';
 import {FinishedSetsToggle} from './FinishedSetsToggle';
+import {TimelineHeader} from './TimelineHeader';
 import {TimelineRowView} from './TimelineRowView';
 import {type SheetRequest, TimelineSheet} from './TimelineSheet';
-import {TimelineToolbar} from './TimelineToolbar';
-import {UpNextCard} from './UpNextCard';
 
 /** Expanding the finished sets must reveal them, not hold the row that was on top. */
 const NO_SCROLL_ANCHOR = {disabled: true};
@@ -40,8 +34,6 @@ export function TimelineView({
   const rows = useNextFrameValue(
     useAppSelector(state => selectTimelineRows(state, date)),
   );
-  const nextVisit = useAppSelector(state => selectNextVisit(state, date));
-  const hasUpcomingReminders = useAppSelector(selectHasUpcomingReminders);
   const nowMs = useAppSelector(selectNowMinuteMs);
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
@@ -70,15 +62,7 @@ export function TimelineView({
   const finishedCount = countSetRows(rows) - countSetRows(remainingRows);
   const header = (
     <View style={[styles.row, styles.header]}>
-      {nextVisit && <UpNextCard visit={nextVisit} />}
-      {hasUpcomingReminders && (
-        <PermissionNotice
-          kind="notifications"
-          title="Get reminders"
-          reason="Know when it’s time to leave."
-        />
-      )}
-      <TimelineToolbar
+      <TimelineHeader
         date={date}
         onDecideClashes={() => setSheetRequest({kind: 'unresolvedClashes'})}
       />

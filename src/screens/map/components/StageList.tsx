@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 
 import {filterStages} from '../../../../domain/map/stageStatus';
 import {formatCount} from '../../../../domain/text/textFormat';
@@ -7,6 +7,7 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {TextField} from '../../../components/TextField';
 import {useAppSelector} from '../../../hooks/store';
+import {selectNowMinuteMs} from '../../../state/device/slice';
 import {selectStageStatuses} from '../../../state/map/stageSelectors';
 import {StageRow} from './StageRow';
 
@@ -14,7 +15,9 @@ import {StageRow} from './StageRow';
 const PAGE_SIZE = 16;
 
 export function StageList(): ReactElement {
-  const statuses = useAppSelector(selectStageStatuses);
+  // Deferred, because every row renders again each minute.
+  const statuses = useDeferredValue(useAppSelector(selectStageStatuses));
+  const nowMs = useDeferredValue(useAppSelector(selectNowMinuteMs));
   const [query, setQuery] = useState('');
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const matches = filterStages(statuses, query);
@@ -34,7 +37,7 @@ export function StageList(): ReactElement {
       )}
       <RowGroup>
         {matches.slice(0, rowLimit).map(status => (
-          <StageRow key={status.stage.id} status={status} />
+          <StageRow key={status.stage.id} status={status} nowMs={nowMs} />
         ))}
         {matches.length === 0 && (
           <ListRow

@@ -11,26 +11,26 @@ import {formatDuration} from '../../../../domain/time/timeFormat';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
-import {useAppDispatch, useAppSelector} from '../../../hooks/store';
+import {useAppDispatch} from '../../../hooks/store';
 import {useFestivalPack} from '../../../hooks/useFestivalPack';
 import {useWalkTo} from '../../../hooks/useWalkTo';
-import {selectNowMinuteMs} from '../../../state/device/slice';
 import {selectionChanged} from '../../../state/map/slice';
 import {radius, spacing} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 
 interface StageRowProps {
   status: StageStatus;
+  nowMs: number;
 }
 
 export const StageRow = memo(function StageRowContent({
   status,
+  nowMs,
 }: StageRowProps): ReactElement {
   const {stage, rank} = status;
   const {colors, getCategoricalColor} = useTheme();
   const {festival} = useFestivalPack();
   const dispatch = useAppDispatch();
-  const nowMs = useAppSelector(selectNowMinuteMs);
   const walk = useWalkTo(stage.centroid);
   const {nowText, nextText} = describeStageStatus(festival, status, nowMs);
   const isMissingFromMap = festival.bounds !== null && stage.centroid === null;
