@@ -1,4 +1,4 @@
-import {rankCompetitors} from './leaderboard';
+import {listLeadingEntries, rankCompetitors} from './leaderboard';
 import {EMPTY_TOTALS} from './totals';
 
 function rankDistances(distancesByName) {
@@ -27,4 +27,16 @@ it('shares a rank between distances that read the same', () => {
     '1 Jonas',
     '3 Mina',
   ]);
+});
+
+it('omits the friends after the leading entries', () => {
+  const entries = [{uid: 'mina'}, {uid: null}, {uid: 'jonas'}];
+
+  expect(listLeadingEntries(entries, 2)).toEqual([{uid: 'mina'}, {uid: null}]);
+});
+
+it('keeps the own entry when it is not among the leading ones', () => {
+  const entries = [{uid: 'mina'}, {uid: 'jonas'}, {uid: null}];
+
+  expect(listLeadingEntries(entries, 1)).toEqual([{uid: 'mina'}, {uid: null}]);
 });

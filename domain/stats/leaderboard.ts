@@ -40,3 +40,11 @@ export function rankCompetitors(
     fractionOfBest: entry.value / bestValue,
   }));
 }
+
+/** The first `count` entries, followed by the user's own when it ranks lower. */
+export function listLeadingEntries(
+  entries: readonly LeaderboardEntry[],
+  count: number,
+): LeaderboardEntry[] {
+  return entries.filter((entry, index) => index < count || entry.uid === null);
+}

@@ -1,8 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useDeferredValue, useState} from 'react';
 
-import {rankCompetitors} from '../../../../domain/stats/leaderboard';
+import {
+  listLeadingEntries,
+  rankCompetitors,
+} from '../../../../domain/stats/leaderboard';
 import type {BadgeKind} from '../../../../domain/stats/schemas';
+import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {
@@ -13,6 +17,8 @@ import {useAppSelector} from '../../../hooks/store';
 import {selectCompetitors} from '../../../state/stats/selectors';
 import {useTheme} from '../../../theme/useTheme';
 import {LeaderboardRow} from './LeaderboardRow';
+
+const LEADING_ENTRY_COUNT = 10;
 
 const METRIC_OPTIONS: SegmentOption<BadgeKind>[] = [
   {value: 'explorer', label: 'Stages'},
@@ -26,6 +32,12 @@ export function Leaderboard(): ReactElement {
   const competitors = useAppSelector(selectCompetitors);
   const [selectedKind, setSelectedKind] = useState<BadgeKind>('marathon');
   const kind = useDeferredValue(selectedKind);
+  const [expandedKind, setExpandedKind] = useState<BadgeKind | null>(null);
+  const entries = rankCompetitors(competitors, kind);
+  const shownEntries =
+    kind === expandedKind
+      ? entries
+      : listLeadingEntries(entries, LEADING_ENTRY_COUNT);
   return (
     <>
       <SegmentedControl
@@ -35,7 +47,7 @@ export function Leaderboard(): ReactElement {
         onChange={setSelectedKind}
       />
       <RowGroup>
-        {rankCompetitors(competitors, kind).map(entry => (
+        {shownEntries.map(entry => (
           <LeaderboardRow key={entry.uid ?? 'own'} entry={entry} kind={kind} />
         ))}
         {competitors.length === 1 && (
@@ -48,6 +60,13 @@ export function Leaderboard(): ReactElement {
           />
         )}
       </RowGroup>
+      {shownEntries.length < entries.length && (
+        <Button
+          label={`Show all ${entries.length}`}
+          variant="outlined"
+          onPress={() => setExpandedKind(kind)}
+        />
+      )}
     </>
   );
 }
