@@ -5,11 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet} from 'react-native';
 
 import {Card} from './Card';
-import {Divider} from './Divider';
 import {IncrementalChildren} from './IncrementalChildren';
+import {RowDivider} from './RowDivider';
 
 /** A group of fixed rows is never longer, so it appears whole. */
 const INITIAL_ROW_COUNT = 3;
@@ -29,7 +28,7 @@ export function RowGroup({children}: RowGroupProps): ReactElement {
         batchSize={ROWS_PER_FRAME}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider style={styles.divider} />}
+            {index > 0 && <RowDivider />}
             {row}
           </Fragment>
         ))}
@@ -37,7 +36,3 @@ export function RowGroup({children}: RowGroupProps): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  divider: {marginHorizontal: 14},
-});

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScrollView} from 'react-native';
 
+import {useScreenScrollProps} from '../hooks/useScreenScrollProps';
 import {spacing} from '../theme/metrics';
 
 interface ScreenScrollViewProps {
@@ -12,20 +12,6 @@ interface ScreenScrollViewProps {
 export function ScreenScrollView({
   children,
 }: ScreenScrollViewProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        {paddingBottom: Math.max(insets.bottom, spacing.xl)},
-      ]}>
-      {children}
-    </ScrollView>
-  );
+  const scrollProps = useScreenScrollProps(spacing.md);
+  return <ScrollView {...scrollProps}>{children}</ScrollView>;
 }
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen},
-});

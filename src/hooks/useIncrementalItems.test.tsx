@@ -53,6 +53,16 @@ it('keeps an obsolete item until another has replaced it', async () => {
   expect(joinKeys(result.current)).toBe('wxab');
 });
 
+it('removes one batch of obsolete items in a frame', async () => {
+  const {result, rerender} = renderItems(buildItems('abcdef'));
+  await renderPendingFrames();
+
+  rerender(buildItems('a'));
+  await renderNextFrame();
+
+  expect(joinKeys(result.current)).toBe('abcd');
+});
+
 it('keeps the previous value of an item whose update is pending', async () => {
   const {result, rerender} = renderItems(buildItems('abc'));
   await renderPendingFrames();

@@ -27,7 +27,7 @@ function applyNextChanges<Item extends {key: string}>(
 
 /**
  * Adds or updates `batchSize` of the memoised `items` per frame, from the first. Obsolete items stay
- * at the end until others have replaced them.
+ * at the end, and are removed at the same rate.
  */
 export function useIncrementalItems<Item extends {key: string}>(
   items: readonly Item[],

@@ -2,9 +2,11 @@ import {queryDocuments} from './support/emulatorDocuments';
 import {expect, test} from './support/fixtures';
 import {
   enterFriendCode,
+  fillFriendList,
   openAlexAndMina,
   sendFriendRequest,
 } from './support/friendsScreen';
+import {scrollUntilVisible} from './support/lineupScreen';
 
 test('entering the own code shows "That\'s you" and creates no request', async ({
   openPhone,
@@ -44,4 +46,20 @@ test('a code entered offline is sent after a relaunch and a reconnect', async ({
   await expect(
     mina.page.getByRole('tab', {name: 'Friends, 1 request'}),
   ).toBeVisible({timeout: 30_000});
+});
+
+test('the last friend of a full list can be opened', async ({openPhone}) => {
+  const phone = await openPhone();
+  await fillFriendList(phone);
+  await phone.openTab('Friends');
+  const lastButton = phone.page.getByRole('button', {
+    name: 'More for Friend 9',
+  });
+
+  await scrollUntilVisible(lastButton, {deltaY: 500});
+  await lastButton.click();
+
+  await expect(
+    phone.page.getByRole('dialog').getByRole('heading', {name: 'Friend 9'}),
+  ).toBeVisible();
 });

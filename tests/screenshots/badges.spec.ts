@@ -1,6 +1,11 @@
 import {captureScreen} from '../e2e/support/captureScreen';
 import {test} from '../e2e/support/fixtures';
-import {openAlexAndMina, enableSharing} from '../e2e/support/friendsScreen';
+import {
+  openAlexAndMina,
+  enableSharing,
+  fillFriendList,
+} from '../e2e/support/friendsScreen';
+import {scrollUntilVisible} from '../e2e/support/lineupScreen';
 import {makeFriends} from '../e2e/support/makeFriends';
 
 function reportTotals({page}, totals) {
@@ -41,4 +46,15 @@ test('badges with progress', async ({openPhone}) => {
 
   await phone.page.getByRole('button', {name: /^Explorer/}).click();
   await captureScreen(phone, 'badges-explorer');
+});
+
+test('badges with 50 friends', async ({openPhone}) => {
+  const phone = await openPhone();
+  await fillFriendList(phone);
+  await phone.openTab('Badges');
+  await scrollUntilVisible(
+    phone.page.getByRole('button', {name: 'Show all 51'}),
+    {deltaY: 500},
+  );
+  await captureScreen(phone, 'badges-long-leaderboard');
 });

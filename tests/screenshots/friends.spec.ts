@@ -1,16 +1,15 @@
 import {createNodeBackend} from '../../dev/simulatedUsers/nodeBackend';
 import {MINUTE_MS} from '../../domain/time/units';
-import {linksReceived} from '../../src/state/friends/slice';
 import {captureScreen} from '../e2e/support/captureScreen';
 import {expect, test} from '../e2e/support/fixtures';
 import {
   enterFriendCode,
   getSharingSwitch,
   enableSharing,
+  fillFriendList,
 } from '../e2e/support/friendsScreen';
 import {pressButton} from '../e2e/support/mapScreen';
 import type {Phone} from '../e2e/support/phone';
-import {buildFriendLink} from '../support/userBuilders';
 
 const peerBackends = [];
 
@@ -139,16 +138,7 @@ test('Friends with three friends', async ({openPhone}) => {
 
 test('Friends at the limit', async ({openPhone}) => {
   const phone = await openPhone();
-  const {uid} = await phone.getAccount();
-  const links = Array.from({length: 50}, (_, index) => {
-    const friend = {uid: `friend-${index}`, displayName: `Friend ${index + 1}`};
-    return buildFriendLink(friend, {users: [uid, friend.uid]});
-  });
-  await phone.setConnection('offline');
-  await phone.page.evaluate(
-    action => window.preview.store.dispatch(action),
-    linksReceived(links),
-  );
+  await fillFriendList(phone);
   await phone.openTab('Friends');
   await captureScreen(phone, 'friends-limit');
 });

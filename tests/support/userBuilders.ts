@@ -9,6 +9,13 @@ export const OWN_UID = 'alex-uid';
 export const MINA = {uid: 'mina-uid', displayName: 'Mina'};
 export const JONAS = {uid: 'jonas-uid', displayName: 'Jonas'};
 
+export function buildFriends(count) {
+  return Array.from({length: count}, (_, index) => ({
+    uid: `friend-${index}`,
+    displayName: `Friend ${index + 1}`,
+  }));
+}
+
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     uid: OWN_UID,

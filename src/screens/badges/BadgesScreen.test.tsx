@@ -11,7 +11,11 @@ import {
   setPermissionStatus,
 } from '../../../tests/support/sharingApp';
 import {advanceTime, relaunchApp} from '../../../tests/support/testApp';
-import {buildStats, MINA} from '../../../tests/support/userBuilders';
+import {
+  buildFriends,
+  buildStats,
+  MINA,
+} from '../../../tests/support/userBuilders';
 import {routeFocused} from '../../state/navigation/slice';
 import {BadgesScreen} from './BadgesScreen';
 
@@ -33,6 +37,21 @@ it('shows the leaderboard after an offline relaunch', async () => {
   await renderWithProviders(<BadgesScreen />, await relaunchApp(app));
 
   expect(screen.getByLabelText('Rank 1, Mina, 9.9 km')).toBeVisible();
+});
+
+it('shows only the first ten of a long leaderboard', async () => {
+  await renderBadges({friends: buildFriends(14)});
+
+  expect(screen.getAllByLabelText(/^Rank /)).toHaveLength(10);
+});
+
+it('shows the whole leaderboard on request', async () => {
+  await renderBadges({friends: buildFriends(14)});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Show all 15'}));
+  await advanceRenderedTime();
+
+  expect(screen.getAllByLabelText(/^Rank /)).toHaveLength(15);
 });
 
 it('offers to add friends when there are none', async () => {

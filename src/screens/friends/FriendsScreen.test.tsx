@@ -12,6 +12,7 @@ import {
 import {createTestServices} from '../../../tests/support/testApp';
 import {
   buildFriendLink,
+  buildFriends,
   JONAS,
   MINA,
   OWN_UID,
@@ -69,12 +70,7 @@ it('says that adding a first friend turns sharing on', async () => {
 });
 
 it('replaces the code field with a notice at 50 friends', async () => {
-  const friends = Array.from({length: 50}, (_, index) => ({
-    uid: `uid-${index}`,
-    displayName: `Friend ${index}`,
-  }));
-
-  await renderFriendsScreen({friends});
+  await renderFriendsScreen({friends: buildFriends(50)});
 
   expect(screen.getByText('Your list is full')).toBeVisible();
   expect(screen.queryByLabelText('Friend’s code')).toBeNull();

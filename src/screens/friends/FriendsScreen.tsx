@@ -52,21 +52,26 @@ export function FriendsScreen(): ReactElement {
           />
         }
       />
-      <ScreenScrollView>
-        <SharingCard />
-        <CodeCard friendCode={friendCode} />
-        <RequestList />
-        <FriendList />
-        {friendCount === 0 && !hasRequestRows ? (
-          <NoFriendsState friendCode={friendCode} />
-        ) : (
-          <PermissionNotice
-            kind="notifications"
-            title="Get friend alerts"
-            reason="Know when a friend accepts, reaches your stage or drops a pin."
-          />
-        )}
-      </ScreenScrollView>
+      <FriendList
+        header={
+          <>
+            <SharingCard />
+            <CodeCard friendCode={friendCode} />
+            <RequestList />
+          </>
+        }
+        footer={
+          friendCount === 0 && !hasRequestRows ? (
+            <NoFriendsState friendCode={friendCode} />
+          ) : (
+            <PermissionNotice
+              kind="notifications"
+              title="Get friend alerts"
+              reason="Know when a friend accepts, reaches your stage or drops a pin."
+            />
+          )
+        }
+      />
       <PeerSheet />
     </Screen>
   );

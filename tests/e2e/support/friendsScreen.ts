@@ -1,3 +1,5 @@
+import {linksReceived} from '../../../src/state/friends/slice';
+import {buildFriendLink, buildFriends} from '../../support/userBuilders';
 import {expect} from '@playwright/test';
 
 import {readDocument} from './emulatorDocuments';
@@ -32,4 +34,17 @@ export async function enableSharing(phone: Phone) {
   await phone.openTab('Friends');
   await getSharingSwitch(phone).click();
   await expect.poll(() => readStoredFix(phone)).not.toBeNull();
+}
+
+/** Takes the phone offline, because the server would replace the 50 links. */
+export async function fillFriendList(phone: Phone) {
+  const {uid} = await phone.getAccount();
+  const links = buildFriends(50).map(friend =>
+    buildFriendLink(friend, {users: [uid, friend.uid]}),
+  );
+  await phone.setConnection('offline');
+  await phone.page.evaluate(
+    action => window.preview.store.dispatch(action),
+    linksReceived(links),
+  );
 }
