@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useAppSelector} from '../hooks/store';
+import {useServices} from '../hooks/useServices';
 import {selectIncomingRequests} from '../state/friends/selectors';
 import {useTheme} from '../theme/useTheme';
 import {TabButton, type TabDefinition} from './TabButton';
@@ -29,10 +30,13 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {colors} = useTheme();
+  const {clock} = useServices();
   const requestCount = useAppSelector(selectIncomingRequests).length;
   const selectedName = state.routes[state.index]?.name;
 
-  function handleTabPress(name: TabDefinition['name']): void {
+  async function handleTabPress(name: TabDefinition['name']): Promise<void> {
+    // A switch renders both navigators and cannot be interrupted, so the touch ends first.
+    await clock.waitForNextTask();
     const {routes} = navigation.getState();
     const target = routes.find(route => route.name === name)?.key;
     navigation.emit({type: 'tabPress', target, canPreventDefault: true});
