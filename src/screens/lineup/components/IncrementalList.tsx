@@ -10,12 +10,12 @@ import {useIncrementalValue} from '../../../hooks/useIncrementalValue';
 
 const EMPTY_STEP = {style: {maxHeight: 0}, drawDistance: 0, data: []};
 /** Each adds about one row. The first reaches past a heading, so that both kinds of row are measured. */
+const MAX_HEIGHTS = [60, 130, 200, 270, 340, 410, 480, 550];
+/** A distance of 1 adds only the row above the viewport, which moves all the others. */
+const DRAW_DISTANCES = [0, 1, 45, 90, 135, 180];
 const VIEWPORT_STEPS = [
-  ...[60, 130, 200, 270, 340, 410, 480].map(maxHeight => ({
-    style: {maxHeight},
-    drawDistance: 0,
-  })),
-  ...[0, 60, 120, 180].map(drawDistance => ({drawDistance})),
+  ...MAX_HEIGHTS.map(maxHeight => ({style: {maxHeight}, drawDistance: 0})),
+  ...DRAW_DISTANCES.map(drawDistance => ({drawDistance})),
 ];
 
 interface IncrementalListProps<Item> extends Omit<
