@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useEffect} from 'react';
-import {Text} from 'react-native';
+import {AccessibilityInfo, Text} from 'react-native';
 
 import {
   buildFestival,
@@ -200,6 +200,14 @@ describe('choice of view', () => {
     act(() => app.services.network.setValue(false));
 
     await openTab('Map');
+
+    expect(screen.getByLabelText('Map of the grounds')).toBeOnTheScreen();
+  });
+
+  it('takes the offline map for a screen reader', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+
+    await renderMap({services: {...createTestServices(), OnlineMapView}});
 
     expect(screen.getByLabelText('Map of the grounds')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import {useCallback, useState} from 'react';
 
 import {OfflineMapView} from '../../components/map/offline/OfflineMapView';
 import {useAppSelector} from '../../hooks/store';
+import {useIsScreenReaderEnabled} from '../../hooks/useIsScreenReaderEnabled';
 import {useServices} from '../../hooks/useServices';
 import type {MapViewComponent} from '../../services/mapView';
 import {selectIsOnline} from '../../state/device/slice';
@@ -17,6 +18,8 @@ export function useMapView(): MapViewChoice {
   const {OnlineMapView, crashReporter} = useServices();
   const isOnline = useAppSelector(selectIsOnline);
   const isFocused = useIsFocused();
+  // The online map draws its markers as images, which a screen reader cannot reach.
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [wasFocused, setWasFocused] = useState(isFocused);
   const [wasOnlineAtFocus, setWasOnlineAtFocus] = useState(isOnline);
   const [hasFailed, setHasFailed] = useState(false);
@@ -38,7 +41,7 @@ export function useMapView(): MapViewChoice {
 
   return {
     MapView:
-      OnlineMapView && wasOnlineAtFocus && !hasFailed
+      OnlineMapView && wasOnlineAtFocus && !hasFailed && !isScreenReaderEnabled
         ? OnlineMapView
         : OfflineMapView,
     onError,
