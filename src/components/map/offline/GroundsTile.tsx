@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Rect} from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import {getBoxCentre, getBoxSize} from '../../../../domain/map/box';
 import type {TileArea} from '../../../../domain/map/tiles';
@@ -24,7 +24,7 @@ const MAX_PATH_WIDTH = 16;
 type GroundsTileProps = TileArea &
   Pick<MapViewProps, 'scene' | 'route' | 'selectedStageId'>;
 
-/** An opaque SVG at its true resolution, scaled down into the scene's metres. */
+/** An opaque view, drawn at its true resolution and scaled down into the scene's metres. */
 export const GroundsTile = memo(function GroundsTileContent({
   scene,
   route,
@@ -41,32 +41,34 @@ export const GroundsTile = memo(function GroundsTileContent({
   const tileStyle = {
     left: -width / 2,
     top: -height / 2,
+    width,
+    height,
+    backgroundColor: getBackdropColor(theme, scene),
     transform: [
       {translateX: centre.x},
       {translateY: centre.y},
       {scale: 1 / scale},
     ],
   };
+  const areas = scene.areas.filter(area => isInTile(area, tile));
   const paths = scene.paths.filter(path => isInTile(path, tile));
+  const stages = scene.stages.filter(stage => isInTile(stage, tile));
+  // An empty SVG would still take a whole bitmap on Android.
+  const hasShapes =
+    areas.length + paths.length + stages.length > 0 || route !== null;
 
   return (
     <View aria-hidden style={[styles.tile, tileStyle]}>
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`${tile.minX} ${tile.minY} ${sizeM.width} ${sizeM.height}`}>
-        <Rect
-          x={tile.minX}
-          y={tile.minY}
-          {...sizeM}
-          fill={getBackdropColor(theme, scene)}
-        />
-        <G strokeLinecap="round" strokeLinejoin="round">
-          {scene.areas
-            .filter(area => isInTile(area, tile))
-            .map(area => (
-              <AreaPaths key={area.id} area={area} {...tile} />
-            ))}
+      {hasShapes && (
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`${tile.minX} ${tile.minY} ${sizeM.width} ${sizeM.height}`}
+          strokeLinecap="round"
+          strokeLinejoin="round">
+          {areas.map(area => (
+            <AreaPaths key={area.id} area={area} {...tile} />
+          ))}
           {paths.length > 0 && (
             <OutlinedLine
               pathData={paths.map(formatLine).join('')}
@@ -80,7 +82,7 @@ export const GroundsTile = memo(function GroundsTileContent({
             />
           )}
           <StagePaths
-            stages={scene.stages.filter(stage => isInTile(stage, tile))}
+            stages={stages}
             scale={scale}
             selectedStageId={selectedStageId}
           />
@@ -94,8 +96,8 @@ export const GroundsTile = memo(function GroundsTileContent({
               isDotted={route.isEstimate}
             />
           )}
-        </G>
-      </Svg>
+        </Svg>
+      )}
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {G, Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 
 interface OutlinedLineProps {
   pathData: string;
@@ -18,16 +18,19 @@ export function OutlinedLine({
   outlineWidthM,
   isDotted,
 }: OutlinedLineProps): ReactElement {
+  const lineProps = {
+    d: pathData,
+    fill: 'none',
+    strokeDasharray: isDotted ? [widthM / 50, widthM * 2] : undefined,
+  };
   return (
-    <G
-      fill="none"
-      strokeDasharray={isDotted ? [widthM / 50, widthM * 2] : undefined}>
+    <>
       <Path
-        d={pathData}
+        {...lineProps}
         stroke={outlineColor}
         strokeWidth={widthM + 2 * outlineWidthM}
       />
-      <Path d={pathData} stroke={color} strokeWidth={widthM} />
-    </G>
+      <Path {...lineProps} stroke={color} strokeWidth={widthM} />
+    </>
   );
 }

@@ -28,14 +28,19 @@ export function DaySelector({date}: DaySelectorProps): ReactElement {
 
   const selectedIndex = days.findIndex(day => day.date === date);
   const selectedCentreX = (contentWidth * (selectedIndex + 0.5)) / days.length;
+  const isScrollable = contentWidth > frame.width;
+
   useEffect(() => {
+    if (!isScrollable) {
+      return;
+    }
     const x = Math.max(0, selectedCentreX - frame.width / 2);
     scrollViewRef.current?.scrollTo({
       x,
       animated: date !== previousDateRef.current,
     });
     previousDateRef.current = date;
-  }, [date, selectedCentreX, frame.width]);
+  }, [isScrollable, date, selectedCentreX, frame.width]);
 
   const options = days.map(day => {
     const label = formatDate(day.date, 'EEE d');

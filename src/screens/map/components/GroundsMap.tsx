@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {MapScene} from '../../../../domain/map/scene';
@@ -24,7 +24,10 @@ interface GroundsMapProps {
 export function GroundsMap({scene}: GroundsMapProps): ReactElement {
   const {colors} = useTheme();
   const directions = useAppSelector(selectDirections);
-  const hasDraft = useAppSelector(state => selectPinDraftPoint(state) !== null);
+  // Deferred, so that the chips and the controls change together with the draft's sheet.
+  const hasDraft = useDeferredValue(
+    useAppSelector(state => selectPinDraftPoint(state) !== null),
+  );
   const {viewport, isSheetOpen, onMapLayout, onHeaderLayout, onFooterLayout} =
     useMapViewport();
   const {camera, reportGesture, zoomIn, zoomOut} = useMapCamera(
