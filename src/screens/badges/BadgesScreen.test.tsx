@@ -42,7 +42,7 @@ it('shows the leaderboard after an offline relaunch', async () => {
 it('shows only the first ten of a long leaderboard', async () => {
   await renderBadges({friends: buildFriends(14)});
 
-  expect(screen.getAllByLabelText(/^Rank /)).toHaveLength(10);
+  expect(screen.getAllByLabelText(/^Rank \d/)).toHaveLength(10);
 });
 
 it('shows the whole leaderboard on request', async () => {
@@ -51,7 +51,7 @@ it('shows the whole leaderboard on request', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Show all 15'}));
   await advanceRenderedTime();
 
-  expect(screen.getAllByLabelText(/^Rank /)).toHaveLength(15);
+  expect(screen.getAllByLabelText(/^Rank \d/)).toHaveLength(15);
 });
 
 it('offers to add friends when there are none', async () => {

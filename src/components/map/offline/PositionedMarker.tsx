@@ -8,7 +8,8 @@ import {shallowEqual} from 'react-redux';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
 import {isMarkerPressable} from '../../../../domain/map/markers/markerGeometry';
-import {getMarkerViewSize, MarkerView} from '../markers/MarkerView';
+import {MarkerContent} from '../markers/MarkerContent';
+import {getMarkerViewStyle} from '../markers/markerViewStyle';
 
 const BUTTON_ACTIONS = [{name: 'activate'}];
 
@@ -26,7 +27,7 @@ export const PositionedMarker = memo(
     onActivate,
   }: PositionedMarkerProps): ReactElement {
     const {x, y} = marker;
-    const {width, height} = getMarkerViewSize(marker);
+    const viewStyle = getMarkerViewStyle(marker);
     const isPressable = isMarkerPressable(marker);
     const transformStyle = useAnimatedStyle(() => ({
       transform: [
@@ -44,10 +45,11 @@ export const PositionedMarker = memo(
         onAccessibilityAction={() => onActivate(marker)}
         style={[
           styles.marker,
-          {left: -width / 2, top: -height / 2},
+          viewStyle,
+          {left: -viewStyle.width / 2, top: -viewStyle.height / 2},
           transformStyle,
         ]}>
-        <MarkerView marker={marker} />
+        <MarkerContent marker={marker} />
       </Animated.View>
     );
   },

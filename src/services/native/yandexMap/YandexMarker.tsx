@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Marker} from 'react-native-yamap-plus';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
 import type {Projection} from '../../../../domain/map/projection';
-import {MarkerView} from '../../../components/map/markers/MarkerView';
+import {MarkerContent} from '../../../components/map/markers/MarkerContent';
+import {getMarkerViewStyle} from '../../../components/map/markers/markerViewStyle';
 import {useTheme} from '../../../theme/useTheme';
 import {toYandexPoint} from './yandexPoints';
 import {Z_INDEXES} from './zIndexes';
@@ -32,7 +34,9 @@ export function YandexMarker({
           ? Z_INDEXES.groundsMarker
           : Z_INDEXES.userMarker
       }>
-      <MarkerView marker={marker} />
+      <View collapsable={false} style={getMarkerViewStyle(marker)}>
+        <MarkerContent marker={marker} />
+      </View>
     </Marker>
   );
 }
