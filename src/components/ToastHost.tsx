@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SECOND_MS} from '../../domain/time/units';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
+import {useDeferredUnlessNull} from '../hooks/useDeferredUnlessNull';
 import {selectIsMapVisible} from '../state/map/selectors';
 import {dismissToast, selectToast} from '../state/toast/slice';
 import {radius, spacing, TAB_BAR_HEIGHT} from '../theme/metrics';
@@ -28,7 +29,7 @@ export function ToastHost({isSheetOpen}: ToastHostProps): ReactElement | null {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
-  const toast = useAppSelector(selectToast);
+  const toast = useDeferredUnlessNull(useAppSelector(selectToast));
   const isMapVisible = useAppSelector(selectIsMapVisible);
 
   useEffect(() => {
