@@ -30,6 +30,7 @@ export function FriendList({header, footer}: FriendListProps): ReactElement {
   const currentFriends = useAppSelector(selectSortedFriends);
   const removedFriends = useAppSelector(selectFriendsAwaitingRemoval);
   const friends = [...removedFriends, ...currentFriends];
+  const hasRows = friends.length > 0;
 
   function renderRow({
     item: friend,
@@ -66,10 +67,13 @@ export function FriendList({header, footer}: FriendListProps): ReactElement {
       ListHeaderComponent={
         <>
           {header}
-          {friends.length > 0 && <SectionLabel label="Friends" />}
+          {hasRows && <SectionLabel label="Friends" />}
         </>
       }
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={[
+        styles.header,
+        hasRows && styles.headerAboveRows,
+      ]}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
     />
@@ -77,6 +81,7 @@ export function FriendList({header, footer}: FriendListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.md, paddingBottom: spacing.md},
+  header: {gap: spacing.md},
+  headerAboveRows: {paddingBottom: spacing.md},
   footer: {flexGrow: 1, paddingTop: spacing.md},
 });
