@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {VIEWPORT} from '../../tests/support/mapBuilders';
 import {containsPoint, getBoxSize} from './box';
-import {getOverviewTile, listVisibleTiles} from './tiles';
+import {getOverviewTile, listVisibleTiles, sortTiles} from './tiles';
 
 const cameraArbitrary = fc.record({
   x: fc.integer({min: -5000, max: 5000}),
@@ -64,6 +64,27 @@ it('lists the tile under the camera first', () => {
 
   expect(containsPoint(firstTile, camera)).toBe(true);
 });
+
+it('keeps the drawing order during a pan', () => {
+  const listSortedTiles = x =>
+    sortTiles(listVisibleTiles({x, y: 0, scale: 2}, VIEWPORT), 2);
+
+  expect(listSortedTiles(20)).toEqual(listSortedTiles(-20));
+});
+
+it.each([1, 4])(
+  'draws the tiles of the camera’s scale over those of scale %d',
+  previousScale => {
+    const tiles = [2, previousScale].map(
+      scale => listVisibleTiles({x: 0, y: 0, scale}, VIEWPORT)[0],
+    );
+
+    expect(sortTiles(tiles, 2).map(tile => tile.scale)).toEqual([
+      previousScale,
+      2,
+    ]);
+  },
+);
 
 it('draws the overview of large grounds 512 points wide', () => {
   const tile = getOverviewTile({minX: 0, minY: 0, maxX: 9000, maxY: 3000});

@@ -1,4 +1,5 @@
 import {getPlanarDistanceM} from '../routing/edgeSnapping';
+import {compareTexts} from '../text/textFormat';
 import {type Box, expandBox, getBoxCentre, getBoxSize, type Size} from './box';
 import {type Camera, getRenderBox} from './camera';
 
@@ -44,6 +45,19 @@ export function listVisibleTiles(camera: Camera, size: Size): MapTile[] {
     getPlanarDistanceM(getBoxCentre(tile), camera);
   return tiles.sort(
     (first, second) => getCameraDistanceM(first) - getCameraDistanceM(second),
+  );
+}
+
+/** In drawing order, with the tiles of `scale` on top. A pan does not change it, because a reordered view is removed and inserted again. */
+export function sortTiles<Tile extends MapTile>(
+  tiles: readonly Tile[],
+  scale: number,
+): Tile[] {
+  const getZIndex = (tile: Tile): number => (tile.scale === scale ? 1 : 0);
+  return [...tiles].sort(
+    (first, second) =>
+      getZIndex(first) - getZIndex(second) ||
+      compareTexts(first.key, second.key),
   );
 }
 

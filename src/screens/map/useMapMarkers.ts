@@ -5,6 +5,7 @@ import type {Camera} from '../../../domain/map/camera';
 import {buildFriendMarkers} from '../../../domain/map/markers/friendMarkers';
 import type {MapMarker} from '../../../domain/map/markers/marker';
 import {layOutMarkers} from '../../../domain/map/markers/markerLayout';
+import {sortMarkers} from '../../../domain/map/markers/markerOrder';
 import type {MapScene} from '../../../domain/map/scene';
 import {useIncrementalItems} from '../../hooks/useIncrementalItems';
 import {useSelectorWhile} from '../../hooks/useSelectorWhile';
@@ -42,6 +43,5 @@ export function useMapMarkers(
       fixedMarkers: [...pointMarkers, ...friendMarkers],
     });
   }, [scene, camera, sources, width, height]);
-  const shownMarkers = useIncrementalItems(markers, MARKERS_PER_FRAME);
-  return [...shownMarkers].reverse();
+  return sortMarkers(useIncrementalItems(markers, MARKERS_PER_FRAME));
 }

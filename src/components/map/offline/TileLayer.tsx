@@ -1,6 +1,10 @@
 import {type ReactElement, useMemo} from 'react';
 
-import {getOverviewTile, listVisibleTiles} from '../../../../domain/map/tiles';
+import {
+  getOverviewTile,
+  listVisibleTiles,
+  sortTiles,
+} from '../../../../domain/map/tiles';
 import {useIncrementalItems} from '../../../hooks/useIncrementalItems';
 import type {MapViewProps} from '../../../services/mapView';
 import {GroundsTile} from './GroundsTile';
@@ -42,7 +46,7 @@ export function TileLayer({
         route={null}
         selectedStageId={null}
       />
-      {[...tiles].reverse().map(({key, ...tile}) => (
+      {sortTiles(tiles, camera.scale).map(({key, ...tile}) => (
         <GroundsTile key={key} {...tile} scene={scene} />
       ))}
     </>

@@ -3,14 +3,12 @@ import {View} from 'react-native';
 import {Marker} from 'react-native-yamap-plus';
 
 import type {MapMarker} from '../../../../domain/map/markers/marker';
+import {MARKER_Z_INDEXES} from '../../../../domain/map/markers/markerOrder';
 import type {Projection} from '../../../../domain/map/projection';
 import {MarkerContent} from '../../../components/map/markers/MarkerContent';
 import {getMarkerViewStyle} from '../../../components/map/markers/markerViewStyle';
 import {useTheme} from '../../../theme/useTheme';
 import {toYandexPoint} from './yandexPoints';
-import {Z_INDEXES} from './zIndexes';
-
-const GROUNDS_MARKER_KINDS = ['stage', 'facility', 'facilityCluster', 'area'];
 
 interface YandexMarkerProps {
   marker: MapMarker;
@@ -29,11 +27,7 @@ export function YandexMarker({
       // MapKit takes one snapshot of the child, so new content needs a new marker.
       key={JSON.stringify([content, isDark])}
       point={toYandexPoint(projection, {x, y})}
-      zIndex={
-        GROUNDS_MARKER_KINDS.includes(marker.kind)
-          ? Z_INDEXES.groundsMarker
-          : Z_INDEXES.userMarker
-      }>
+      zIndex={MARKER_Z_INDEXES[marker.kind]}>
       <View collapsable={false} style={getMarkerViewStyle(marker)}>
         <MarkerContent marker={marker} />
       </View>

@@ -8,6 +8,4 @@ export const Z_INDEXES = {
   stage: -3,
   route: -2,
   accuracy: -1,
-  groundsMarker: 1,
-  userMarker: 2,
 };
