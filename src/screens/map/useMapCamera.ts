@@ -14,8 +14,10 @@ import type {MapScene} from '../../../domain/map/scene';
 import {useAppDispatch} from '../../hooks/store';
 import {useSelectorWhile} from '../../hooks/useSelectorWhile';
 import type {SourcedCamera} from '../../services/mapView';
-import {selectCameraGoal} from '../../state/map/cameraSelectors';
-import {selectIsMapVisible} from '../../state/map/selectors';
+import {
+  selectCameraGoal,
+  selectCanMoveCamera,
+} from '../../state/map/cameraSelectors';
 import {cameraFocusChanged, centreChanged} from '../../state/map/slice';
 
 const ZOOM_STEP = 2;
@@ -33,7 +35,7 @@ export function useMapCamera(scene: MapScene, viewport: Viewport): MapCamera {
   const dispatch = useAppDispatch();
   // Deferred, because the same action often opens or closes a sheet.
   const goal = useDeferredValue(
-    useSelectorWhile(selectIsMapVisible, selectCameraGoal, shallowEqual),
+    useSelectorWhile(selectCanMoveCamera, selectCameraGoal, shallowEqual),
   );
   const [camera, setCamera] = useState<SourcedCamera>(() => ({
     ...frameGrounds(scene, viewport),

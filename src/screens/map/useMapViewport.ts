@@ -6,7 +6,8 @@ import {
 } from 'react-native-safe-area-context';
 
 import type {Viewport} from '../../../domain/map/camera';
-import {useAppSelector} from '../../hooks/store';
+import {useSelectorWhile} from '../../hooks/useSelectorWhile';
+import {selectIsSheetHeightCurrent} from '../../state/map/selectionSelectors';
 import {selectSheetHeight} from '../../state/map/slice';
 import {TAB_BAR_HEIGHT} from '../../theme/metrics';
 
@@ -37,7 +38,9 @@ function useMeasuredHeight(estimate: number): [number, LayoutHandler] {
 export function useMapViewport(): MapViewport {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const sheetHeight = useDeferredValue(useAppSelector(selectSheetHeight));
+  const sheetHeight = useDeferredValue(
+    useSelectorWhile(selectIsSheetHeightCurrent, selectSheetHeight),
+  );
   const [height, onMapLayout] = useMeasuredHeight(
     frame.height - TAB_BAR_HEIGHT - insets.bottom,
   );

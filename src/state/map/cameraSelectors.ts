@@ -5,9 +5,11 @@ import {selectOwnPosition} from '../location/selectors';
 import type {RootState} from '../types';
 import {
   selectDestination,
+  selectIsSheetHeightCurrent,
   selectSelectedPoint,
   selectShownRoute,
 } from './selectionSelectors';
+import {selectIsMapVisible} from './selectors';
 import {type CameraFocus, selectCameraFocus, selectDirections} from './slice';
 
 /** When a sheet closes during directions, the camera returns to the route. */
@@ -53,4 +55,8 @@ export function selectCameraGoal(state: RootState): CameraGoal | null {
     return {kind: 'routePreview', point, routePoints: route.points};
   }
   return {kind: focus.kind === 'pressedPoint' ? 'reveal' : 'focus', point};
+}
+
+export function selectCanMoveCamera(state: RootState): boolean {
+  return selectIsMapVisible(state) && selectIsSheetHeightCurrent(state);
 }

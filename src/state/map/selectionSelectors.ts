@@ -8,7 +8,13 @@ import {selectVisibleFix, selectVisibleFixes} from '../sharing/selectors';
 import type {RootState} from '../types';
 import {selectFacility} from './sceneSelectors';
 import {selectRouteTo, selectSavedLocations} from './selectors';
-import {type MapSelection, selectDirections, selectMapSelection} from './slice';
+import {
+  type MapSelection,
+  selectDirections,
+  selectMapSelection,
+  selectMeasuredSheetKind,
+  type SheetKind,
+} from './slice';
 
 /** Where `subject` is now; null when it has no location or has left the map. */
 function selectSubjectPoint(
@@ -62,6 +68,20 @@ export function selectSelectedPoint(state: RootState): LatLng | null {
   return (
     selectPinDraftPoint(state) ??
     (selection && selectSubjectPoint(state, selection))
+  );
+}
+
+export function selectSheetKind(state: RootState): SheetKind | null {
+  return selectPinDraftPoint(state)
+    ? 'pinDraft'
+    : (selectMapSelection(state)?.kind ?? null);
+}
+
+/** False from the selection of a point until its sheet is measured. The camera waits, so that it moves only once. */
+export function selectIsSheetHeightCurrent(state: RootState): boolean {
+  return (
+    selectSelectedPoint(state) === null ||
+    selectMeasuredSheetKind(state) === selectSheetKind(state)
   );
 }
 

@@ -12,6 +12,8 @@ import type {MapTarget} from '../../services/navigationTarget';
 import {packLoaded} from '../festival/slice';
 import {navigationRequested} from '../navigation/slice';
 
+const ESTIMATED_SHEET_HEIGHT = 280;
+
 export const storedMapSchema = z.object({
   savedLocationsByFestivalId: z.record(
     z.string(),
@@ -29,6 +31,8 @@ export type MapSelection =
   | {kind: 'newSavedLocation'; point: LatLng}
   | {kind: 'savedLocationList'}
   | {kind: 'stageList'};
+
+export type SheetKind = MapSelection['kind'] | 'pinDraft';
 
 export interface Directions {
   point: LatLng;
@@ -50,6 +54,8 @@ interface MapState extends z.infer<typeof storedMapSchema> {
   cameraFocus: CameraFocus | null;
   centre: LatLng | null;
   sheetHeight: number;
+  /** The sheet that `sheetHeight` was measured on. */
+  measuredSheetKind: SheetKind | null;
 }
 
 type SavedLocationAction = PayloadAction<{
@@ -65,6 +71,7 @@ const initialState: MapState = {
   cameraFocus: {kind: 'grounds'},
   centre: null,
   sheetHeight: 0,
+  measuredSheetKind: null,
 };
 
 function listOtherLocations(
@@ -105,8 +112,19 @@ const mapSlice = createSlice({
     centreChanged: (state, action: PayloadAction<LatLng>) => {
       state.centre = action.payload;
     },
-    sheetHeightChanged: (state, action: PayloadAction<number>) => {
-      state.sheetHeight = action.payload;
+    sheetOpened: state => {
+      state.sheetHeight = ESTIMATED_SHEET_HEIGHT;
+    },
+    sheetMeasured: (
+      state,
+      {payload}: PayloadAction<{kind: SheetKind | null; height: number}>,
+    ) => {
+      state.sheetHeight = payload.height;
+      state.measuredSheetKind = payload.kind;
+    },
+    sheetClosed: state => {
+      state.sheetHeight = 0;
+      state.measuredSheetKind = null;
     },
     /** Replaces a location of the same name. */
     locationSaved: (state, {payload}: SavedLocationAction) => {
@@ -148,6 +166,7 @@ const mapSlice = createSlice({
     /** The centre of the uncovered part of the map; null until the map has been shown. */
     selectMapCentre: state => state.centre,
     selectSheetHeight: state => state.sheetHeight,
+    selectMeasuredSheetKind: state => state.measuredSheetKind,
   },
 });
 
@@ -159,7 +178,9 @@ export const {
   directionsEnded,
   cameraFocusChanged,
   centreChanged,
-  sheetHeightChanged,
+  sheetOpened,
+  sheetMeasured,
+  sheetClosed,
   locationSaved,
   savedLocationRemoved,
 } = mapSlice.actions;
@@ -169,4 +190,5 @@ export const {
   selectCameraFocus,
   selectMapCentre,
   selectSheetHeight,
+  selectMeasuredSheetKind,
 } = mapSlice.selectors;

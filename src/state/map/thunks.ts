@@ -16,6 +16,7 @@ import {
   selectMapScene,
   selectPathGraph,
 } from './sceneSelectors';
+import {selectSheetKind} from './selectionSelectors';
 import {
   cameraFocusChanged,
   mapPressed,
@@ -25,6 +26,7 @@ import {
   selectionChanged,
   selectMapCentre,
   selectMapSelection,
+  sheetMeasured,
 } from './slice';
 
 function getMarkerSelection(marker: MapMarker): MapSelection | null {
@@ -150,5 +152,11 @@ export function recentreMap(): AppThunk {
         }),
       );
     }
+  };
+}
+
+export function reportSheetHeight(height: number): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(sheetMeasured({kind: selectSheetKind(getState()), height}));
   };
 }

@@ -2,10 +2,12 @@ import {type ReactElement, type ReactNode, useLayoutEffect} from 'react';
 
 import {Sheet} from '../../../components/sheet/Sheet';
 import {useAppDispatch} from '../../../hooks/store';
-import {selectionChanged, sheetHeightChanged} from '../../../state/map/slice';
-
-/** Lets the camera move while the sheet opens; the measured height arrives when it has opened. */
-const ESTIMATED_HEIGHT = 280;
+import {
+  selectionChanged,
+  sheetClosed,
+  sheetOpened,
+} from '../../../state/map/slice';
+import {reportSheetHeight} from '../../../state/map/thunks';
 
 interface MapSheetProps {
   /** Names the dialog for screen readers. */
@@ -24,24 +26,18 @@ export function MapSheet({
   const dispatch = useAppDispatch();
 
   useLayoutEffect(() => {
-    dispatch(sheetHeightChanged(ESTIMATED_HEIGHT));
+    dispatch(sheetOpened());
     return () => {
-      dispatch(sheetHeightChanged(0));
+      dispatch(sheetClosed());
     };
   }, [dispatch]);
-
-  function reportHeight(height: number): void {
-    if (height > 0) {
-      dispatch(sheetHeightChanged(height));
-    }
-  }
 
   return (
     <Sheet
       {...sheetProps}
       isModal={false}
       onClose={onClose ?? (() => dispatch(selectionChanged(null)))}
-      onHeightChange={reportHeight}
+      onHeightChange={height => dispatch(reportSheetHeight(height))}
     />
   );
 }
