@@ -12,17 +12,22 @@ import {
 import {selectIsMapVisible} from './selectors';
 import {type CameraFocus, selectCameraFocus, selectDirections} from './slice';
 
+export function selectIsCameraOnSelection(state: RootState): boolean {
+  const kind = selectCameraFocus(state)?.kind;
+  return kind === 'selection' || kind === 'pressedPoint';
+}
+
 /** When a sheet closes during directions, the camera returns to the route. */
 function selectEffectiveFocus(state: RootState): CameraFocus | null {
-  const focus = selectCameraFocus(state);
-  const isOnSelection =
-    focus?.kind === 'selection' || focus?.kind === 'pressedPoint';
-  return isOnSelection && !selectSelectedPoint(state) ? {kind: 'route'} : focus;
+  return selectIsCameraOnSelection(state) && !selectSelectedPoint(state)
+    ? {kind: 'route'}
+    : selectCameraFocus(state);
 }
 
 function selectFocusPoint(state: RootState, focus: CameraFocus): LatLng | null {
   switch (focus.kind) {
     case 'point':
+    case 'deselectedPoint':
       return focus.point;
     case 'ownPosition':
       return selectOwnPosition(state);
@@ -54,7 +59,9 @@ export function selectCameraGoal(state: RootState): CameraGoal | null {
   if (focus.kind === 'selection' && route && !selectDirections(state)) {
     return {kind: 'routePreview', point, routePoints: route.points};
   }
-  return {kind: focus.kind === 'pressedPoint' ? 'reveal' : 'focus', point};
+  const isPanOnly =
+    focus.kind === 'pressedPoint' || focus.kind === 'deselectedPoint';
+  return {kind: isPanOnly ? 'reveal' : 'focus', point};
 }
 
 export function selectCanMoveCamera(state: RootState): boolean {

@@ -44,7 +44,8 @@ export interface Directions {
 /** What the camera keeps in view until the user moves the map. */
 export type CameraFocus =
   | {kind: 'grounds' | 'ownPosition' | 'route' | 'selection' | 'pressedPoint'}
-  | {kind: 'point'; point: LatLng; minScale: number};
+  | {kind: 'point'; point: LatLng; minScale: number}
+  | {kind: 'deselectedPoint'; point: LatLng};
 
 interface MapState extends z.infer<typeof storedMapSchema> {
   /** The festival that the fields below refer to. */

@@ -10,12 +10,18 @@ import {selectPinDraftPoint} from '../pins/selectors';
 import {startPinDraft} from '../pins/thunks';
 import {selectCameraGoal} from './cameraSelectors';
 import {
+  cameraFocusChanged,
   centreChanged,
   directionsStarted,
   selectionChanged,
   selectMapSelection,
 } from './slice';
-import {pressMap, recentreMap, showNearestFacility} from './thunks';
+import {
+  clearSelection,
+  pressMap,
+  recentreMap,
+  showNearestFacility,
+} from './thunks';
 
 const FOUNDRY = {kind: 'stage', stageId: 'foundry'};
 
@@ -162,9 +168,31 @@ describe('camera goal', () => {
     );
     app.store.dispatch(selectionChanged(FOUNDRY));
 
-    app.store.dispatch(selectionChanged(null));
+    app.store.dispatch(clearSelection());
 
     expect(selectCameraGoal(app.store.getState()).kind).toBe('route');
+  });
+
+  it('keeps the subject of a closed sheet uncovered', async () => {
+    const {store} = await launchAppAtFestival();
+    store.dispatch(selectionChanged(FOUNDRY));
+
+    store.dispatch(clearSelection());
+
+    expect(selectCameraGoal(store.getState())).toEqual({
+      kind: 'reveal',
+      point: buildPoint(360, 0),
+    });
+  });
+
+  it('does not return to the subject of a closed sheet after a pan', async () => {
+    const {store} = await launchAppAtFestival();
+    store.dispatch(selectionChanged(FOUNDRY));
+    store.dispatch(cameraFocusChanged(null));
+
+    store.dispatch(clearSelection());
+
+    expect(selectCameraGoal(store.getState())).toBeNull();
   });
 
   it('ignores a selected point that is far from the grounds', async () => {

@@ -11,12 +11,13 @@ import {selectPinDraftPoint} from '../pins/selectors';
 import {pinDraftMoved} from '../pins/slice';
 import {selectPositionNearGrounds} from '../sharing/selectors';
 import type {AppThunk} from '../types';
+import {selectIsCameraOnSelection} from './cameraSelectors';
 import {
   selectFacilitiesByKind,
   selectMapScene,
   selectPathGraph,
 } from './sceneSelectors';
-import {selectSheetKind} from './selectionSelectors';
+import {selectSelectedPoint, selectSheetKind} from './selectionSelectors';
 import {
   cameraFocusChanged,
   mapPressed,
@@ -83,6 +84,18 @@ export function activateMarker(marker: MapMarker): AppThunk {
   };
 }
 
+/** The header can grow when a sheet closes, so the camera keeps the sheet's subject clear of it. */
+export function clearSelection(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const point = selectSelectedPoint(state);
+    dispatch(selectionChanged(null));
+    if (point && selectIsCameraOnSelection(state) && !selectDirections(state)) {
+      dispatch(cameraFocusChanged({kind: 'deselectedPoint', point}));
+    }
+  };
+}
+
 /** `marker` is the one under `point`, if any. A stage within `touchRadiusM` also counts as pressed. */
 export function pressMap(
   point: LatLng,
@@ -101,7 +114,7 @@ export function pressMap(
     } else if (stage) {
       dispatch(mapPressed({kind: 'stage', stageId: stage.id}));
     } else {
-      dispatch(selectionChanged(null));
+      dispatch(clearSelection());
     }
   };
 }

@@ -2,12 +2,8 @@ import {type ReactElement, type ReactNode, useLayoutEffect} from 'react';
 
 import {Sheet} from '../../../components/sheet/Sheet';
 import {useAppDispatch} from '../../../hooks/store';
-import {
-  selectionChanged,
-  sheetClosed,
-  sheetOpened,
-} from '../../../state/map/slice';
-import {reportSheetHeight} from '../../../state/map/thunks';
+import {sheetClosed, sheetOpened} from '../../../state/map/slice';
+import {clearSelection, reportSheetHeight} from '../../../state/map/thunks';
 
 interface MapSheetProps {
   /** Names the dialog for screen readers. */
@@ -36,7 +32,7 @@ export function MapSheet({
     <Sheet
       {...sheetProps}
       isModal={false}
-      onClose={onClose ?? (() => dispatch(selectionChanged(null)))}
+      onClose={onClose ?? (() => dispatch(clearSelection()))}
       onHeightChange={height => dispatch(reportSheetHeight(height))}
     />
   );
