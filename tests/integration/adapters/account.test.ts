@@ -29,7 +29,7 @@ it('stores the registered push endpoint with the profile', async () => {
 });
 
 it('delivers a regenerated code to the user listener', async () => {
-  const users = recordSubscription(alex.account.watchUser, alex.uid);
+  const users = await recordSubscription(alex.account.watchUser, alex.uid);
 
   const friendCode = await alex.friends.regenerateCode();
 
@@ -39,7 +39,7 @@ it('delivers a regenerated code to the user listener', async () => {
 });
 
 it('keeps listeners open across a restart of the streams', async () => {
-  const users = recordSubscription(alex.account.watchUser, alex.uid);
+  const users = await recordSubscription(alex.account.watchUser, alex.uid);
   await users.waitForValue();
 
   await alex.connection.restartStreams();
@@ -57,7 +57,7 @@ it('reports a write that the rules deny as refused', async () => {
 });
 
 it('reports a listener that the rules deny as refused', async () => {
-  const users = recordSubscription(alex.account.watchUser, 'anotherUid');
+  const users = await recordSubscription(alex.account.watchUser, 'anotherUid');
 
   expect(await users.waitForError()).toMatchObject({code: 'refused'});
 });
@@ -95,10 +95,10 @@ describe('after account deletion', () => {
     await alex.auth.clearSession();
     await alex.auth.signIn();
     const {user} = await alex.account.createUser('Sasha');
-    const messages = recordMessages(alex);
     const mina = await createClient('Mina');
 
     await mina.friends.sendRequest(user.friendCode);
+    const messages = await recordMessages(alex);
 
     expect(await messages.waitForValue()).toMatchObject({
       kind: 'friendRequest',

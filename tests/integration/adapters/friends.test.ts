@@ -32,7 +32,7 @@ describe('a request by code', () => {
   ] as const)(
     'shows as %s to the requester after %s',
     async (status, methodName) => {
-      const links = recordLinks(alex);
+      const links = await recordLinks(alex);
 
       await mina.friends[methodName](alex.uid);
 
@@ -43,7 +43,7 @@ describe('a request by code', () => {
   );
 
   it('shows the new name of a renamed requester', async () => {
-    const links = recordLinks(mina);
+    const links = await recordLinks(mina);
 
     await uploadProfile(alex, {displayName: 'Sasha'});
 
@@ -58,7 +58,7 @@ describe('a push message', () => {
   beforeEach(() => alex.friends.sendRequest(mina.friendCode));
 
   it('is deleted after delivery', async () => {
-    const snapshots = recordSubscription<{size: number}>(
+    const snapshots = await recordSubscription<{size: number}>(
       (uid, {onData, onError}) =>
         adminFirestore
           .collection(`users/${uid}/pushMessages`)
@@ -67,7 +67,7 @@ describe('a push message', () => {
     );
     await snapshots.waitForValue(({size}) => size === 1);
 
-    recordMessages(mina);
+    await recordMessages(mina);
 
     const {size} = await snapshots.waitForValue(
       snapshot => snapshot.size !== 1,
@@ -76,7 +76,7 @@ describe('a push message', () => {
   });
 
   it('is delivered once and in order with a later one', async () => {
-    const messages = recordMessages(mina);
+    const messages = await recordMessages(mina);
 
     await mina.friends.acceptRequest(alex.uid);
     await alex.proximity.notifyFriend(mina.uid);
@@ -105,7 +105,7 @@ describe('a pairing', () => {
   });
 
   it("leaves the other user's links when it is cancelled", async () => {
-    const links = recordLinks(mina);
+    const links = await recordLinks(mina);
     await links.waitForValue(([link]) => link?.pairing);
 
     await alex.pairing.cancelPairing(mina.uid);

@@ -65,7 +65,10 @@ describe('a fix', () => {
     ['the friend is removed', () => alex.friends.removeLink(mina.uid)],
     ['the account is deleted', () => alex.account.deleteAccount()],
   ])("leaves a friend's listener when %s", async (_action, revokeFix) => {
-    const fixes = recordSubscription(mina.fixes.watchFriendFixes, mina.uid);
+    const fixes = await recordSubscription(
+      mina.fixes.watchFriendFixes,
+      mina.uid,
+    );
     await shareFix(alex);
     await fixes.waitForValue(isNonEmpty);
 
@@ -75,7 +78,7 @@ describe('a fix', () => {
   });
 
   it('alerts a friend at the same stage', async () => {
-    const messages = recordMessages(mina);
+    const messages = await recordMessages(mina);
     await shareFix(mina);
 
     await shareFix(alex);
@@ -88,7 +91,7 @@ describe('a fix', () => {
 
 describe('a pin', () => {
   it('reaches a friend with emoji, right-to-left text and markup unchanged', async () => {
-    const pins = recordSubscription(mina.pins.watchFriendPins, mina.uid);
+    const pins = await recordSubscription(mina.pins.watchFriendPins, mina.uid);
     const pin = {
       ...buildPinOf(alex.uid, Date.now()),
       note: '👨‍👩‍👧 عند العلم <b>now</b>',
@@ -100,7 +103,7 @@ describe('a pin', () => {
   });
 
   it('alerts a friend', async () => {
-    const messages = recordMessages(mina);
+    const messages = await recordMessages(mina);
 
     await alex.pins.uploadPin(alex, buildPinOf(alex.uid, Date.now()), 1);
 
@@ -111,7 +114,7 @@ describe('a pin', () => {
 
   it("leaves a friend's list when it is removed", async () => {
     await alex.pins.uploadPin(alex, buildPinOf(alex.uid, Date.now()), 1);
-    const pins = recordSubscription(mina.pins.watchFriendPins, mina.uid);
+    const pins = await recordSubscription(mina.pins.watchFriendPins, mina.uid);
     await pins.waitForValue(isNonEmpty);
 
     await alex.pins.uploadPin(alex, null, 2);
@@ -163,7 +166,10 @@ describe('a pin', () => {
 });
 
 it('delivers a reply to the owner of the pin', async () => {
-  const replies = recordSubscription(alex.pins.watchFriendReplies, alex.uid);
+  const replies = await recordSubscription(
+    alex.pins.watchFriendReplies,
+    alex.uid,
+  );
   const reply = buildReplyOf(mina.uid, alex.uid, Date.now());
 
   await mina.pins.uploadReply(mina, reply, 1);
@@ -189,7 +195,7 @@ describe('favourites', () => {
   });
 
   it("leave a friend's listener when they are no longer shared", async () => {
-    const lists = recordSubscription(
+    const lists = await recordSubscription(
       mina.favourites.watchFriendFavourites,
       mina.uid,
     );
@@ -231,10 +237,9 @@ it('reports stats for an unpublished festival as refused', async () => {
 });
 
 it("delivers the user's own proximity key and their friend's", async () => {
-  const keys = await recordSubscription(
-    alex.proximity.watchKeys,
-    alex.uid,
-  ).waitForValue();
+  const keyLists = await recordSubscription(alex.proximity.watchKeys, alex.uid);
+
+  const keys = await keyLists.waitForValue();
 
   expect(keys.map(key => key.uid).sort()).toEqual([alex.uid, mina.uid].sort());
 });

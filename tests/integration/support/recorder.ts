@@ -32,6 +32,9 @@ export function createRecorder<Value>() {
       }
       return values[values.length - 1];
     },
+    waitForFirstEvent() {
+      return waitUntil(() => values.length + errors.length > 0);
+    },
     async waitForError() {
       await waitUntil(() => errors.length > 0);
       return errors[0];

@@ -48,16 +48,18 @@ export async function createFriendClients() {
   ];
 }
 
-/** Records a subscription until `closeClients`. */
-export function recordSubscription<Value>(
+/** Records until `closeClients`. It waits for the first event, because the emulator can miss a write while it adds a listener. */
+export async function recordSubscription<Value>(
   subscribe: (uid: string, observer: Observer<Value>) => Unsubscribe,
   uid: string,
 ) {
   const recorder = createRecorder<Value>();
   subscriptions.push(subscribe(uid, recorder));
+  await recorder.waitForFirstEvent();
   return recorder;
 }
 
+/** The client must have an undelivered message, which is the first event. */
 export function recordMessages({push, uid}: TestClient) {
   return recordSubscription<{kind: string}>(
     (_uid, {onData, onError}) => push.onMessage(onData, onError),
