@@ -86,7 +86,7 @@ function layOutFacilities(
   }
 }
 
-/** The markers around the camera, topmost first. Only `fixedMarkers` can overlap each other. */
+/** The markers around the camera, in order of priority. Only `fixedMarkers` can overlap each other. */
 export function layOutMarkers(input: MarkerLayoutInput): MapMarker[] {
   const {scene, camera, size, fixedMarkers, selectedFacility} = input;
   const {scale} = camera;

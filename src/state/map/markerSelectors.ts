@@ -99,7 +99,7 @@ function selectUnmarkedDestination(state: RootState): LatLng | null {
   return directions && !directions.target ? directions.point : null;
 }
 
-/** The markers that do not depend on the camera, topmost first. */
+/** The markers that do not depend on the camera, in order of priority. */
 const selectPointMarkers = createSelector(
   [
     createPointMarkerSelector('localPin', 'New pin', selectPinDraftPoint),

@@ -12,6 +12,7 @@ import type {MapTarget} from '../../services/navigationTarget';
 import {packLoaded} from '../festival/slice';
 import {navigationRequested} from '../navigation/slice';
 
+/** Keeps the controls of the map hidden until a list sheet is measured. */
 const ESTIMATED_SHEET_HEIGHT = 280;
 
 export const storedMapSchema = z.object({
